@@ -1,0 +1,50 @@
+"""Company name normalisation. The app's copy is tested against the same vectors."""
+
+import re
+import unicodedata
+
+LEGAL_SUFFIXES = frozenset({"ltd", "limited", "plc", "llp"})
+
+_COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
+# These letters have no Unicode decomposition, so NFKD leaves their accent in place.
+_UNDECOMPOSABLE_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ß": "ss", "æ": "ae", "œ": "oe"})
+_DOT_BEFORE_SUFFIX = re.compile(rf"\.(?=(?:{'|'.join(sorted(LEGAL_SUFFIXES))})\b)")
+# Removed without splitting the word: "J.P." is "jp" and "Lloyd's" is "lloyds".
+_INTRA_WORD_PUNCTUATION = re.compile(r"[.'`´‘’ʼ]")
+_WORD = re.compile(r"[^\W_]+")
+_TRADING_NAME_SEPARATOR = re.compile(
+    r"""
+    \bt\s?[/\\]\s?a(?:s\b)?       # T/A, T/As
+    | \btrading\s+as\b
+    | (?:(?<=ltd)|(?<=limited))\.?\s+t[.-]?a\b   # "TA" is also a name, so it needs a suffix before it
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
+
+
+def split_words(text: str) -> list[str]:
+    """Return the lower-case, unaccented words of `text`, with "&" as "and"."""
+    text = _INTRA_WORD_PUNCTUATION.sub("", _DOT_BEFORE_SUFFIX.sub(" ", text.lower()))
+    if not text.isascii():
+        text = _COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text))
+        text = text.lower().translate(_UNDECOMPOSABLE_LETTERS)
+    return _WORD.findall(text.replace("&", " and "))
+
+
+def split_company_name(name: str) -> list[str]:
+    return [word for word in split_words(name) if word not in LEGAL_SUFFIXES]
+
+
+def normalize_company_name(name: str) -> str:
+    """Return the company key: two names denote the same company only if their keys are equal."""
+    return " ".join(split_company_name(name))
+
+
+def normalize_legal_name(name: str) -> str:
+    """Like the company key, but keeps the legal form: "Acme LLP" and "Acme Ltd" are different entities."""
+    return " ".join("ltd" if word == "limited" else word for word in split_words(name))
+
+
+def extract_trading_names(name: str) -> list[str]:
+    """Return the names that follow "T/A" or "trading as" in a registered name."""
+    return [part.strip(" .,:()") for part in _TRADING_NAME_SEPARATOR.split(name)[1:]]

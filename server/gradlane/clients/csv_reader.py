@@ -1,0 +1,98 @@
+"""Reads CSV records by column name, as publishers write them and spreadsheets save them."""
+
+import csv
+import io
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import islice
+
+# Spreadsheets use semicolons in locales with a decimal comma, and tabs when saving as text.
+DELIMITERS = ",;\t|"
+# A title or a note may precede the header.
+MAX_HEADER_LINE_NUMBER = 20
+MAX_QUOTED_LINE_LENGTH = 120
+
+
+class CsvError(Exception):
+    """The file as a whole is unreadable. The message names the cause."""
+
+
+@dataclass(frozen=True, slots=True)
+class CsvRecord:
+    line_number: int
+    # Stripped cells by requested column name. An absent optional column is "".
+    values: dict[str, str]
+    # Set when the row's cells do not line up with the header, so `values` cannot be trusted.
+    error: str | None = None
+
+
+@dataclass(frozen=True)
+class _Header:
+    line_number: int
+    delimiter: str
+    column_keys: list[str]
+
+
+def read_csv_records(
+    content: bytes, required_columns: Sequence[str], optional_columns: Sequence[str] = ()
+) -> Iterator[CsvRecord]:
+    """Yield the rows below the header. Column order, case and punctuation are ignored."""
+    lines = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig", newline="")
+    try:
+        header = _find_header(lines, required_columns)
+        yield from _read_rows(lines, header, [*required_columns, *optional_columns])
+    except UnicodeDecodeError as error:
+        raise CsvError('the file is not UTF-8 text; save it as "CSV UTF-8"') from error
+
+
+def _normalize_column_name(name: str) -> str:
+    return "".join(filter(str.isalnum, name.lower()))
+
+
+def _find_header(lines: Iterator[str], required_columns: Sequence[str]) -> _Header:
+    required_keys = {_normalize_column_name(column) for column in required_columns}
+    first_line = ""
+    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE_NUMBER), start=1):
+        first_line = first_line or line.strip()
+        for delimiter in DELIMITERS:
+            cells = next(csv.reader([line[: csv.field_size_limit()]], delimiter=delimiter), [])
+            column_keys = [_normalize_column_name(cell) for cell in cells]
+            if required_keys.issubset(column_keys):
+                return _Header(line_number, delimiter, column_keys)
+    if not first_line:
+        raise CsvError("the file is empty")
+    raise CsvError(
+        f"unknown header: expected the columns {', '.join(required_columns)}, "
+        f"but the file starts with {first_line[:MAX_QUOTED_LINE_LENGTH]!r}"
+    )
+
+
+def _read_rows(lines: Iterator[str], header: _Header, columns: Sequence[str]) -> Iterator[CsvRecord]:
+    column_indexes = {
+        column: header.column_keys.index(key)
+        for column in columns
+        if (key := _normalize_column_name(column)) in header.column_keys
+    }
+    min_cell_count = max(column_indexes.values()) + 1
+    column_count = len(header.column_keys)
+    # Without `strict`, an unclosed quote would silently merge the following rows into one cell.
+    reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
+    line_number = header.line_number + 1
+    try:
+        for raw_cells in reader:
+            cells = [cell.strip() for cell in raw_cells]
+            if any(cells) and not _is_repeated_header(cells, header):
+                values = dict.fromkeys(columns, "")
+                values.update((column, cells[i]) for column, i in column_indexes.items() if i < len(cells))
+                is_aligned = len(cells) >= min_cell_count and not any(cells[column_count:])
+                row_error = None if is_aligned else f"expected {column_count} cells, found {len(cells)}"
+                yield CsvRecord(line_number, values, row_error)
+            line_number = header.line_number + reader.line_num + 1
+    except csv.Error as error:
+        raise CsvError(f"line {line_number}: invalid CSV, check its quotation marks ({error})") from error
+
+
+def _is_repeated_header(cells: Sequence[str], header: _Header) -> bool:
+    return all(
+        _normalize_column_name(cell) == key for cell, key in zip(cells, header.column_keys, strict=False)
+    )
