@@ -18,6 +18,10 @@ class DownloadError(Exception):
     """The source could not be read. The message names the source and the cause."""
 
 
+class DocumentGoneError(DownloadError):
+    """The server answered that the document does not exist, as opposed to failing to serve it."""
+
+
 @dataclass(frozen=True)
 class Download:
     content: bytes
@@ -61,7 +65,9 @@ def download_url(
             "GET", url, headers=headers, timeout=timeout_seconds, follow_redirects=True
         ) as response:
             if not response.is_success:
-                raise DownloadError(f"{url} returned HTTP {response.status_code}")
+                is_gone = response.status_code in (httpx.codes.NOT_FOUND, httpx.codes.GONE)
+                error_type = DocumentGoneError if is_gone else DownloadError
+                raise error_type(f"{url} returned HTTP {response.status_code}")
             for chunk in response.iter_raw():
                 body.write(chunk)
                 _validate_size(url, body.tell(), max_size_bytes)
