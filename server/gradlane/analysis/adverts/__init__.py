@@ -1,0 +1,1 @@
+"""Reads facts from the fields and text of a job advert."""

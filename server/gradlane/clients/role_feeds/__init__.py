@@ -1,0 +1,1 @@
+"""Reads published job feeds into RawPosting records."""
