@@ -1,0 +1,13 @@
+"""The blueprints that `create_app` registers."""
+
+from gradlane.routes.accounts import blueprint as accounts_blueprint
+from gradlane.routes.auth import blueprint as auth_blueprint
+from gradlane.routes.health import blueprint as health_blueprint
+from gradlane.routes.usage import blueprint as usage_blueprint
+
+BLUEPRINTS = [
+    accounts_blueprint,
+    auth_blueprint,
+    health_blueprint,
+    usage_blueprint,
+]

@@ -1,0 +1,7 @@
+from typing import Literal
+
+from gradlane.schemas.base import ResponseSchema
+
+
+class HealthResponse(ResponseSchema):
+    status: Literal["ok"] = "ok"

@@ -1,0 +1,37 @@
+"""Configuration, read once from the environment. A field's variable is its name in upper case."""
+
+from typing import Annotated
+
+from flask import current_app
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# RFC 7518 requires an HS256 key of at least 256 bits.
+MIN_SECRET_KEY_LENGTH = 32
+
+Origin = Annotated[str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(frozen=True, env_ignore_empty=True, hide_input_in_errors=True)
+
+    secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_url: str
+
+    web_origin: Origin
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    ratelimit_enabled: bool = True
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_use_tls: bool = True
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_sender: str
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings
