@@ -1,0 +1,144 @@
+"""Puts positioned blocks in reading order by cutting the document at the gutters between columns.
+
+Geometry alone cannot tell a sidebar from a column of dates or labels, so a gutter counts only when
+the text on its two sides is independent; the usual evidence is a heading on each side.
+"""
+
+from collections.abc import Callable, Iterator
+from itertools import groupby
+from typing import NamedTuple
+
+from gradlane.analysis.cv.reading.blocks import TextBlock, find_first_section_index, merge_columns
+from gradlane.analysis.cv.reading.text import find_email, is_date_cell
+
+# Distances are in points.
+MIN_COLUMN_WIDTH = 50
+# A long word may run this far into the next column.
+OVERFLOW_TOLERANCE = 5
+ALIGNMENT_TOLERANCE = 2
+MIN_SIDEBAR_BLOCK_COUNT = 3
+MAX_SIDEBAR_DATE_SHARE = 0.2
+MAX_SIDEBAR_ALIGNED_SHARE = 0.5
+MIN_MAIN_COLUMN_CHARACTER_COUNT = 300
+# Newspaper columns are equally wide, give or take a ragged margin.
+MIN_FLOWING_WIDTH_RATIO = 0.8
+
+LineBuilder = Callable[[list[TextBlock]], list[TextBlock]]
+
+
+class ColumnSplit(NamedTuple):
+    above: list[TextBlock]
+    left: list[TextBlock]
+    right: list[TextBlock]
+    below: list[TextBlock]
+
+
+def has_heading(blocks: list[TextBlock]) -> bool:
+    return any(block.is_section_start for block in blocks)
+
+
+def count_characters(blocks: list[TextBlock]) -> int:
+    return sum(len(block.text) for block in blocks)
+
+
+def is_unheaded_sidebar(side: list[TextBlock], main: list[TextBlock]) -> bool:
+    main_character_count = count_characters(main)
+    if (
+        len(side) < MIN_SIDEBAR_BLOCK_COUNT
+        or main_character_count < max(MIN_MAIN_COLUMN_CHARACTER_COUNT, count_characters(side))
+        or sum(is_date_cell(block.text) for block in side) > len(side) * MAX_SIDEBAR_DATE_SHARE
+    ):
+        return False
+    if any(find_email(block.text) for block in side):
+        return True
+    baselines = {round(block.baseline / ALIGNMENT_TOLERANCE) for block in main}
+    aligned_count = sum(round(block.baseline / ALIGNMENT_TOLERANCE) in baselines for block in side)
+    return side[0].left < main[0].left and aligned_count < len(side) * MAX_SIDEBAR_ALIGNED_SHARE
+
+
+def are_independent(left: list[TextBlock], right: list[TextBlock]) -> bool:
+    if not left or not right:
+        return False
+    has_left_heading, has_right_heading = has_heading(left), has_heading(right)
+    if has_left_heading and has_right_heading:
+        return left[0].baseline <= right[-1].baseline and right[0].baseline <= left[-1].baseline
+    return is_unheaded_sidebar(right, left) if has_left_heading else is_unheaded_sidebar(left, right)
+
+
+def find_gutter_candidates(blocks: list[TextBlock]) -> list[int]:
+    """Return the x coordinates, from right to left, at which a right-hand column could start."""
+    min_x = min(block.left for block in blocks) + MIN_COLUMN_WIDTH
+    anchors = [block.left for block in blocks if block.is_section_start or "@" in block.text]
+    max_x = max(anchors, default=0)
+    return sorted({int(block.left) - 1 for block in blocks if min_x < block.left <= max_x}, reverse=True)
+
+
+def find_bands(blocks: list[TextBlock], x: int) -> Iterator[tuple[int, int]]:
+    """Yield the index ranges in which no block crosses `x`, leaving out the crossing blocks' rows."""
+    limit = x + OVERFLOW_TOLERANCE
+    crossing_indexes = [index for index, block in enumerate(blocks) if block.left < x and block.right > limit]
+    start = 0
+    for end in [*crossing_indexes, len(blocks)]:
+        if end - start > MIN_SIDEBAR_BLOCK_COUNT:
+            yield start, end
+        start = end + 1
+
+
+def find_column_split(blocks: list[TextBlock]) -> ColumnSplit | None:
+    """Return the split that covers the most blocks. `blocks` is ordered from top to bottom."""
+    bands = [(start, end, x) for x in find_gutter_candidates(blocks) for start, end in find_bands(blocks, x)]
+    bands.sort(key=lambda band: band[0] - band[1])
+    for start, end, x in bands:
+        band = blocks[start:end]
+        if not has_heading(band):
+            continue
+        left = [block for block in band if block.left < x]
+        right = [block for block in band if block.left >= x]
+        if are_independent(left, right):
+            return ColumnSplit(blocks[:start], left, right, blocks[end:])
+    return None
+
+
+def measure_width(blocks: list[TextBlock]) -> float:
+    return max(block.right for block in blocks) - min(block.left for block in blocks)
+
+
+def is_flowing(left: list[TextBlock], right: list[TextBlock]) -> bool:
+    """Return whether the left column's text runs on at the top of the right one, as in a newspaper."""
+    narrow_width, wide_width = sorted((measure_width(left), measure_width(right)))
+    if narrow_width < wide_width * MIN_FLOWING_WIDTH_RATIO or not has_heading(left):
+        return False
+    first_heading = left[find_first_section_index(left)]
+    lead = right[: find_first_section_index(right)]
+    return any(block.baseline > first_heading.baseline for block in lead) and all(
+        block.style.size <= first_heading.style.size and not find_email(block.text) for block in lead
+    )
+
+
+class ColumnOrderer:
+    def __init__(self, build_lines: LineBuilder) -> None:
+        self._build_lines = build_lines
+        self.has_columns = False
+
+    def order_blocks(self, blocks: list[TextBlock]) -> list[TextBlock]:
+        """Return logical lines in reading order. `blocks` is ordered from top to bottom."""
+        split = find_column_split(blocks) if blocks else None
+        if split is None:
+            return self._build_lines(blocks) if blocks else []
+        self.has_columns = True
+        return self.order_blocks(split.above) + self._order_columns(split) + self.order_blocks(split.below)
+
+    def _order_columns(self, split: ColumnSplit) -> list[TextBlock]:
+        left, right = self.order_blocks(split.left), self.order_blocks(split.right)
+        if is_flowing(split.left, split.right):
+            pages = groupby(
+                sorted(left + right, key=lambda line: line.page_index), lambda line: line.page_index
+            )
+            return [line for _, page in pages for line in page]
+        # The text below continues the column that reaches further down, so that column goes last.
+        is_left_continued = (
+            split.below
+            and not split.below[0].is_section_start
+            and split.left[-1].baseline > split.right[-1].baseline
+        )
+        return merge_columns(right, left) if is_left_continued else merge_columns(left, right)

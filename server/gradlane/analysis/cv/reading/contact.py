@@ -1,0 +1,81 @@
+"""Finds the candidate's name and contact details."""
+
+import re
+from collections.abc import Iterable, Sequence
+from urllib.parse import unquote
+
+import phonenumbers
+
+from gradlane.analysis.cv.document import Contact
+from gradlane.analysis.cv.reading.blocks import TextBlock
+from gradlane.analysis.cv.reading.phrases import load_phrases
+from gradlane.analysis.cv.reading.text import YEAR_PATTERN, find_email
+
+# A number without a country code is read as British, then as North American.
+PHONE_REGIONS = ("GB", "US")
+PHONE_PATTERN = re.compile(r"(?<![\w/.=-])(?P<prefix>\(?\+ ?|\()?\d(?:[ ().–-]{0,3}\d){8,14}(?![\w/@])")
+LINK_PATTERN = re.compile(
+    r"""(?:https?://|www\.)\S+
+    | (?P<bare_domain>[\w-]+(?:\.[\w-]+)*\.(?:com|org|net|io|dev|me|uk|co|ai))(?P<path>/\S*)?""",
+    re.VERBOSE,
+)
+SPACED_AT_SIGN_PATTERN = re.compile(r" ?(?:@|\[at\]|\(at\)) ?")
+NAME_PATTERN = re.compile(r"(?P<first_word>[^\W\d_][\w'’.-]*)(?P<other_words> [^\W\d_][\w'’.-]*){0,4}")
+NAME_SEPARATOR_PATTERN = re.compile(r"\s*[\t|,:•·(]\s*|\s[–—-]\s")
+MAX_LINK_COUNT = 10
+
+
+def is_phone_number(candidate: str) -> bool:
+    if len(YEAR_PATTERN.findall(candidate)) > 1:
+        return False
+    return any(phonenumbers.is_possible_number_string(candidate, region) for region in PHONE_REGIONS)
+
+
+def find_phone(text: str) -> str | None:
+    candidates = (match.group() for match in PHONE_PATTERN.finditer(text))
+    return next(filter(is_phone_number, candidates), None)
+
+
+def find_written_email(text: str) -> str | None:
+    return find_email(text) or find_email(SPACED_AT_SIGN_PATTERN.sub("@", text))
+
+
+def find_links(text: str) -> list[str]:
+    words = (word.strip("|,;()<>.") for word in text.split() if "." in word and "@" not in word)
+    return [word for word in words if LINK_PATTERN.fullmatch(word)]
+
+
+def filter_targets(link_targets: Iterable[str], scheme: str) -> str:
+    targets = (target for target in link_targets if target.lower().startswith(scheme))
+    return "\n".join(unquote(target[len(scheme) :]) for target in targets)
+
+
+def find_contact(contact_text: str, other_lines: Sequence[str], link_targets: Sequence[str]) -> Contact:
+    """Search `contact_text` first, then the link targets, then the rest of the document."""
+    email = (
+        find_written_email(contact_text)
+        or find_email(filter_targets(link_targets, "mailto:"))
+        or next(filter(None, map(find_email, other_lines)), None)
+    )
+    phone = (
+        find_phone(contact_text)
+        or find_phone(filter_targets(link_targets, "tel:"))
+        or find_phone("\n".join(other_lines))
+    )
+    written_links = find_links(contact_text)
+    web_targets = [
+        target
+        for target in link_targets
+        if target.startswith("http") and not any(link in target for link in written_links)
+    ]
+    return Contact(email, phone, tuple(dict.fromkeys(written_links + web_targets))[:MAX_LINK_COUNT])
+
+
+def find_name(lines: Sequence[TextBlock]) -> str | None:
+    """Return the largest text that is shaped like a name; the first wins a tie."""
+    document_titles = load_phrases().document_titles
+    for line in sorted(lines, key=lambda line: -line.style.size):
+        for part in NAME_SEPARATOR_PATTERN.split(line.text)[:2]:
+            if NAME_PATTERN.fullmatch(part) and part.lower() not in document_titles and part != "Name":
+                return part
+    return None

@@ -1,0 +1,35 @@
+"""Removes a cover letter that is attached before or after the CV."""
+
+from gradlane.analysis.cv.document import SectionName
+from gradlane.analysis.cv.reading.blocks import TextBlock
+from gradlane.analysis.cv.reading.heading_vocabulary import match_heading
+from gradlane.analysis.cv.reading.headings import MAX_HEADING_LENGTH
+from gradlane.analysis.cv.reading.phrases import load_phrases
+
+# The sign-off and the name under it.
+SIGNATURE_BLOCK_COUNT = 2
+
+
+def find_opening_index(blocks: list[TextBlock], openings: tuple[str, ...], start: int = 0) -> int | None:
+    for index in range(start, len(blocks)):
+        text = blocks[index].text
+        if len(text) <= MAX_HEADING_LENGTH and text.lower().startswith(openings):
+            return index
+    return None
+
+
+def has_history_heading(blocks: list[TextBlock]) -> bool:
+    titles = (block.text for block in blocks if len(block.text) <= MAX_HEADING_LENGTH)
+    return any({SectionName.EXPERIENCE, SectionName.EDUCATION} & set(match_heading(text)) for text in titles)
+
+
+def find_cover_letter(blocks: list[TextBlock]) -> list[TextBlock]:
+    """Return the letter's blocks: whole pages where it has them, otherwise salutation to signature."""
+    phrases = load_phrases()
+    start = find_opening_index(blocks, phrases.salutations)
+    end = None if start is None else find_opening_index(blocks, phrases.sign_offs, start)
+    if start is None or end is None:
+        return []
+    page_indexes = range(blocks[start].page_index, blocks[end].page_index + 1)
+    page_blocks = [block for block in blocks if block.page_index in page_indexes]
+    return blocks[start : end + SIGNATURE_BLOCK_COUNT] if has_history_heading(page_blocks) else page_blocks

@@ -1,0 +1,24 @@
+"""Namespaces and small helpers for WordprocessingML."""
+
+from lxml.etree import _Element
+
+Element = _Element
+
+W = "{http://schemas.openxmlformats.org/wordprocessingml/2006/main}"
+WP = "{http://schemas.openxmlformats.org/drawingml/2006/wordprocessingDrawing}"
+A = "{http://schemas.openxmlformats.org/drawingml/2006/main}"
+MC = "{http://schemas.openxmlformats.org/markup-compatibility/2006}"
+R = "{http://schemas.openxmlformats.org/officeDocument/2006/relationships}"
+
+EMUS_PER_POINT = 12_700
+
+
+def get_child_value(parent: Element | None, tag: str, attribute: str = "val") -> str | None:
+    child = None if parent is None else parent.find(W + tag)
+    return None if child is None else child.get(W + attribute)
+
+
+def parse_number(value: str | None, default: float = 0.0) -> float:
+    """Parse a decimal attribute. Word ignores a malformed value, and so does this."""
+    is_decimal = value is not None and value.removeprefix("-").replace(".", "", 1).isdecimal()
+    return float(value) if value and is_decimal else default

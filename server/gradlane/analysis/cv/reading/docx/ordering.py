@@ -1,0 +1,102 @@
+"""Flattens tables and text boxes into logical lines in reading order."""
+
+from collections.abc import Sequence
+from itertools import groupby
+
+from gradlane.analysis.cv.document import FormatRisk
+from gradlane.analysis.cv.reading.blocks import TextBlock, find_first_section_index, join_cells, merge_columns
+from gradlane.analysis.cv.reading.columns import ColumnOrderer, count_characters, has_heading
+from gradlane.analysis.cv.reading.docx.structure import Cell, Node, Table, TextBox, iterate_blocks
+
+# Above this share of the text, the boxes are the layout and the body only anchors them.
+MIN_BOX_LAYOUT_SHARE = 0.7
+# Boxes are often drawn wider than their text and overlap the next column.
+BOX_TEXT_WIDTH_SHARE = 0.6
+# Far less than a line, so that the lines of one box stay together when sorted from top to bottom.
+BOX_LINE_STEP = 0.01
+MAX_LABEL_CELL_LINE_COUNT = 3
+
+
+def has_cell_heading(rows: Sequence[Sequence[Cell]]) -> bool:
+    return any(block.is_section_start for row in rows for cell in row for block in iterate_blocks(cell.nodes))
+
+
+class NodeOrderer:
+    def __init__(self) -> None:
+        self.format_risks: set[FormatRisk] = set()
+        self._sidebar_lines: list[TextBlock] = []
+
+    def order_body(self, nodes: list[Node]) -> list[TextBlock]:
+        boxes = [node for node in nodes if isinstance(node, TextBox)]
+        box_character_count = count_characters(list(iterate_blocks(boxes)))
+        if box_character_count > count_characters(list(iterate_blocks(nodes))) * MIN_BOX_LAYOUT_SHARE:
+            body_nodes = [node for node in nodes if not isinstance(node, TextBox)]
+            lines = merge_columns(self._order_nodes(body_nodes), self._order_boxes(boxes))
+        else:
+            lines = self._order_nodes(nodes)
+        return lines + self._sidebar_lines
+
+    def _order_nodes(self, nodes: Sequence[Node]) -> list[TextBlock]:
+        lines: list[TextBlock] = []
+        for _, group in groupby(nodes, type):
+            siblings = list(group)
+            lines += self._order_anchored_boxes([node for node in siblings if isinstance(node, TextBox)])
+            for node in siblings:
+                if isinstance(node, Table):
+                    lines += self._order_rows(node.rows)
+                elif isinstance(node, TextBlock):
+                    lines.append(node)
+        return lines
+
+    def _order_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:
+        self.format_risks.add(FormatRisk.TEXT_BOXES)
+        lines = []
+        for box in boxes:
+            for index, line in enumerate(self._order_nodes(box.nodes)):
+                line.left, line.right = box.left, box.left + box.width * BOX_TEXT_WIDTH_SHARE
+                line.baseline = box.top + index * BOX_LINE_STEP + box.left * BOX_LINE_STEP
+                lines.append(line)
+        return ColumnOrderer(list).order_blocks(sorted(lines, key=lambda line: line.baseline))
+
+    def _order_anchored_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:
+        """Return the lines that belong at the anchor. Whole sections are read after the body."""
+        if not boxes:
+            return []
+        lines = self._order_boxes(boxes)
+        if not lines or lines[-1].is_section_start:
+            return lines
+        index = find_first_section_index(lines)
+        self._sidebar_lines += lines[index:]
+        return lines[:index]
+
+    def _order_rows(self, rows: list[list[Cell]]) -> list[TextBlock]:
+        """Read by column where both sides of a grid line have headings, otherwise by row."""
+        for boundary in sorted({cell.start_column for row in rows for cell in row[1:]}):
+            bands = [
+                (is_crossed, list(band))
+                for is_crossed, band in groupby(
+                    rows, lambda row: any(cell.start_column < boundary < cell.end_column for cell in row)
+                )
+            ]
+            for index, (is_crossed, band) in enumerate(bands):
+                left = [[cell for cell in row if cell.start_column < boundary] for row in band]
+                right = [[cell for cell in row if cell.start_column >= boundary] for row in band]
+                if not is_crossed and has_cell_heading(left) and has_cell_heading(right):
+                    self.format_risks.add(FormatRisk.COLUMNS)
+                    above = self._order_rows([row for _, band in bands[:index] for row in band])
+                    columns = merge_columns(self._order_rows(left), self._order_rows(right))
+                    return (
+                        above
+                        + columns
+                        + self._order_rows([row for _, band in bands[index + 1 :] for row in band])
+                    )
+        return [line for row in rows for line in self._order_row(row)]
+
+    def _order_row(self, row: list[Cell]) -> list[TextBlock]:
+        cells = list(filter(None, (self._order_nodes(cell.nodes) for cell in row)))
+        if len(cells) < 2:
+            return cells[0] if cells else []
+        self.format_risks.add(FormatRisk.TABLES)
+        if min(map(len, cells)) > MAX_LABEL_CELL_LINE_COUNT or any(has_heading(cell[1:]) for cell in cells):
+            return [line for cell in cells for line in cell]
+        return join_cells([cell[0] for cell in cells]) + [line for cell in cells for line in cell[1:]]

@@ -1,0 +1,101 @@
+"""Resolves formatting through Word's style inheritance."""
+
+import re
+from typing import NamedTuple
+
+from gradlane.analysis.cv.reading.blocks import calculate_gray_level
+from gradlane.analysis.cv.reading.docx.markup import Element, W, get_child_value, parse_number
+
+FALSE_VALUES = frozenset({"0", "false", "off"})
+HEX_COLOR_PATTERN = re.compile(r"[0-9A-Fa-f]{6}")
+NO_LIST_ID = "0"
+
+
+class Formatting(NamedTuple):
+    """The defaults are Word's. `heading_style` is the name of a heading paragraph style, or ""."""
+
+    size: float = 10.0
+    is_bold: bool = False
+    is_uppercase: bool = False
+    is_vanished: bool = False
+    gray_level: int | None = None
+    background_level: int | None = None
+    is_list_item: bool = False
+    heading_style: str = ""
+
+
+def parse_gray_level(color: str | None) -> int | None:
+    """Return None for "auto", which Word draws in a colour that contrasts with the background."""
+    if color and HEX_COLOR_PATTERN.fullmatch(color):
+        return calculate_gray_level(*bytes.fromhex(color))
+    return None
+
+
+def apply_shading(formatting: Formatting, properties: Element | None) -> Formatting:
+    background_level = parse_gray_level(get_child_value(properties, "shd", "fill"))
+    return formatting if background_level is None else formatting._replace(background_level=background_level)
+
+
+def apply_run_properties(formatting: Formatting, properties: Element | None) -> Formatting:
+    for child in () if properties is None else properties:
+        value = child.get(W + "val")
+        if child.tag == W + "sz":
+            formatting = formatting._replace(size=parse_number(value, 2 * formatting.size) / 2)
+        elif child.tag == W + "b":
+            formatting = formatting._replace(is_bold=value not in FALSE_VALUES)
+        elif child.tag == W + "caps":
+            formatting = formatting._replace(is_uppercase=value not in FALSE_VALUES)
+        elif child.tag == W + "vanish":
+            formatting = formatting._replace(is_vanished=value not in FALSE_VALUES)
+        elif child.tag == W + "color":
+            formatting = formatting._replace(gray_level=parse_gray_level(value))
+        elif child.tag == W + "highlight" and value not in ("white", "none"):
+            formatting = formatting._replace(background_level=0)
+    return apply_shading(formatting, properties)
+
+
+def apply_paragraph_properties(formatting: Formatting, properties: Element | None) -> Formatting:
+    list_id = None if properties is None else get_child_value(properties.find(W + "numPr"), "numId")
+    if list_id is not None:
+        formatting = formatting._replace(is_list_item=list_id != NO_LIST_ID)
+    return apply_shading(formatting, properties)
+
+
+class StyleSheet:
+    def __init__(self, root: Element) -> None:
+        self._styles = {style.get(W + "styleId"): style for style in root.iterfind(W + "style")}
+        default_style = root.find(f"{W}style[@{W}type='paragraph'][@{W}default='1']")
+        self._default_style_id = None if default_style is None else default_style.get(W + "styleId")
+        self.defaults = apply_run_properties(Formatting(), root.find(f"{W}docDefaults/{W}rPrDefault/{W}rPr"))
+
+    def _get_ancestry(self, style_id: str | None) -> list[Element]:
+        """Return the style and the styles that it is based on, root first."""
+        ancestry: list[Element] = []
+        while (style := self._styles.get(style_id)) is not None and style not in ancestry:
+            ancestry.insert(0, style)
+            style_id = get_child_value(style, "basedOn")
+        return ancestry
+
+    def _apply_style(self, formatting: Formatting, style_id: str | None) -> Formatting:
+        for style in self._get_ancestry(style_id):
+            formatting = apply_run_properties(formatting, style.find(W + "rPr"))
+            formatting = apply_paragraph_properties(formatting, style.find(W + "pPr"))
+            name = (get_child_value(style, "name") or "").lower()
+            if name.startswith("heading") and style.get(W + "type") == "paragraph":
+                formatting = formatting._replace(heading_style=name)
+        return formatting
+
+    def has_shading(self, style_id: str | None) -> bool:
+        return any(style.find(f".//{W}shd") is not None for style in self._get_ancestry(style_id))
+
+    def resolve_paragraph(self, paragraph: Element, inherited: Formatting) -> Formatting:
+        properties = paragraph.find(W + "pPr")
+        style_id = get_child_value(properties, "pStyle") or self._default_style_id
+        return apply_paragraph_properties(self._apply_style(inherited, style_id), properties)
+
+    def resolve_run(self, run: Element, paragraph_formatting: Formatting) -> Formatting:
+        properties = run.find(W + "rPr")
+        if properties is None:
+            return paragraph_formatting
+        formatting = self._apply_style(paragraph_formatting, get_child_value(properties, "rStyle"))
+        return apply_run_properties(formatting, properties)

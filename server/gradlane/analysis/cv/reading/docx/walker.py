@@ -1,0 +1,160 @@
+"""Walks WordprocessingML into nodes, with tracked changes read as accepted."""
+
+import math
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from gradlane.analysis.cv.reading.blocks import (
+    MIN_VISIBLE_CONTRAST,
+    MIN_VISIBLE_FONT_SIZE,
+    WHITE_GRAY_LEVEL,
+    TextBlock,
+    TextStyle,
+)
+from gradlane.analysis.cv.reading.docx.markup import MC, Element, W, get_child_value, parse_number
+from gradlane.analysis.cv.reading.docx.shapes import PAGE_MARGIN, locate_text_box
+from gradlane.analysis.cv.reading.docx.structure import Cell, Node, Table, TextBox
+from gradlane.analysis.cv.reading.docx.styles import Formatting, StyleSheet, apply_shading
+from gradlane.analysis.cv.reading.limits import check_character_count
+from gradlane.analysis.cv.reading.text import split_bullet
+
+# mc:Fallback repeats each text box for older readers.
+SKIPPED_TAGS = frozenset({W + "del", W + "moveFrom", W + "pPr", W + "rPr", W + "sdtPr", MC + "Fallback"})
+CHARACTERS_BY_TAG = {
+    W + "tab": "\t",
+    W + "ptab": "\t",
+    W + "br": "\n",
+    W + "cr": "\n",
+    W + "noBreakHyphen": "-",
+}
+CELL_SEPARATOR_PATTERN = re.compile(r"\s*\t\s*|\s{4,}")
+LINE_HEIGHT_EM = 1.25
+CHARACTERS_PER_LINE = 100
+
+
+@dataclass(slots=True)
+class PendingLine:
+    text: str = ""
+    formatting: Formatting | None = None
+
+
+def iterate_children(parent: Element, *tags: str) -> Iterator[Element]:
+    """Yield the nearest descendants with `tags`, looking through content controls, links and insertions."""
+    for child in parent:
+        if child.tag in tags:
+            yield child
+        elif child.tag not in SKIPPED_TAGS:
+            yield from iterate_children(child, *tags)
+
+
+def build_block(line: PendingLine, is_list_item: bool, page_index: int) -> TextBlock | None:
+    has_glyph, text = split_bullet(line.text.strip())
+    formatting = line.formatting
+    if not text or formatting is None:
+        return None
+    text = CELL_SEPARATOR_PATTERN.sub("\t", text)
+    is_bold = formatting.is_bold or bool(formatting.heading_style)
+    font = formatting.heading_style + ("caps" if formatting.is_uppercase else "")
+    style = TextStyle(formatting.size, is_bold, font, formatting.gray_level or 0)
+    return TextBlock(text, style, is_bullet=has_glyph or is_list_item, page_index=page_index)
+
+
+class DocumentWalker:
+    """`page_level` is the page's grey level, or None when shapes make the background unknown."""
+
+    def __init__(self, styles: StyleSheet, page_level: int | None) -> None:
+        self._styles = styles
+        self._page_level = page_level
+        self._character_count = 0
+        self._page_index = 0
+        self._paragraph_top = PAGE_MARGIN
+        self.hidden_texts: list[str] = []
+
+    def read_container(self, container: Element, inherited: Formatting) -> list[Node]:
+        nodes: list[Node] = []
+        for child in iterate_children(container, W + "p", W + "tbl"):
+            if child.tag == W + "p":
+                nodes += self._read_paragraph(child, inherited)
+            else:
+                nodes.append(self._read_table(child, inherited))
+        return nodes
+
+    def _read_table(self, table: Element, inherited: Formatting) -> Table:
+        properties = table.find(W + "tblPr")
+        inherited = apply_shading(inherited, properties)
+        if self._styles.has_shading(get_child_value(properties, "tblStyle")):
+            inherited = inherited._replace(background_level=WHITE_GRAY_LEVEL // 2)
+        rows = []
+        for row in iterate_children(table, W + "tr"):
+            column = int(parse_number(get_child_value(row.find(W + "trPr"), "gridBefore")))
+            cells = []
+            for cell in iterate_children(row, W + "tc"):
+                cell_properties = cell.find(W + "tcPr")
+                span = int(parse_number(get_child_value(cell_properties, "gridSpan"), default=1))
+                nodes = self.read_container(cell, apply_shading(inherited, cell_properties))
+                if nodes:
+                    cells.append(Cell(column, column + span, nodes))
+                column += span
+            rows.append(cells)
+        return Table(rows)
+
+    def _is_hidden(self, formatting: Formatting) -> bool:
+        if formatting.is_vanished or formatting.size < MIN_VISIBLE_FONT_SIZE:
+            return True
+        background_level = (
+            self._page_level if formatting.background_level is None else formatting.background_level
+        )
+        if formatting.gray_level is None or background_level is None:
+            return False
+        return abs(formatting.gray_level - background_level) < MIN_VISIBLE_CONTRAST
+
+    def _start_page(self) -> None:
+        self._page_index += 1
+        self._paragraph_top = PAGE_MARGIN
+
+    def _read_run_text(self, run: Element) -> str:
+        text = "".join(
+            child.text or "" if child.tag == W + "t" else CHARACTERS_BY_TAG.get(str(child.tag), "")
+            for child in run
+        )
+        self._character_count += len(text)
+        check_character_count(self._character_count)
+        return text
+
+    def _read_text_boxes(self, run: Element) -> Iterator[TextBox]:
+        for content in iterate_children(run, W + "txbxContent"):
+            paragraph_top = self._paragraph_top
+            frame = locate_text_box(content, self._page_index, paragraph_top)
+            if nodes := self.read_container(content, self._styles.defaults):
+                yield TextBox(*frame, nodes)
+            self._paragraph_top = paragraph_top
+
+    def _read_paragraph(self, paragraph: Element, inherited: Formatting) -> list[Node]:
+        paragraph_formatting = self._styles.resolve_paragraph(paragraph, inherited)
+        if paragraph.find(f"{W}pPr/{W}pageBreakBefore") is not None:
+            self._start_page()
+        nodes: list[Node] = []
+        lines = [PendingLine()]
+        for run in iterate_children(paragraph, W + "r"):
+            nodes += self._read_text_boxes(run)
+            text = self._read_run_text(run)
+            formatting = self._styles.resolve_run(run, paragraph_formatting)
+            if text.strip() and self._is_hidden(formatting):
+                self.hidden_texts.append(text)
+                continue
+            for index, piece in enumerate(text.split("\n")):
+                if index > 0:
+                    lines.append(PendingLine())
+                lines[-1].text += piece
+                if lines[-1].formatting is None and any(map(str.isalnum, piece)):
+                    lines[-1].formatting = formatting
+        for index, line in enumerate(lines):
+            is_list_item = paragraph_formatting.is_list_item and index == 0
+            if block := build_block(line, is_list_item, self._page_index):
+                nodes.append(block)
+            line_count = math.ceil(len(line.text) / CHARACTERS_PER_LINE) or 1
+            self._paragraph_top += line_count * paragraph_formatting.size * LINE_HEIGHT_EM
+        if paragraph.find(f"{W}r/{W}br[@{W}type='page']") is not None:
+            self._start_page()
+        return nodes

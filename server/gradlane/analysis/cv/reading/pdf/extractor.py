@@ -1,0 +1,122 @@
+"""Extracts a PDF's logical lines in reading order."""
+
+from contextlib import closing
+from functools import partial
+
+import pypdfium2
+import pypdfium2.raw as pdfium
+
+from gradlane.analysis.cv.document import FormatRisk
+from gradlane.analysis.cv.reading.blocks import ExtractedDocument, TextBlock
+from gradlane.analysis.cv.reading.columns import ColumnOrderer
+from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
+from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
+from gradlane.analysis.cv.reading.headings import mark_headings
+from gradlane.analysis.cv.reading.limits import check_character_count, check_page_count
+from gradlane.analysis.cv.reading.pdf.attachments import has_photo, read_link_targets
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader
+from gradlane.analysis.cv.reading.pdf.margins import split_margins
+from gradlane.analysis.cv.reading.pdf.paragraphs import build_lines
+from gradlane.analysis.cv.reading.pdf.rows import merge_runs, merge_wrapped_headings
+from gradlane.analysis.cv.reading.pdf.runs import read_runs
+from gradlane.analysis.cv.reading.pdf.visibility import find_hidden_blocks
+from gradlane.analysis.cv.reading.phrases import load_phrases
+from gradlane.analysis.cv.reading.text import clean_text
+
+# Pages are stacked one line apart, so that columns and wrapped bullets continue across them.
+PAGE_SPACING = 14
+# Templates hide a few words for their own ends, such as icon names and spacers.
+MIN_HIDDEN_WORD_COUNT = 3
+
+
+def read_page(
+    page: pypdfium2.PdfPage, text_page: pypdfium2.PdfTextPage
+) -> tuple[list[TextBlock], list[TextBlock]]:
+    """Return the page's visible blocks from top to bottom, and its hidden runs."""
+    runs = read_runs(CharacterReader(text_page))
+    # A searchable scan has only unpainted text, laid over the picture of the same words.
+    is_searchable_scan = not any(run.is_painted for run in runs)
+    blocks = [run.block for run in runs if run.is_painted or is_searchable_scan]
+    hidden_blocks = find_hidden_blocks(page, blocks)
+    hidden_ids = set(map(id, hidden_blocks))
+    hidden_blocks += [run.block for run in runs if not run.is_painted and not is_searchable_scan]
+    return merge_runs([block for block in blocks if id(block) not in hidden_ids]), hidden_blocks
+
+
+def stack_pages(pages: list[list[TextBlock]]) -> list[TextBlock]:
+    blocks: list[TextBlock] = []
+    for page in pages:
+        offset = blocks[-1].baseline + PAGE_SPACING - page[0].baseline if blocks else 0
+        for block in page:
+            block.baseline += offset
+        blocks += page
+    return blocks
+
+
+def is_hyphenated(pdf: pypdfium2.PdfDocument) -> bool:
+    producer = f"{pdf.get_metadata_value('Producer')} {pdf.get_metadata_value('Creator')}".lower()
+    return any(name in producer for name in load_phrases().hyphenating_producers)
+
+
+def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[list[TextBlock]]:
+    """Return the blocks of each page that has text, and record everything else on `document`."""
+    pages = []
+    hidden_words: list[str] = []
+    character_count = 0
+    for page_index in range(len(pdf)):
+        with closing(pdf[page_index]) as page, closing(page.get_textpage()) as text_page:
+            character_count += text_page.count_chars()
+            check_character_count(character_count)
+            blocks, hidden_blocks = read_page(page, text_page)
+            document.link_targets += read_link_targets(pdf, page)
+            if page_index == 0 and has_photo(page):
+                document.format_risks.add(FormatRisk.PHOTO)
+        for block in blocks:
+            block.page_index = page_index
+            block.text = clean_text(block.text)
+        hidden_words += [word for block in hidden_blocks for word in clean_text(block.text).split()]
+        if blocks:
+            pages.append(blocks)
+    if sum(word[0].isalpha() and len(word) > 1 for word in hidden_words) >= MIN_HIDDEN_WORD_COUNT:
+        document.hidden_text = " ".join(hidden_words)
+    return pages
+
+
+def remove_cover_letter(pages: list[list[TextBlock]], document: ExtractedDocument) -> list[list[TextBlock]]:
+    letter_ids = set(map(id, find_cover_letter([block for page in pages for block in page])))
+    if not letter_ids:
+        return pages
+    cv_pages = list(
+        filter(None, ([block for block in page if id(block) not in letter_ids] for page in pages))
+    )
+    if not cv_pages:
+        raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
+    document.format_risks.add(FormatRisk.COVER_LETTER)
+    document.page_count = len(cv_pages)
+    return cv_pages
+
+
+def read_document(pdf: pypdfium2.PdfDocument) -> ExtractedDocument:
+    check_page_count(len(pdf))
+    document = ExtractedDocument(lines=[], page_count=len(pdf))
+    pages = read_pages(pdf, document)
+    if not pages:
+        return document
+    pages, document.margin_lines = split_margins(remove_cover_letter(pages, document))
+    blocks = merge_wrapped_headings(stack_pages(pages)) if pages else []
+    mark_headings(blocks)
+    orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated(pdf)))
+    document.lines = orderer.order_blocks(blocks)
+    if orderer.has_columns:
+        document.format_risks.add(FormatRisk.COLUMNS)
+    return document
+
+
+def extract_pdf(content: bytes) -> ExtractedDocument:
+    try:
+        with closing(pypdfium2.PdfDocument(content)) as pdf:
+            return read_document(pdf)
+    except pypdfium2.PdfiumError as error:
+        is_encrypted = error.err_code in (pdfium.FPDF_ERR_PASSWORD, pdfium.FPDF_ERR_SECURITY)
+        failure = ReadFailure.PASSWORD_PROTECTED if is_encrypted else ReadFailure.DAMAGED
+        raise CvReadError(failure, f"PDFium failed with err_code={error.err_code}") from error

@@ -1,0 +1,97 @@
+"""Groups runs into rows, and repairs text that the PDF stored in pieces."""
+
+from operator import attrgetter
+
+from gradlane.analysis.cv.reading.blocks import TextBlock
+from gradlane.analysis.cv.reading.heading_vocabulary import match_heading
+from gradlane.analysis.cv.reading.headings import find_body_style
+from gradlane.analysis.cv.reading.pdf.runs import BASELINE_TOLERANCE_EM, MAX_WORD_GAP_EM, MIN_WORD_GAP_EM
+from gradlane.analysis.cv.reading.text import split_bullet
+
+MAX_BULLET_GAP_EM = 3.5
+MAX_HEADING_LEADING_EM = 1.7
+MAX_HEADING_PIECE_LENGTH = 32
+
+
+def group_rows(blocks: list[TextBlock]) -> list[list[TextBlock]]:
+    """Return the rows from top to bottom, each from left to right."""
+    rows: list[list[TextBlock]] = []
+    for block in sorted(blocks, key=attrgetter("baseline")):
+        if rows and block.baseline - rows[-1][0].baseline <= block.style.size * BASELINE_TOLERANCE_EM:
+            rows[-1].append(block)
+        else:
+            rows.append([block])
+    for row in rows:
+        row.sort(key=attrgetter("left"))
+    return rows
+
+
+def merge_row(row: list[TextBlock]) -> list[TextBlock]:
+    """Merge touching runs, drop overprinted copies, and turn bullet glyphs into `is_bullet`."""
+    blocks: list[TextBlock] = []
+    bullet: TextBlock | None = None
+    for run in row:
+        previous = blocks[-1] if blocks else None
+        if previous:
+            gap_em = (run.left - previous.right) / min(run.style.size, previous.style.size)
+            if gap_em < 0 and run.text == previous.text:
+                continue
+            if -MAX_WORD_GAP_EM < gap_em <= MAX_WORD_GAP_EM and not bullet:
+                separator = " " if gap_em > MIN_WORD_GAP_EM else ""
+                previous.text += separator + run.text
+                previous.right = run.right
+                continue
+        is_bullet, text = split_bullet(run.text)
+        if not text:
+            bullet = run if is_bullet else None
+            continue
+        follows_bullet = bullet is not None and run.left - bullet.right < run.style.size * MAX_BULLET_GAP_EM
+        run.text, run.is_bullet, bullet = text, is_bullet or follows_bullet, None
+        blocks.append(run)
+    return blocks
+
+
+def merge_runs(runs: list[TextBlock]) -> list[TextBlock]:
+    return [block for row in group_rows(runs) for block in merge_row(row)]
+
+
+def is_next_heading_piece(first: TextBlock, second: TextBlock) -> bool:
+    size = first.style.size
+    if abs(second.baseline - first.baseline) <= size * BASELINE_TOLERANCE_EM:
+        return 0 < second.left - first.right < 2 * size * MAX_WORD_GAP_EM
+    return second.left < first.right and first.left < second.right
+
+
+def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
+    """Join a heading that wraps in a narrow column, such as "Work" above "Experience"."""
+    body_style = find_body_style(blocks)
+    pieces = [
+        block
+        for block in blocks
+        if len(block.text) <= MAX_HEADING_PIECE_LENGTH and (block.style != body_style or block.text.isupper())
+    ]
+    merged_ids = set()
+    for index in reversed(range(len(pieces))):
+        first = pieces[index]
+        for second in pieces[index + 1 : index + 4]:
+            if (
+                second.style.size == first.style.size
+                and second.baseline - first.baseline < first.style.size * MAX_HEADING_LEADING_EM
+                and second.text.isupper() == first.text.isupper()
+                and second.style.is_bold == first.style.is_bold
+                and id(second) not in merged_ids
+                and is_next_heading_piece(first, second)
+                and is_wrapped_heading(first.text, second.text)
+            ):
+                first.text = f"{first.text.removesuffix('-')} {second.text}"
+                first.left, first.right = min(first.left, second.left), max(first.right, second.right)
+                merged_ids.add(id(second))
+                break
+    return [block for block in blocks if id(block) not in merged_ids]
+
+
+def is_wrapped_heading(first_text: str, second_text: str) -> bool:
+    """Two stacked headings, such as "Skills" above "Languages", are not one wrapped heading."""
+    kinds = match_heading(f"{first_text} {second_text}")
+    first_kinds = match_heading(first_text)
+    return bool(kinds) and (not first_kinds or kinds[0] == first_kinds[0] or first_text.isupper())
