@@ -1,0 +1,11 @@
+"""Settings for the API processes: `gunicorn gradlane.wsgi:app`. GUNICORN_CMD_ARGS overrides them."""
+
+import os
+
+bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_class = "gthread"
+# Below the default DATABASE_POOL_SIZE, so that no request waits for a connection.
+threads = 8
+# Longer than the 60 s for which proxies commonly keep an idle upstream connection.
+keepalive = 75
