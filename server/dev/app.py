@@ -7,13 +7,19 @@ from flask_migrate import upgrade
 
 import gradlane.app
 from dev.database import create_database_if_missing
+from dev.fake_store import FakeReceiptVerifier
 from dev.settings import DevSettings
 from gradlane.dependencies import Dependencies, build_dependencies
 
 
 def build_dev_dependencies(settings: DevSettings) -> Dependencies:
     # Expo serves the web version from localhost and from this machine's LAN address.
-    return replace(build_dependencies(settings), allowed_origin="*", redis_url=None)
+    return replace(
+        build_dependencies(settings),
+        allowed_origin="*",
+        receipt_verifier=FakeReceiptVerifier(),
+        redis_url=None,
+    )
 
 
 def create_app(settings: DevSettings | None = None) -> APIFlask:

@@ -3,7 +3,7 @@
 Werkzeug's own server closes the connection after each response, which gunicorn does not.
 """
 
-from wsgiref.types import WSGIApplication
+from collections.abc import Callable, Iterable
 
 from gunicorn.app.base import BaseApplication
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
@@ -40,7 +40,7 @@ class DevServer(BaseApplication):
         for name, value in options.items():
             self.cfg.set(name, value)
 
-    def load(self) -> WSGIApplication:
+    def load(self) -> Callable[..., Iterable[bytes]]:
         mail_sink = MailSink()
         mail_sink.controller.start()
         app = create_app(self.settings.model_copy(update={"smtp_port": mail_sink.port}))

@@ -8,6 +8,7 @@ from flask import Flask, Response
 from flask.json.provider import DefaultJSONProvider
 from flask_cors import CORS
 from flask_migrate import Migrate
+from jwt import Key
 from pydantic_core import from_json
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -40,7 +41,10 @@ class StrictJsonProvider(DefaultJSONProvider):
 
 def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     app = APIFlask("gradlane", title="Gradlane API", version="1.0.0", enable_openapi=False)
-    app.config.update(SECRET_KEY=settings.secret_key.get_secret_value(), MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
+    secret_key = settings.secret_key.get_secret_value()
+    app.config.update(
+        SECRET_KEY=secret_key, JWT_SECRET_KEY=Key.from_secret(secret_key), MAX_CONTENT_LENGTH=MAX_BODY_BYTES
+    )
     app.extensions.update(settings=settings, dependencies=dependencies)
     app.json = StrictJsonProvider(app)
 

@@ -13,6 +13,7 @@ PUBLIC_ENDPOINTS = frozenset(
         "auth.reset_password",
         "auth.sign_up",
         "auth.verify_email",
+        "billing.receive_notification",
         "health.get_health",
     }
 )

@@ -1,9 +1,9 @@
 """Configuration, read once from the environment. A field's variable is its name in upper case."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, FilePath, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # RFC 7518 requires an HS256 key of at least 256 bits.
@@ -23,6 +23,10 @@ class Settings(BaseSettings):
     web_origin: Origin
     trusted_proxy_count: int = Field(default=0, ge=0)
     ratelimit_enabled: bool = True
+
+    app_store_root_certificate: FilePath | None = None
+    app_store_bundle_id: str = "app.gradlane"
+    app_store_environment: Literal["Production", "Sandbox"] = "Production"
 
     smtp_host: str
     smtp_port: int = 587

@@ -2,12 +2,14 @@
 
 from gradlane.routes.accounts import blueprint as accounts_blueprint
 from gradlane.routes.auth import blueprint as auth_blueprint
+from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
 
 BLUEPRINTS = [
     accounts_blueprint,
     auth_blueprint,
+    billing_blueprint,
     health_blueprint,
     usage_blueprint,
 ]

@@ -89,3 +89,9 @@ class UserResponse(ResponseSchema):
 class LoginResponse(ResponseSchema):
     token: str
     user: UserResponse
+
+
+class ExportResponse(ResponseSchema):
+    exported_at: datetime
+    user: UserResponse
+    records: dict[str, list[dict[str, object]]] = Field(description="The user's rows, by table.")

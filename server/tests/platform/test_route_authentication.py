@@ -38,4 +38,5 @@ def test_public_routes_are_exactly_the_expected_ones(app):
         "POST /auth/reset-password",
         "POST /auth/signup",
         "POST /auth/verify",
+        "POST /billing/notifications",
     }
