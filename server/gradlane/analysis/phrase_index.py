@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
+from itertools import islice
 from typing import Generic, NamedTuple, TypeVar
 
 ValueT = TypeVar("ValueT")
@@ -36,10 +37,10 @@ def split_lowercase_tokens(text: str) -> list[str]:
     return split_tokens(text.replace("İ", "I").lower())
 
 
-def get_character_span(text: str, match: PhraseMatch[ValueT]) -> tuple[int, int]:
-    """Convert the token indexes of `match` to character offsets in `text`."""
-    spans = [token.span() for token in TOKEN_PATTERN.finditer(text)]
-    return spans[match.start][0], spans[match.end - 1][1]
+def get_character_span(text: str, start: int, end: int) -> tuple[int, int]:
+    """Return the character offsets in `text` of its tokens from index `start` up to `end`."""
+    tokens = list(islice(TOKEN_PATTERN.finditer(text), start, end))
+    return tokens[0].start(), tokens[-1].end()
 
 
 class PhraseIndex(Generic[ValueT]):

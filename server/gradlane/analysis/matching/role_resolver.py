@@ -30,7 +30,7 @@ class _Title(NamedTuple):
 @lru_cache(maxsize=TITLE_CACHE_SIZE)
 def resolve_role(text: str) -> RoleProfile | None:
     """Return the profile that `text` names, or None. Level words and typing errors are tolerated."""
-    words = _split_title_words(text)
+    words = split_title_words(text)
     title = _find_title(words)
     if title is None or not title.is_job_title:
         title = _find_title(_remove_ignored_words([_correct_word(word) for word in words])) or title
@@ -39,6 +39,12 @@ def resolve_role(text: str) -> RoleProfile | None:
 
 def resolve_role_or_general(text: str) -> RoleProfile:
     return resolve_role(text) or load_role_profiles()[GENERAL_ROLE_ID]
+
+
+def find_mentioned_role_ids(text: str) -> set[str]:
+    """Return the ids of the profiles whose titles or keywords appear in `text`, spelt correctly."""
+    matches = _build_title_index().find_matches(split_title_words(text))
+    return {match.value.profile.id for match in matches if match.value.profile}
 
 
 def _find_title(words: list[str]) -> _Title | None:
@@ -51,7 +57,8 @@ def _find_title(words: list[str]) -> _Title | None:
     return max(matches, key=lambda match: (match.end - match.start, match.value.is_job_title)).value
 
 
-def _split_title_words(text: str) -> list[str]:
+def split_title_words(text: str) -> list[str]:
+    """Return the words of `text` in one spelling, without level words such as "graduate"."""
     spellings = load_matching_terms().title_word_spellings
     words = " ".join(spellings.get(word, word) for word in TITLE_WORD_PATTERN.findall(text.lower()))
     return _remove_ignored_words(split_lowercase_tokens(words))
@@ -79,7 +86,7 @@ def _list_titles() -> list[tuple[str, _Title]]:
     for profile in load_role_profiles().values():
         titles += [(title, _Title(profile, True)) for title in (profile.title, *profile.synonyms)]
         titles += [(keyword, _Title(profile, False)) for keyword in profile.keywords]
-    return [(" ".join(words), value) for title, value in titles if (words := _split_title_words(title))]
+    return [(" ".join(words), value) for title, value in titles if (words := split_title_words(title))]
 
 
 @cache

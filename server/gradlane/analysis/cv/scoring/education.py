@@ -1,0 +1,65 @@
+"""Finds the degree and its particulars in an Education section."""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+from gradlane.analysis.cv.document import CvLine
+from gradlane.analysis.cv.scoring.terms import EducationTerm, build_education_index
+from gradlane.analysis.phrase_index import get_character_span
+from gradlane.analysis.writing.statements import Statement, parse_statement
+
+SUBJECT_PATTERN = re.compile(
+    r"""
+    (?: \s* \(?Hons\)? )? (?: \s+of\s+[A-Z][a-z]+ )? (?: \s+in )? \s+    # the rest of the award
+    (?P<subject> [A-Z][a-z]+ (?: [ ] (?:and[ ]|&[ ])? (?!University|First|Upper|Lower)[A-Z][a-z]+ )* )
+    """,
+    re.VERBOSE,
+)
+# A line that names a degree without its award: "Business degree".
+DEGREE_WORD = "degree"
+
+
+@dataclass(frozen=True, slots=True)
+class Education:
+    lines: Sequence[Statement]
+    # The first line in which each kind of term appears.
+    lines_by_term: Mapping[EducationTerm, Statement]
+    degree_line: Statement | None
+    subject: str | None
+
+
+def parse_education(cv_lines: Sequence[CvLine]) -> Education:
+    lines = [parse_statement(line.text) for line in cv_lines]
+    lines_by_term: dict[EducationTerm, Statement] = {}
+    subject = None
+    # "I had to do a dissertation" tells the reader nothing, so narrative earns no credit.
+    for line in (line for line in lines if not is_narrative(line)):
+        for match in build_education_index().find_matches(line.tokens):
+            if EducationTerm.DEGREE_TITLE in match.value and EducationTerm.DEGREE_TITLE not in lines_by_term:
+                _, title_end = get_character_span(line.text, match.start, match.end)
+                subject_match = SUBJECT_PATTERN.match(line.text, title_end)
+                subject = subject_match["subject"] if subject_match else None
+            for term in match.value:
+                lines_by_term.setdefault(term, line)
+    return Education(lines, lines_by_term, _find_degree_line(lines, lines_by_term), subject)
+
+
+def is_narrative(line: Statement) -> bool:
+    return "i" in line.tokens and ("I " in line.text or line.is_first_person) and not line.has_quantity
+
+
+def describe_graduate(education: Education) -> str:
+    status = "student" if EducationTerm.IN_PROGRESS in education.lines_by_term else "graduate"
+    return f"{education.subject or '[Your subject]'} {status}"
+
+
+def _find_degree_line(
+    lines: Sequence[Statement], lines_by_term: Mapping[EducationTerm, Statement]
+) -> Statement | None:
+    return (
+        lines_by_term.get(EducationTerm.DEGREE_TITLE)
+        or next((line for line in lines if DEGREE_WORD in line.tokens and not is_narrative(line)), None)
+        or next((line for line in lines if "university" in line.tokens and not is_narrative(line)), None)
+        or next(iter(lines), None)
+    )

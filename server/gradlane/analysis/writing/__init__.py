@@ -1,0 +1,1 @@
+"""Checks and rewrites that CV scoring and the profile optimiser share."""

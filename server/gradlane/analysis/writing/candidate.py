@@ -1,0 +1,89 @@
+"""What a document shows about its author and target role, and sentences built from only those facts."""
+
+from collections.abc import Iterable, Sequence, Set
+from dataclasses import dataclass
+
+from gradlane.analysis.matching.role_profiles import GENERAL_ROLE_ID, RoleProfile
+from gradlane.analysis.matching.role_resolver import resolve_role_or_general
+from gradlane.analysis.matching.skills import SkillKind, load_skills
+from gradlane.analysis.writing.rewrites import get_first_sentence, rewrite_as_action
+from gradlane.analysis.writing.statements import Statement
+
+# More than three skills in one sentence read as a list.
+SENTENCE_SKILL_COUNT = 3
+
+
+@dataclass(frozen=True, slots=True)
+class TargetRole:
+    # The user's words, in the case that they take inside a sentence.
+    name: str
+    profile: RoleProfile
+
+    @property
+    def is_known(self) -> bool:
+        return self.profile.id != GENERAL_ROLE_ID
+
+    @property
+    def skills(self) -> tuple[str, ...]:
+        return self.profile.core_skills + self.profile.supporting_skills
+
+    def select_skills(self, names: Set[str]) -> list[str]:
+        """Return the role's skills that are among `names`, most important first."""
+        return [name for name in self.skills if name in names]
+
+
+@dataclass(frozen=True, slots=True)
+class Candidate:
+    role: TargetRole
+    # Skills mentioned anywhere, and those shown in use by a sentence. Both include implied skills.
+    skills: Set[str]
+    evidenced_skills: Set[str]
+    bullets: Sequence[Statement]
+    # "Economics graduate", or a prompt for it.
+    description: str = "[Your subject] graduate"
+
+
+def resolve_target_role(text: str) -> TargetRole:
+    words = [word.lower() if word.istitle() else word for word in text.split()]
+    return TargetRole(" ".join(words) or "graduate", resolve_role_or_general(text))
+
+
+def write_summary(candidate: Candidate) -> str:
+    return f"{write_introduction(candidate)} {write_best_result(candidate)} {write_aim(candidate.role)}"
+
+
+def write_introduction(candidate: Candidate) -> str:
+    names = select_specific_skills(candidate.role.select_skills(candidate.skills))
+    skills = join_skills(names[:SENTENCE_SKILL_COUNT]) or "[two skills that the role needs]"
+    return f"{candidate.description} with skills in {skills}, gained through [job, placement or project]."
+
+
+def write_best_result(candidate: Candidate) -> str:
+    """Return the user's own strongest bullet as a sentence, or a prompt for one."""
+    for bullet in candidate.bullets:
+        if bullet.has_action_verb and bullet.has_outcome and bullet.has_quantity:
+            sentence = get_first_sentence(bullet)
+            if sentence.has_outcome:
+                clause = rewrite_as_action(sentence)
+                return f"I {clause[0].lower()}{clause[1:]}."
+    return "At [employer or project], I [your best result, with a number]."
+
+
+def write_aim(role: TargetRole) -> str:
+    return f"Now looking for {role.name} roles in [sector or type of employer]."
+
+
+def select_specific_skills(names: Iterable[str]) -> list[str]:
+    skills = load_skills()
+    return [name for name in names if not skills[name].is_transferable]
+
+
+def format_skill(name: str) -> str:
+    """Return the skill's name as it is written inside a sentence."""
+    is_proper_noun = load_skills()[name].kind in (SkillKind.TOOL, SkillKind.LANGUAGE)
+    return name if is_proper_noun or not name[1].islower() else name[0].lower() + name[1:]
+
+
+def join_skills(names: Sequence[str]) -> str:
+    words = [format_skill(name) for name in names]
+    return " and ".join(filter(None, (", ".join(words[:-1]), *words[-1:])))

@@ -1,0 +1,92 @@
+"""Turns what the checks find into a score and ranked fixes."""
+
+import math
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
+from functools import cache
+
+from gradlane.content.loader import ContentModel, load_content
+
+FULL_SCORE = 100
+MAX_IMPACT = 10
+
+
+@dataclass(frozen=True, slots=True)
+class Finding:
+    """One check's result. Repeats of a fault make one finding, which quotes the clearest of them."""
+
+    check_id: str
+    rewrite: str
+    quote: str | None = None
+    # A substring of `quote`.
+    highlight: str | None = None
+    skills: tuple[str, ...] = ()
+    # The share of the check's penalty that applies, above 0 and at most 1.
+    severity: float = 1.0
+    occurrence_count: int = 1
+
+
+@dataclass(frozen=True, slots=True)
+class Fix:
+    # Identifies the same fault in a later scan.
+    key: str
+    text: str
+    reason: str
+    rewrite: str
+    quote: str | None
+    highlight: str | None
+    skills: tuple[str, ...]
+    occurrence_count: int
+    # What the fault costs, in points of the overall score.
+    points: float
+
+    @property
+    def impact(self) -> int:
+        return min(max(math.ceil(self.points), 1), MAX_IMPACT)
+
+
+class Advice(ContentModel):
+    title: str
+    reason: str
+
+
+@cache
+def load_advice() -> Mapping[str, Advice]:
+    return load_content("writing/advice.yaml", dict[str, Advice])
+
+
+def calculate_shortfall(actual: float, expected: float) -> float:
+    """Return the severity of having `actual` where `expected` is needed: 0 if met, 1 if `actual` is 0."""
+    return max(1 - actual / expected, 0)
+
+
+def calculate_score(findings: Iterable[Finding], penalties: Mapping[str, int]) -> int:
+    """Return 0–100. Findings only subtract, so removing one cannot lower the score."""
+    penalty = math.fsum(penalties[finding.check_id] * finding.severity for finding in findings)
+    return max(round(FULL_SCORE - penalty), 0)
+
+
+def build_fixes(
+    findings: Iterable[Finding], penalties: Mapping[str, int], *, part_name: str, weight: int, role_name: str
+) -> tuple[Fix, ...]:
+    """Return the fixes for a part that is worth `weight` points of the overall score, costliest first."""
+    fixes = []
+    for finding in findings:
+        advice = load_advice()[finding.check_id]
+        reason = advice.reason.format(role=role_name)
+        if finding.occurrence_count > 1:
+            reason += f" We found {finding.occurrence_count} like this."
+        fixes.append(
+            Fix(
+                key=f"{part_name}.{finding.check_id}",
+                text=advice.title,
+                reason=reason,
+                rewrite=finding.rewrite,
+                quote=finding.quote,
+                highlight=finding.highlight,
+                skills=finding.skills,
+                occurrence_count=finding.occurrence_count,
+                points=round(penalties[finding.check_id] * finding.severity * weight / FULL_SCORE, 2),
+            )
+        )
+    return tuple(sorted(fixes, key=lambda fix: -fix.points))

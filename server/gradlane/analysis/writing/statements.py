@@ -1,0 +1,143 @@
+"""Analyses one bullet, sentence or paragraph once, for every check to read."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, split_lowercase_tokens
+from gradlane.analysis.writing.lexicon import Lexicon, Phrase, PhraseKind, WeakOpening, load_lexicon
+
+YEAR_PATTERN = re.compile(r"\b(?:19[6-9]|20[0-4])\d\b")
+SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[a-z0-9)%]{2}[.!?])\s+(?=[A-Z])")
+
+# The longest weak opening, "involved in helping out with", has five tokens.
+MAX_OPENING_TOKEN_COUNT = 5
+# A shorter line can lack function words and still be a sentence: "Built three Python tools".
+MIN_KEYWORD_LIST_WORD_COUNT = 10
+# English prose is about 30% function words, and terse bullets are above 10%.
+MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE = 0.06
+# "...that the partner adopted": the verb of a relative clause comes within this many tokens.
+RELATIVE_CLAUSE_TOKEN_COUNT = 4
+RELATIVE_PRONOUNS = frozenset({"that", "which", "whom"})
+
+
+@dataclass(frozen=True, slots=True)
+class Statement:
+    text: str
+    tokens: Sequence[str]
+    word_count: int
+    phrases: Sequence[PhraseMatch[Phrase]]
+    # The index of the first token after fillers such as "I was also".
+    opening_index: int
+    weak_opening: PhraseMatch[WeakOpening] | None
+    has_action_verb: bool
+    has_quantity: bool
+    has_outcome: bool
+    is_keyword_list: bool
+
+    @property
+    def opening_word(self) -> str:
+        return self.tokens[self.opening_index] if self.tokens else ""
+
+    @property
+    def is_first_person(self) -> bool:
+        return bool(self.tokens) and self.tokens[0] in ("i", "my")
+
+    def find_phrases(self, kind: PhraseKind) -> list[PhraseMatch[Phrase]]:
+        return [match for match in self.phrases if match.value.kind is kind]
+
+    def get_text(self, start: int, end: int) -> str:
+        """Return `tokens[start:end]` as the user wrote them."""
+        start_offset, end_offset = get_character_span(self.text, start, end)
+        return self.text[start_offset:end_offset]
+
+
+def parse_statement(text: str) -> Statement:
+    lexicon = load_lexicon()
+    tokens = split_lowercase_tokens(text)
+    word_count = len(text.split())
+    phrases = lexicon.phrases.find_matches(tokens)
+    opening_index, weak_opening = _find_opening(tokens, lexicon)
+    has_action_verb = weak_opening is None and _is_action_verb(tokens[opening_index:], lexicon)
+    is_keyword_list = _is_keyword_list(tokens, word_count, has_action_verb, lexicon)
+    has_quantity = not is_keyword_list and _has_quantity(tokens, lexicon)
+    # Without an action or a figure, "improve" or "which" is as likely to be part of a wish or an aside.
+    can_state_outcome = not is_keyword_list and (has_action_verb or has_quantity)
+    return Statement(
+        text=text,
+        tokens=tokens,
+        word_count=word_count,
+        phrases=phrases,
+        opening_index=opening_index,
+        weak_opening=weak_opening,
+        has_action_verb=has_action_verb,
+        has_quantity=has_quantity,
+        has_outcome=can_state_outcome and ("%" in text or _has_outcome(tokens, phrases, lexicon)),
+        is_keyword_list=is_keyword_list,
+    )
+
+
+def split_sentences(text: str) -> list[str]:
+    return [sentence for sentence in SENTENCE_BREAK_PATTERN.split(text.strip()) if sentence]
+
+
+def _find_opening(tokens: Sequence[str], lexicon: Lexicon) -> tuple[int, PhraseMatch[WeakOpening] | None]:
+    for index, token in enumerate(tokens):
+        matches = lexicon.weak_openings.find_matches(tokens[index : index + MAX_OPENING_TOKEN_COUNT])
+        if matches and matches[0].start == 0:
+            return index, PhraseMatch(index, index + matches[0].end, matches[0].value)
+        if token not in lexicon.wording.opening_fillers:
+            return index, None
+    return 0, None
+
+
+def _is_action_verb(tokens: Sequence[str], lexicon: Lexicon) -> bool:
+    """Tell whether `tokens` start with a finite verb that has something after it."""
+    if len(tokens) < 2:
+        return False
+    verb = lexicon.verbs_by_form.get(tokens[0])
+    return tokens[0] != verb.participle if verb else lexicon.is_past_tense(tokens[0])
+
+
+def _is_keyword_list(tokens: Sequence[str], word_count: int, has_action_verb: bool, lexicon: Lexicon) -> bool:
+    if word_count < MIN_KEYWORD_LIST_WORD_COUNT * (2 if has_action_verb else 1):
+        return False
+    function_words = lexicon.wording.function_words
+    function_word_count = sum(token in function_words for token in tokens)
+    return function_word_count <= word_count * MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE
+
+
+def _has_quantity(tokens: Sequence[str], lexicon: Lexicon) -> bool:
+    wording = lexicon.wording
+    return not wording.number_words.isdisjoint(tokens) or any(
+        tokens[index - 1] not in wording.number_labels
+        and not YEAR_PATTERN.fullmatch(token)
+        # The colon marks a degree class or a time, as in "2:1".
+        and ":" not in tokens[max(index - 1, 0) : index + 2]
+        for index, token in enumerate(tokens)
+        if token[0].isdigit()
+    )
+
+
+def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], lexicon: Lexicon) -> bool:
+    if not lexicon.outcome_verb_forms.isdisjoint(tokens):
+        return True
+    if any(match.value.kind is PhraseKind.OUTCOME for match in phrases):
+        return True
+    for index, token in enumerate(tokens[:-1]):
+        if token in RELATIVE_PRONOUNS or token == ";":
+            clause = tokens[index + 1 : index + 1 + RELATIVE_CLAUSE_TOKEN_COUNT]
+            if any(lexicon.is_past_tense(word) for word in clause):
+                return True
+        elif token == "from" and tokens[index + 1][0].isdigit() and "to" in tokens[index:]:
+            return True
+        elif token == "," and _is_result_clause(tokens[index + 1 :], lexicon):
+            return True
+    return False
+
+
+def _is_result_clause(tokens: Sequence[str], lexicon: Lexicon) -> bool:
+    """Tell whether `tokens` are a participle clause with a figure, as in "removing 640 duplicates"."""
+    return tokens[0].endswith("ing") and tokens[0] not in lexicon.wording.prepositions and (
+        _has_quantity(tokens, lexicon)
+    )

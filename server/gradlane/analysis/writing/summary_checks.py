@@ -1,0 +1,77 @@
+"""Checks on a CV's personal profile or a LinkedIn About section. `sentences` is never empty."""
+
+from collections.abc import Sequence
+
+from gradlane.analysis.matching.role_resolver import find_mentioned_role_ids, split_title_words
+from gradlane.analysis.matching.skills import add_implied_skills, find_skills
+from gradlane.analysis.writing.candidate import (
+    Candidate,
+    TargetRole,
+    write_aim,
+    write_best_result,
+    write_introduction,
+    write_summary,
+)
+from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
+from gradlane.analysis.writing.lexicon import PhraseKind
+from gradlane.analysis.writing.statements import Statement
+from gradlane.analysis.writing.wording_checks import check_phrases
+
+# One skill can be a passing mention. Two show a direction.
+EXPECTED_SUMMARY_SKILL_COUNT = 2
+# Naming this many of the role's skills in use is as concrete as quoting a figure.
+CONCRETE_SUMMARY_SKILL_COUNT = 3
+
+
+def is_role_named(text: str, role: TargetRole) -> bool:
+    if role.is_known:
+        return role.profile.id in find_mentioned_role_ids(text)
+    return set(split_title_words(role.name)) <= set(split_title_words(text))
+
+
+def find_role_skills(text: str, role: TargetRole) -> list[str]:
+    return role.select_skills(add_implied_skills(find_skills(text)))
+
+
+def check_summary_length(
+    sentences: Sequence[Statement], candidate: Candidate, min_word_count: int, max_word_count: int
+) -> Finding | None:
+    # A sentence of clichés says nothing, so it does not make a summary long enough.
+    content_word_count = sum(item.word_count for item in sentences if not item.find_phrases(PhraseKind.CLICHE))
+    if sum(sentence.word_count for sentence in sentences) > max_word_count:
+        return Finding("long_summary", rewrite=write_summary(candidate), quote=sentences[0].text)
+    if severity := calculate_shortfall(content_word_count, min_word_count):
+        return Finding("short_summary", write_summary(candidate), quote=sentences[0].text, severity=severity)
+    return None
+
+
+def check_summary_target(sentences: Sequence[Statement], role: TargetRole) -> Finding | None:
+    if is_role_named(" ".join(sentence.text for sentence in sentences), role):
+        return None
+    return Finding("untargeted_summary", rewrite=write_aim(role), quote=sentences[-1].text)
+
+
+def check_unfocused_aim(sentences: Sequence[Statement], role: TargetRole) -> Finding | None:
+    return check_phrases("unfocused_aim", PhraseKind.UNFOCUSED_AIM, sentences, lambda _: write_aim(role))
+
+
+def check_summary_evidence(
+    sentences: Sequence[Statement], candidate: Candidate, summary_skills: Sequence[str]
+) -> Finding | None:
+    has_fact = any(
+        (sentence.has_quantity or sentence.has_outcome) and not sentence.find_phrases(PhraseKind.CLICHE)
+        for sentence in sentences
+    )
+    if has_fact or len(candidate.evidenced_skills & set(summary_skills)) >= CONCRETE_SUMMARY_SKILL_COUNT:
+        return None
+    return Finding("summary_without_evidence", rewrite=write_best_result(candidate), quote=sentences[0].text)
+
+
+def check_summary_skills(
+    sentences: Sequence[Statement], candidate: Candidate, summary_skills: Sequence[str]
+) -> Finding | None:
+    severity = calculate_shortfall(len(summary_skills), EXPECTED_SUMMARY_SKILL_COUNT)
+    if not severity:
+        return None
+    rewrite = write_introduction(candidate)
+    return Finding("summary_without_skills", rewrite=rewrite, quote=sentences[0].text, severity=severity)
