@@ -64,7 +64,9 @@ def check_substance(bullets: Sequence[Statement], expected_count: int) -> Findin
     if not severity:
         return None
     quote = get_first_sentence(bullets[-1]).text if bullets else None
-    return Finding("thin_experience", rewrite=f"Add a point: {EXAMPLE_BULLET}", quote=quote, severity=severity)
+    return Finding(
+        "thin_experience", rewrite=f"Add a point: {EXAMPLE_BULLET}", quote=quote, severity=severity
+    )
 
 
 def check_relevance(candidate: Candidate, shown_skills: set[str]) -> Finding | None:
@@ -107,7 +109,9 @@ def check_action_verbs(bullets: Sequence[Statement]) -> Finding | None:
         and not bullet.is_keyword_list
         and not bullet.find_phrases(PhraseKind.NEGATIVE_REMARK)
     ]
-    return _build_habit_finding("missing_action_verb", matches, matches[0].get_text(0, 1)) if matches else None
+    return (
+        _build_habit_finding("missing_action_verb", matches, matches[0].get_text(0, 1)) if matches else None
+    )
 
 
 def check_first_person(bullets: Sequence[Statement]) -> Finding | None:
@@ -188,10 +192,14 @@ def _build_shortfall_finding(
 ) -> Finding:
     if example is None:
         return Finding(check_id, rewrite=EXAMPLE_BULLET, severity=severity)
-    return Finding(check_id, rewrite=rewrite(example), quote=get_first_sentence(example).text, severity=severity)
+    return Finding(
+        check_id, rewrite=rewrite(example), quote=get_first_sentence(example).text, severity=severity
+    )
 
 
-def _build_habit_finding(check_id: str, bullets: Sequence[Statement], highlight: str | None = None) -> Finding:
+def _build_habit_finding(
+    check_id: str, bullets: Sequence[Statement], highlight: str | None = None
+) -> Finding:
     return Finding(
         check_id,
         rewrite=rewrite_with_outcome(bullets[0]),

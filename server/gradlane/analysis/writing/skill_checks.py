@@ -1,6 +1,5 @@
 """Checks of a person's skills against the target role. `quote` is the line where they list skills."""
 
-
 from collections.abc import Sequence
 
 from gradlane.analysis.matching.skills import SkillKind, load_skills

@@ -18,7 +18,7 @@ MIN_KEYWORD_LIST_WORD_COUNT = 10
 MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE = 0.06
 # "...that the partner adopted": the verb of a relative clause comes within this many tokens.
 RELATIVE_CLAUSE_TOKEN_COUNT = 4
-RELATIVE_PRONOUNS = frozenset({"that", "which", "whom"})
+CLAUSE_OPENERS = frozenset({"that", "which", "whom", ";", ",", "from"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -109,13 +109,16 @@ def _is_keyword_list(tokens: Sequence[str], word_count: int, has_action_verb: bo
 
 def _has_quantity(tokens: Sequence[str], lexicon: Lexicon) -> bool:
     wording = lexicon.wording
-    return not wording.number_words.isdisjoint(tokens) or any(
-        tokens[index - 1] not in wording.number_labels
-        and not YEAR_PATTERN.fullmatch(token)
-        # The colon marks a degree class or a time, as in "2:1".
-        and ":" not in tokens[max(index - 1, 0) : index + 2]
-        for index, token in enumerate(tokens)
-        if token[0].isdigit()
+    return (
+        not wording.number_words.isdisjoint(tokens)
+        or any(
+            tokens[index - 1] not in wording.number_labels
+            and not YEAR_PATTERN.fullmatch(token)
+            # The colon marks a degree class or a time, as in "2:1".
+            and ":" not in tokens[max(index - 1, 0) : index + 2]
+            for index, token in enumerate(tokens)
+            if token[0].isdigit()
+        )
     )
 
 
@@ -124,20 +127,17 @@ def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], 
         return True
     if any(match.value.kind is PhraseKind.OUTCOME for match in phrases):
         return True
-    for index, token in enumerate(tokens[:-1]):
-        if token in RELATIVE_PRONOUNS or token == ";":
-            clause = tokens[index + 1 : index + 1 + RELATIVE_CLAUSE_TOKEN_COUNT]
-            if any(lexicon.is_past_tense(word) for word in clause):
-                return True
-        elif token == "from" and tokens[index + 1][0].isdigit() and "to" in tokens[index:]:
-            return True
-        elif token == "," and _is_result_clause(tokens[index + 1 :], lexicon):
-            return True
-    return False
-
-
-def _is_result_clause(tokens: Sequence[str], lexicon: Lexicon) -> bool:
-    """Tell whether `tokens` are a participle clause with a figure, as in "removing 640 duplicates"."""
-    return tokens[0].endswith("ing") and tokens[0] not in lexicon.wording.prepositions and (
-        _has_quantity(tokens, lexicon)
+    return any(
+        _starts_result_clause(token, tokens[index + 1 :], lexicon)
+        for index, token in enumerate(tokens[:-1])
+        if token in CLAUSE_OPENERS
     )
+
+
+def _starts_result_clause(opener: str, clause: Sequence[str], lexicon: Lexicon) -> bool:
+    if opener == "from":  # "from 62% to 91%"
+        return clause[0][0].isdigit() and not YEAR_PATTERN.fullmatch(clause[0]) and "to" in clause
+    if opener == ",":  # ", removing 640 duplicates"
+        is_participle = clause[0].endswith("ing") and clause[0] not in lexicon.wording.prepositions
+        return is_participle and _has_quantity(clause, lexicon)
+    return any(lexicon.is_past_tense(word) for word in clause[:RELATIVE_CLAUSE_TOKEN_COUNT])

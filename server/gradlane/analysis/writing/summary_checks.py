@@ -37,7 +37,9 @@ def check_summary_length(
     sentences: Sequence[Statement], candidate: Candidate, min_word_count: int, max_word_count: int
 ) -> Finding | None:
     # A sentence of clichés says nothing, so it does not make a summary long enough.
-    content_word_count = sum(item.word_count for item in sentences if not item.find_phrases(PhraseKind.CLICHE))
+    content_word_count = sum(
+        item.word_count for item in sentences if not item.find_phrases(PhraseKind.CLICHE)
+    )
     if sum(sentence.word_count for sentence in sentences) > max_word_count:
         return Finding("long_summary", rewrite=write_summary(candidate), quote=sentences[0].text)
     if severity := calculate_shortfall(content_word_count, min_word_count):

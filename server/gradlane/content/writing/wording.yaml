@@ -164,9 +164,9 @@ opening_fillers:
 
 # Sentences contain these words and keyword lists do not.
 function_words:
-  [a, an, the, of, to, in, for, with, by, on, at, from, that, which, as, into, is, was, i, my, using, across, per]
+  [a, an, the, of, to, in, for, with, by, "on", at, from, that, which, as, into, is, was, i, my, using, across, per]
 determiners: [a, an, the, all, new, their, my, our, its, each, every]
-prepositions: [by, in, on, with, for, of, through, including, after, before, while, as, about, to]
+prepositions: [by, in, "on", with, for, of, through, including, after, before, while, as, about, to]
 
 number_words:
   [two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty,

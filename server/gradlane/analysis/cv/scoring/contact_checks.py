@@ -118,10 +118,14 @@ def check_references(cv: ParsedCv) -> Finding | None:
 def _find_contact_line(cv: ParsedCv, lines: Sequence[Statement]) -> str | None:
     details = [detail for detail in (cv.contact.email, cv.contact.phone) if detail]
     texts = [line.text for line in lines]
-    return next((text for text in texts if any(detail in text for detail in details)), texts[-1] if texts else None)
+    return next(
+        (text for text in texts if any(detail in text for detail in details)), texts[-1] if texts else None
+    )
 
 
-def _build_addition_finding(check_id: str, cv: ParsedCv, lines: Sequence[Statement], addition: str) -> Finding:
+def _build_addition_finding(
+    check_id: str, cv: ParsedCv, lines: Sequence[Statement], addition: str
+) -> Finding:
     quote = _find_contact_line(cv, lines)
     rewrite = f"{' '.join(quote.split())} | {addition}" if quote else addition
     return Finding(check_id, rewrite=rewrite, quote=quote)

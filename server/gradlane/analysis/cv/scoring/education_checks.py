@@ -3,7 +3,12 @@
 import re
 
 from gradlane.analysis.cv.scoring.education import Education, is_narrative
-from gradlane.analysis.cv.scoring.entries import build_undated_finding, check_date_order, format_title, has_date
+from gradlane.analysis.cv.scoring.entries import (
+    build_undated_finding,
+    check_date_order,
+    format_title,
+    has_date,
+)
 from gradlane.analysis.cv.scoring.facts import CvFacts
 from gradlane.analysis.cv.scoring.terms import EducationTerm
 from gradlane.analysis.writing.fixes import Finding
@@ -77,7 +82,9 @@ def check_school_grades(education: Education) -> Finding | None:
     if school_line is None:
         return None
     index = education.lines.index(school_line)
-    if any(SCHOOL_GRADE_PATTERN.search(line.text) for line in education.lines[index:][:SCHOOL_ENTRY_LINE_COUNT]):
+    if any(
+        SCHOOL_GRADE_PATTERN.search(line.text) for line in education.lines[index:][:SCHOOL_ENTRY_LINE_COUNT]
+    ):
         return None
     rewrite = "[Subject] ([grade]), [subject] ([grade]), [subject] ([grade])"
     return Finding("missing_school_grades", rewrite=rewrite, quote=school_line.text)

@@ -63,7 +63,9 @@ def format_title(text: str) -> str:
 
 def build_undated_finding(title: str, severity: float = 1, occurrence_count: int = 1) -> Finding:
     rewrite = f"{format_title(title)}, [start month and year] – [end month and year]"
-    return Finding("undated_entries", rewrite, quote=title, severity=severity, occurrence_count=occurrence_count)
+    return Finding(
+        "undated_entries", rewrite, quote=title, severity=severity, occurrence_count=occurrence_count
+    )
 
 
 def check_date_order(date_lines: Sequence[Statement]) -> Finding | None:

@@ -43,7 +43,9 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
 
     all_bullets = bullets + project_bullets
     experience_skills = _find_skills_in(bullet for bullet in all_bullets if _is_evidence(bullet))
-    study_skills = _find_skills_in(line for line in education.lines if not line.is_keyword_list or ":" in line.text)
+    study_skills = _find_skills_in(
+        line for line in education.lines if not line.is_keyword_list or ":" in line.text
+    )
     listed_skills = _find_skills_in(skill_lines)
     other_texts = [
         summary,

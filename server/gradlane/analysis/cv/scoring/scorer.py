@@ -62,7 +62,9 @@ def score_section(name: SectionName, findings: Sequence[Finding], role_name: str
     status = SectionStatus.OK if score >= MIN_OK_SECTION_SCORE else SectionStatus.WEAK
     if any(finding.check_id == f"missing_{name}" for finding in findings):
         status = SectionStatus.MISSING
-    fixes = build_fixes(findings, penalties, part_name=name, weight=SECTION_WEIGHTS[name], role_name=role_name)
+    fixes = build_fixes(
+        findings, penalties, part_name=name, weight=SECTION_WEIGHTS[name], role_name=role_name
+    )
     return SectionScore(name, status, score, fixes)
 
 

@@ -61,7 +61,10 @@ def check_hidden_text(cv: ParsedCv) -> Finding | None:
 
 def check_generic_skills(facts: CvFacts) -> Finding | None:
     role_skills = facts.candidate.role.profile.core_skills
-    specific_names = {*select_specific_skills(facts.listed_skills), *set(role_skills) & set(facts.listed_skills)}
+    specific_names = {
+        *select_specific_skills(facts.listed_skills),
+        *set(role_skills) & set(facts.listed_skills),
+    }
     severity = calculate_shortfall(len(specific_names), EXPECTED_SPECIFIC_SKILL_COUNT)
     # An unknown role's own techniques are outside the vocabulary, so they cannot be told from generic ones.
     if not severity or not facts.candidate.role.is_known:
@@ -93,7 +96,9 @@ def check_skill_count(facts: CvFacts) -> Finding | None:
 
 def check_basic_it_skills(lines: Sequence[Statement]) -> Finding | None:
     rewrite = "[Program]: [what you can do in it]"
-    return wording_checks.check_phrases("basic_it_skills", PhraseKind.BASIC_IT_SKILL, lines, lambda _: rewrite)
+    return wording_checks.check_phrases(
+        "basic_it_skills", PhraseKind.BASIC_IT_SKILL, lines, lambda _: rewrite
+    )
 
 
 def check_self_ratings(lines: Sequence[Statement]) -> Finding | None:

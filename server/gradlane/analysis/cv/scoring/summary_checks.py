@@ -18,7 +18,9 @@ def run_summary_checks(facts: CvFacts) -> list[Finding | None]:
         return [keyword_list]
     skills = summary_checks.find_role_skills(" ".join(item.text for item in sentences), candidate.role)
     return [
-        summary_checks.check_summary_length(sentences, candidate, MIN_SUMMARY_WORD_COUNT, MAX_SUMMARY_WORD_COUNT),
+        summary_checks.check_summary_length(
+            sentences, candidate, MIN_SUMMARY_WORD_COUNT, MAX_SUMMARY_WORD_COUNT
+        ),
         summary_checks.check_summary_target(sentences, candidate.role),
         summary_checks.check_unfocused_aim(sentences, candidate.role),
         summary_checks.check_summary_evidence(sentences, candidate, skills),
