@@ -3,6 +3,7 @@
 from gradlane.models.accounts import AuthSession, LinkToken, PendingEmail, Profile, User
 from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
+from gradlane.models.plans import Plan, PlanTask
 from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
@@ -12,6 +13,8 @@ __all__ = [
     "LinkToken",
     "MonthlyUsage",
     "PendingEmail",
+    "Plan",
+    "PlanTask",
     "Profile",
     "Purchase",
     "User",

@@ -4,6 +4,7 @@ from gradlane.routes.accounts import blueprint as accounts_blueprint
 from gradlane.routes.auth import blueprint as auth_blueprint
 from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
+from gradlane.routes.plans import blueprint as plans_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
 
 BLUEPRINTS = [
@@ -11,5 +12,6 @@ BLUEPRINTS = [
     auth_blueprint,
     billing_blueprint,
     health_blueprint,
+    plans_blueprint,
     usage_blueprint,
 ]

@@ -4,7 +4,18 @@ from uuid import UUID
 
 from gradlane.models import User
 from gradlane.models.plans import TaskKind
+from gradlane.services.plans.storage import lock_todays_plan, mark_task
 
 
 def record_activity(user: User, kind: TaskKind, ref_id: UUID | str | None = None, done: bool = True) -> None:
-    """Tick or untick today's task for this work, inside the caller's transaction."""
+    """Tick or untick today's task for this work, if there is one, inside the caller's transaction."""
+    plan = lock_todays_plan(user)
+    if plan is None:
+        return
+    tasks = [task for task in plan.tasks if task.kind is kind]
+    exact_tasks = [task for task in tasks if task.ref_id == str(ref_id)]
+    # A task with no `ref_id` is met by any work of its kind.
+    general_tasks = [task for task in tasks if task.ref_id is None and task.done != done]
+    task = next(iter(exact_tasks + general_tasks), None)
+    if task is not None:
+        mark_task(plan, task, done)
