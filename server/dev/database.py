@@ -40,6 +40,12 @@ def create_database_if_missing(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
+def drop_database(database_url: str) -> None:
+    name = make_url(database_url).database or ""
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
+
+
 @contextmanager
 def create_scratch_database(database_url: str, label: str) -> Iterator[str]:
     """Yield the URL of an empty database beside that of `database_url`, and drop it afterwards."""
@@ -49,5 +55,4 @@ def create_scratch_database(database_url: str, label: str) -> Iterator[str]:
     try:
         yield scratch_url
     finally:
-        with connect_to_server(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name)))
+        drop_database(scratch_url)

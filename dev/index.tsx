@@ -1,0 +1,11 @@
+import { registerApp } from '@/registerApp';
+
+import { getApiUrl } from './apiUrl';
+import { fakeBilling } from './fakeBilling';
+import { FakeBillingControls } from './FakeBillingControls';
+
+registerApp({
+  apiUrl: getApiUrl(process.env.EXPO_PUBLIC_API_PORT ?? '8000'),
+  billing: fakeBilling,
+  PaywallControls: FakeBillingControls,
+});

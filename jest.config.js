@@ -1,0 +1,17 @@
+function buildProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/tests', '<rootDir>/src', '<rootDir>/modules'],
+    testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: ['<rootDir>/tests/support/nativeMocks.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: [buildProject('ios'), buildProject('android')],
+  // The first test of a file also loads the route tree.
+  testTimeout: 60_000,
+};

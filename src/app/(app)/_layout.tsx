@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+
+import { useDailyReminderSchedule } from '@/hooks/useDailyReminderSchedule';
+import { usePaywallOnLimit } from '@/hooks/usePaywallOnLimit';
+import { useUnfinishedPurchases } from '@/queries/billing';
+import { useReminderNavigation } from '@/utils/reminders';
+
+// A link to any screen opens it above the tabs, so that Back works.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  usePaywallOnLimit();
+  useReminderNavigation();
+  useUnfinishedPurchases();
+  useDailyReminderSchedule();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+    </Stack>
+  );
+}

@@ -1,0 +1,32 @@
+import { Formik } from 'formik';
+
+import { goalSchema } from '@/components/goal/goalForm';
+import { GoalOptions } from '@/components/goal/GoalOptions';
+import { TargetRoleField } from '@/components/goal/TargetRoleField';
+import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useSaveProfile } from '@/queries/profile';
+import { useUser } from '@/stores/session';
+
+export default function GoalScreen() {
+  const profile = useUser()?.profile;
+  const saveProfile = useSaveProfile();
+  if (!profile) return null;
+  const { targetRole, visaRoute, dailyMinutes } = profile;
+
+  return (
+    <Formik
+      initialValues={{ targetRole, visaRoute, dailyMinutes }}
+      validationSchema={goalSchema}
+      onSubmit={(values) => saveProfile.mutate(values)}
+    >
+      <SettingsFormScreen title="Your goal" successMessage="Your goal is saved." mutation={saveProfile}>
+        <TargetRoleField returnKeyType="done" />
+        <SectionHeading title="Visa route" />
+        <GoalOptions name="visaRoute" />
+        <SectionHeading title="Minutes a day" />
+        <GoalOptions name="dailyMinutes" />
+      </SettingsFormScreen>
+    </Formik>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { WelcomeHero } from '@/components/auth/WelcomeHero';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+
+export default function WelcomeScreen() {
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label="Create free account" onPress={() => router.push('/sign-up')} />
+          <Button label="Sign in" variant="secondary" onPress={() => router.push('/sign-in')} />
+        </>
+      }
+    >
+      <WelcomeHero />
+    </Screen>
+  );
+}

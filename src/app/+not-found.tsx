@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export default function NotFoundScreen() {
+  return (
+    <Screen>
+      <EmptyState
+        icon="compass"
+        title="We can't find that page"
+        message="The link may be out of date or incomplete."
+      >
+        <Button label="Go to Gradlane" onPress={() => router.replace('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

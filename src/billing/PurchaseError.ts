@@ -1,0 +1,13 @@
+import { UserFacingError } from '@/api/errorMessages';
+
+const MESSAGES = {
+  cancelled: "Purchase cancelled. You haven't been charged.",
+  pending: 'Your purchase is waiting for approval. Your plan will change once it is approved.',
+  failed: "The store couldn't complete your purchase. Your plan hasn't changed.",
+} as const;
+
+export class PurchaseError extends UserFacingError {
+  constructor(reason: keyof typeof MESSAGES, options?: ErrorOptions) {
+    super(MESSAGES[reason], options);
+  }
+}

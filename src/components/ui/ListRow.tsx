@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Column } from './Layout';
+import { SelectionMark } from './SelectionMark';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type RowTextProps = { title: string; subtitle?: string; isStruckThrough?: boolean };
+
+type ListRowProps = RowTextProps & {
+  /** An IconDisc or a CompanyAvatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron with a badge or an icon. */
+  trailing?: ReactNode;
+  /** A separate control at the end of the row, such as a Checkbox. */
+  control?: ReactNode;
+  onPress?: () => void;
+  /** Overrides the accessible label when `trailing` carries information. */
+  label?: string;
+};
+
+type OptionRowProps = RowTextProps & { leading?: ReactNode; isSelected: boolean; onPress: () => void };
+
+function RowText({ title, subtitle, isStruckThrough }: RowTextProps) {
+  return (
+    <Column gap="none" isFlexible>
+      <Text
+        variant="label"
+        tone={isStruckThrough ? 'muted' : 'primary'}
+        numberOfLines={2}
+        style={isStruckThrough && styles.struckThrough}
+      >
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+function buildRowLabel({ title, subtitle }: RowTextProps): string {
+  return subtitle ? `${title}, ${subtitle}` : title;
+}
+
+export function ListRow({ leading, trailing, control, onPress, label, ...text }: ListRowProps) {
+  const contentStyle = [styles.content, control ? styles.contentBeforeControl : null];
+  const content = (
+    <>
+      {leading}
+      <RowText {...text} />
+      {trailing ?? (onPress && !control && <Icon name="chevron-forward" tone="muted" />)}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable label={label ?? buildRowLabel(text)} onPress={onPress} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {control && <View style={styles.control}>{control}</View>}
+    </View>
+  );
+}
+
+/** One option of a single choice. The parent has `role="radiogroup"`. */
+export function OptionRow({ leading, isSelected, onPress, ...text }: OptionRowProps) {
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <Touchable
+        role="radio"
+        label={buildRowLabel(text)}
+        aria-checked={isSelected}
+        haptic="choice"
+        onPress={onPress}
+        style={styles.content}
+      >
+        {leading}
+        <RowText {...text} />
+        <SelectionMark isSelected={isSelected} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.row,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    backgroundColor: colors.row,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentFill },
+  content: {
+    flex: 1,
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  contentBeforeControl: { paddingRight: 0 },
+  control: { paddingRight: spacing.sm },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing, tones } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { Column } from './Layout';
+import { ScreenFrame } from './ScreenFrame';
+import type { ScreenHeaderProps } from './ScreenHeader';
+
+type ScreenProps = ScreenHeaderProps & {
+  children: ReactNode;
+  /** Stays below the header while the content scrolls, such as a progress bar. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom of the screen, above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** A new value scrolls the content back to the top, for example on the next question. */
+  contentKey?: string | number;
+};
+
+/** A scrolling screen whose children are one row gap apart. */
+export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...header }: ScreenProps) {
+  const safeAreaInsets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const pullToRefresh = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <ScreenFrame {...header}>
+      {toolbar && <Column style={styles.toolbar}>{toolbar}</Column>}
+      <KeyboardAwareScrollView
+        key={contentKey}
+        tabIndex={0}
+        bottomOffset={footerHeight + spacing.section}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <RefreshControl tintColor={tones.accent} {...pullToRefresh} />}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomInset }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: safeAreaInsets.bottom }}>
+          <Column
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, backgroundColor: colors.background },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { navigateBack } from '@/utils/navigation';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export type ScreenHeaderProps = {
+  title?: string;
+  subtitle?: string;
+  /** Adds a back or close button and makes the title compact. Tab screens omit it. */
+  exit?: 'back' | 'close';
+  onExit?: () => void;
+  action?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, exit, onExit = navigateBack, action }: ScreenHeaderProps) {
+  if (!title && !exit) return null;
+  return (
+    <Column gap="none" style={styles.header}>
+      <Row gap="xs" style={[styles.titleRow, exit && styles.titleRowWithExit]}>
+        {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onExit} />}
+        {exit === 'close' && <IconButton icon="close" label="Close" onPress={onExit} />}
+        <Column isFlexible>
+          {title && (
+            <Text
+              variant={exit ? 'subheading' : 'title'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+          )}
+        </Column>
+        {action}
+      </Row>
+      {subtitle && (
+        <Text tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.md },
+  titleRow: { minHeight: sizes.touchTarget },
+  // Aligns the exit icon, rather than its touch target, with the gutter.
+  titleRowWithExit: { marginLeft: -spacing.md },
+});

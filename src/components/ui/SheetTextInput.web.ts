@@ -1,0 +1,2 @@
+// BottomSheetTextInput only adds keyboard avoidance, through native APIs that the browser lacks.
+export { TextInput as SheetTextInput } from 'react-native';

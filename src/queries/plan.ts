@@ -1,0 +1,1 @@
+export const planKeys = { today: ['plan'], progress: ['progress'] } as const;

@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+
+import { ApiError } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessages';
+import { showToast } from '@/stores/toast';
+import { setReachedCounter } from '@/stores/usage';
+import { buildAccountKey } from '@/utils/accountStorage';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `hasInlineError`: the screen shows the failure itself, so no toast is needed. */
+    mutationMeta: { hasInlineError?: boolean };
+  }
+}
+
+export const QUERY_CACHE_NAME = 'cache';
+
+/** Queries whose key starts with one of these stay readable after a cold start with no network. */
+const PERSISTED_KEY_PREFIXES = [['plan'], ['progress'], ['cv'], ['usage']];
+
+/** Changing it discards stored replies, which is needed when a persisted reply gains a required field. */
+const CACHE_VERSION = '1';
+
+const STALE_TIME_MS = 30_000;
+
+function reportMutationError(error: Error, hasInlineError = false): void {
+  if (error instanceof ApiError && error.reachedCounter) setReachedCounter(error.reachedCounter);
+  else if (!hasInlineError) showToast({ kind: 'error', message: getErrorMessage(error) });
+}
+
+/** Each account gets its own client, so one account's data is never shown to the next. */
+export function createQueryClient(userId: string | undefined): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount === 0 && error instanceof ApiError && error.isTransient,
+      },
+      // A mutation fails at once while offline, instead of running unannounced on reconnect.
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, mutation) =>
+        reportMutationError(error, mutation.meta?.hasInlineError),
+    }),
+  });
+
+  if (userId) {
+    const { persisterFn } = experimental_createQueryPersister({
+      storage: AsyncStorage,
+      prefix: buildAccountKey(userId, QUERY_CACHE_NAME),
+      buster: CACHE_VERSION,
+      maxAge: Infinity,
+      refetchOnRestore: 'always',
+    });
+    for (const keyPrefix of PERSISTED_KEY_PREFIXES) {
+      queryClient.setQueryDefaults(keyPrefix, { persister: persisterFn });
+    }
+  }
+  return queryClient;
+}

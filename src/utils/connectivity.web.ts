@@ -1,0 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** TanStack Query follows the browser's online and visibility events, but assumes that it starts online. */
+export function monitorConnectivity(): void {
+  onlineManager.setOnline(navigator.onLine);
+}
