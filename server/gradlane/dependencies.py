@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from cryptography import x509
 from flask import current_app
 
+from gradlane.analysis.cv.pool import AnalysisPool
 from gradlane.clients.app_store import AppStoreVerifier, ReceiptVerifier
 from gradlane.settings import Settings
 
@@ -12,6 +13,7 @@ from gradlane.settings import Settings
 @dataclass(frozen=True, kw_only=True)
 class Dependencies:
     allowed_origin: str
+    cv_pool: AnalysisPool
     receipt_verifier: ReceiptVerifier
     # With None, tasks, live events and rate limits stay inside the calling process.
     redis_url: str | None
@@ -20,6 +22,7 @@ class Dependencies:
 def build_dependencies(settings: Settings) -> Dependencies:
     return Dependencies(
         allowed_origin=settings.web_origin,
+        cv_pool=AnalysisPool(settings.cv_worker_count),
         receipt_verifier=build_receipt_verifier(settings),
         redis_url=settings.redis_url,
     )

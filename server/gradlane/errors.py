@@ -8,6 +8,13 @@ from gradlane.models.usage import UsageCounter
 class ErrorCode(StrEnum):
     """Every `code` that an error response can carry."""
 
+    CV_DAMAGED = auto()
+    CV_LEGACY_DOC = auto()
+    CV_NOT_RECOGNIZED = auto()
+    CV_NO_TEXT = auto()
+    CV_PASSWORD_PROTECTED = auto()
+    CV_TOO_COMPLEX = auto()
+    CV_TOO_LONG = auto()
     EMAIL_NOT_VERIFIED = auto()
     EMAIL_TAKEN = auto()
     INTERNAL_ERROR = auto()

@@ -28,6 +28,8 @@ class Settings(BaseSettings):
     app_store_bundle_id: str = "app.gradlane"
     app_store_environment: Literal["Production", "Sandbox"] = "Production"
 
+    cv_worker_count: int = Field(default=2, ge=1)
+
     smtp_host: str
     smtp_port: int = 587
     smtp_use_tls: bool = True

@@ -3,12 +3,16 @@
 from gradlane.models.accounts import AuthSession, LinkToken, PendingEmail, Profile, User
 from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
+from gradlane.models.cv import CvDocument, CvScan, Fix
 from gradlane.models.plans import Plan, PlanTask
 from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
     "AuthSession",
     "Base",
+    "CvDocument",
+    "CvScan",
+    "Fix",
     "IdempotencyKey",
     "LinkToken",
     "MonthlyUsage",

@@ -3,6 +3,7 @@
 from gradlane.routes.accounts import blueprint as accounts_blueprint
 from gradlane.routes.auth import blueprint as auth_blueprint
 from gradlane.routes.billing import blueprint as billing_blueprint
+from gradlane.routes.cv import blueprint as cv_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
 from gradlane.routes.plans import blueprint as plans_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
@@ -11,6 +12,7 @@ BLUEPRINTS = [
     accounts_blueprint,
     auth_blueprint,
     billing_blueprint,
+    cv_blueprint,
     health_blueprint,
     plans_blueprint,
     usage_blueprint,

@@ -106,6 +106,6 @@ def merge_columns(first: list[TextBlock], second: list[TextBlock]) -> list[TextB
 
 def is_photo_size(width: float, height: float) -> bool:
     """Return whether an image of this size in points is a portrait, not an icon, banner or background."""
-    return MIN_PHOTO_SIDE <= min(width, height) and max(width, height) <= min(
+    return min(width, height) >= MIN_PHOTO_SIDE and max(width, height) <= min(
         MAX_PHOTO_SIDE, 1.6 * min(width, height)
     )

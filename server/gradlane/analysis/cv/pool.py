@@ -1,0 +1,79 @@
+"""Runs CV analysis in warm worker processes, because PDFium is not thread-safe and uploads are untrusted."""
+
+import multiprocessing
+import resource
+import sys
+from collections.abc import Callable
+from concurrent.futures import wait
+from threading import Lock
+from typing import ParamSpec, TypeVar
+
+from pebble import ProcessExpired, ProcessPool
+
+from gradlane.analysis.cv.analyzer import preload_content
+from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
+
+# Twenty dense pages take well under a second.
+TASK_TIMEOUT_SECONDS = 10.0
+# Queueing and analysis together must end before the app's 30-second timeout.
+DEADLINE_SECONDS = 25.0
+MAX_WORKER_MEMORY_BYTES = 500 * 1000 * 1000
+
+Parameters = ParamSpec("Parameters")
+ResultT = TypeVar("ResultT")
+
+
+class PoolBusyError(Exception):
+    """No worker finished the task before the deadline."""
+
+
+def initialize_worker() -> None:
+    preload_content()
+    # macOS rejects an address space limit below the address space that it reserves for every process.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_AS, (MAX_WORKER_MEMORY_BYTES, MAX_WORKER_MEMORY_BYTES))
+
+
+class AnalysisPool:
+    """Thread-safe. Workers start on first use, so each gunicorn worker gets its own after the fork."""
+
+    def __init__(
+        self,
+        worker_count: int,
+        task_timeout_seconds: float = TASK_TIMEOUT_SECONDS,
+        deadline_seconds: float = DEADLINE_SECONDS,
+    ) -> None:
+        self._worker_count = worker_count
+        self._task_timeout_seconds = task_timeout_seconds
+        self._deadline_seconds = deadline_seconds
+        self._lock = Lock()
+        self._pool: ProcessPool | None = None
+
+    def _get_active_pool(self) -> ProcessPool:
+        with self._lock:
+            if self._pool is None or not self._pool.active:
+                self.stop()
+                # A forked worker would inherit the server's database connections and held locks.
+                context = multiprocessing.get_context("spawn")
+                self._pool = ProcessPool(self._worker_count, initializer=initialize_worker, context=context)
+            return self._pool
+
+    def run_task(
+        self, function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
+    ) -> ResultT:
+        """Call `function` in a worker. A crash, a timeout or exhausted memory fails only this call."""
+        future = self._get_active_pool().schedule(function, args, kwargs, self._task_timeout_seconds)
+        if not wait([future], self._deadline_seconds).done:
+            future.cancel()
+            raise PoolBusyError(f"no result within deadline_seconds={self._deadline_seconds}")
+        try:
+            result: ResultT = future.result()
+        except (TimeoutError, MemoryError, RecursionError, ProcessExpired) as error:
+            raise CvReadError(ReadFailure.TOO_COMPLEX, f"the worker raised {type(error).__name__}") from error
+        return result
+
+    def stop(self) -> None:
+        if self._pool is not None:
+            self._pool.stop()
+            self._pool.join()
+            self._pool = None
