@@ -37,6 +37,10 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    sponsor_publication_url: str = (
+        "https://www.gov.uk/api/content/government/publications/register-of-licensed-sponsors-workers"
+    )
+
 
 def get_settings() -> Settings:
     settings: Settings = current_app.extensions["settings"]

@@ -3,7 +3,9 @@
 from collections.abc import Callable
 
 from dev.seeds.accounts import seed_accounts
+from dev.seeds.sponsors import seed_sponsors
 
 SEED_FUNCTIONS: list[Callable[[], None]] = [
     seed_accounts,
+    seed_sponsors,
 ]

@@ -5,6 +5,7 @@ import io
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import islice
+from typing import NamedTuple
 
 # Spreadsheets use semicolons in locales with a decimal comma, and tabs when saving as text.
 DELIMITERS = ",;\t|"
@@ -17,8 +18,7 @@ class CsvError(Exception):
     """The file as a whole is unreadable. The message names the cause."""
 
 
-@dataclass(frozen=True, slots=True)
-class CsvRecord:
+class CsvRecord(NamedTuple):
     line_number: int
     # Stripped cells by requested column name. An absent optional column is "".
     values: dict[str, str]
@@ -30,6 +30,7 @@ class CsvRecord:
 class _Header:
     line_number: int
     delimiter: str
+    cells: list[str]
     column_keys: list[str]
 
 
@@ -58,7 +59,7 @@ def _find_header(lines: Iterator[str], required_columns: Sequence[str]) -> _Head
             cells = next(csv.reader([line[: csv.field_size_limit()]], delimiter=delimiter), [])
             column_keys = [_normalize_column_name(cell) for cell in cells]
             if required_keys.issubset(column_keys):
-                return _Header(line_number, delimiter, column_keys)
+                return _Header(line_number, delimiter, list(map(str.strip, cells)), column_keys)
     if not first_line:
         raise CsvError("the file is empty")
     raise CsvError(
@@ -73,6 +74,7 @@ def _read_rows(lines: Iterator[str], header: _Header, columns: Sequence[str]) ->
         for column in columns
         if (key := _normalize_column_name(column)) in header.column_keys
     }
+    absent_values = {column: "" for column in columns if column not in column_indexes}
     min_cell_count = max(column_indexes.values()) + 1
     column_count = len(header.column_keys)
     # Without `strict`, an unclosed quote would silently merge the following rows into one cell.
@@ -80,19 +82,14 @@ def _read_rows(lines: Iterator[str], header: _Header, columns: Sequence[str]) ->
     line_number = header.line_number + 1
     try:
         for raw_cells in reader:
-            cells = [cell.strip() for cell in raw_cells]
-            if any(cells) and not _is_repeated_header(cells, header):
-                values = dict.fromkeys(columns, "")
-                values.update((column, cells[i]) for column, i in column_indexes.items() if i < len(cells))
-                is_aligned = len(cells) >= min_cell_count and not any(cells[column_count:])
-                row_error = None if is_aligned else f"expected {column_count} cells, found {len(cells)}"
+            cells = list(map(str.strip, raw_cells))
+            if any(cells) and cells != header.cells:
+                cell_count = len(cells)
+                values = {column: cells[i] if i < cell_count else "" for column, i in column_indexes.items()}
+                values.update(absent_values)
+                is_aligned = cell_count >= min_cell_count and not any(cells[column_count:])
+                row_error = None if is_aligned else f"expected {column_count} cells, found {cell_count}"
                 yield CsvRecord(line_number, values, row_error)
             line_number = header.line_number + reader.line_num + 1
     except csv.Error as error:
         raise CsvError(f"line {line_number}: invalid CSV, check its quotation marks ({error})") from error
-
-
-def _is_repeated_header(cells: Sequence[str], header: _Header) -> bool:
-    return all(
-        _normalize_column_name(cell) == key for cell, key in zip(cells, header.column_keys, strict=False)
-    )

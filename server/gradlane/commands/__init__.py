@@ -2,4 +2,8 @@
 
 from click import Command
 
-COMMANDS: list[Command] = []
+from gradlane.commands.sponsors import sponsors_group
+
+COMMANDS: list[Command] = [
+    sponsors_group,
+]

@@ -5,6 +5,7 @@ from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
 from gradlane.models.cv import CvDocument, CvScan, Fix
 from gradlane.models.plans import Plan, PlanTask
+from gradlane.models.sponsors import Sponsor, SponsorRegister, SponsorWord
 from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
@@ -21,5 +22,8 @@ __all__ = [
     "PlanTask",
     "Profile",
     "Purchase",
+    "Sponsor",
+    "SponsorRegister",
+    "SponsorWord",
     "User",
 ]

@@ -6,6 +6,7 @@ from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.cv import blueprint as cv_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
 from gradlane.routes.plans import blueprint as plans_blueprint
+from gradlane.routes.sponsors import blueprint as sponsors_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
 
 BLUEPRINTS = [
@@ -15,5 +16,6 @@ BLUEPRINTS = [
     cv_blueprint,
     health_blueprint,
     plans_blueprint,
+    sponsors_blueprint,
     usage_blueprint,
 ]

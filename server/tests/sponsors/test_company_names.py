@@ -6,9 +6,9 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from gradlane.analysis.matching.company_names import (
-    extract_trading_names,
     normalize_company_name,
     normalize_legal_name,
+    split_trading_names,
 )
 
 VECTORS = json.loads((Path(__file__).parents[1] / "vectors/company_names.json").read_bytes())
@@ -36,13 +36,13 @@ def test_legal_name_distinguishes_legal_forms():
 @pytest.mark.parametrize(
     ("name", "expected_names"),
     [
-        ("Saffron Row Ltd T/A Juniper Rooms", ["Juniper Rooms"]),
-        ("Saffron Row Ltd t/as Juniper Rooms", ["Juniper Rooms"]),
-        ("Saffron Row Ltd (trading as Juniper Rooms)", ["Juniper Rooms"]),
-        ("Saffron Row Limited TA Juniper Rooms", ["Juniper Rooms"]),
-        ("Saffron Row Ltd T/A Juniper T/A Aster", ["Juniper", "Aster"]),
-        ("TA Partners Ltd", []),
+        ("Saffron Row Ltd T/A Juniper Rooms", ["Saffron Row Ltd", "Juniper Rooms"]),
+        ("Saffron Row Ltd t/as Juniper Rooms", ["Saffron Row Ltd", "Juniper Rooms"]),
+        ("Saffron Row Ltd (trading as Juniper Rooms)", ["Saffron Row Ltd", "Juniper Rooms"]),
+        ("Saffron Row Limited TA Juniper Rooms", ["Saffron Row Limited", "Juniper Rooms"]),
+        ("Saffron Row Ltd T/A Juniper T/A Aster", ["Saffron Row Ltd", "Juniper", "Aster"]),
+        ("TA Partners Ltd", ["TA Partners Ltd"]),
     ],
 )
-def test_trading_names_are_extracted(name, expected_names):
-    assert extract_trading_names(name) == expected_names
+def test_name_is_split_at_trading_as(name, expected_names):
+    assert split_trading_names(name) == expected_names

@@ -24,7 +24,11 @@ _TRADING_NAME_SEPARATOR = re.compile(
 
 def split_words(text: str) -> list[str]:
     """Return the lower-case, unaccented words of `text`, with "&" as "and"."""
-    text = _INTRA_WORD_PUNCTUATION.sub("", _DOT_BEFORE_SUFFIX.sub(" ", text.lower()))
+    text = text.lower()
+    # Most names need none of the substitutions, which would dominate a register import.
+    if text.isascii() and text.replace(" ", "").isalnum():
+        return text.split()
+    text = _INTRA_WORD_PUNCTUATION.sub("", _DOT_BEFORE_SUFFIX.sub(" ", text))
     if not text.isascii():
         text = _COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text))
         text = text.lower().translate(_UNDECOMPOSABLE_LETTERS)
@@ -42,9 +46,9 @@ def normalize_company_name(name: str) -> str:
 
 def normalize_legal_name(name: str) -> str:
     """Like the company key, but keeps the legal form: "Acme LLP" and "Acme Ltd" are different entities."""
-    return " ".join("ltd" if word == "limited" else word for word in split_words(name))
+    return " ".join(["ltd" if word == "limited" else word for word in split_words(name)])
 
 
-def extract_trading_names(name: str) -> list[str]:
-    """Return the names that follow "T/A" or "trading as" in a registered name."""
-    return [part.strip(" .,:()") for part in _TRADING_NAME_SEPARATOR.split(name)[1:]]
+def split_trading_names(name: str) -> list[str]:
+    """Split a registered name at each "T/A" or "trading as"."""
+    return [part.strip(" .,:()") for part in _TRADING_NAME_SEPARATOR.split(name)]

@@ -1,0 +1,60 @@
+"""Decides which names lead to each organisation, in a search and in the sponsor check."""
+
+from collections.abc import Iterator, Mapping, Sequence
+from typing import NamedTuple
+
+from gradlane.analysis.matching.company_names import (
+    normalize_company_name,
+    normalize_legal_name,
+    split_trading_names,
+)
+from gradlane.analysis.sponsors.organisations import Organisation
+
+
+class NamedOrganisation(NamedTuple):
+    organisation: Organisation
+    # Normalised names that a search finds: the registered name first, then trading names and brands.
+    search_names: tuple[str, ...]
+    # The search names that also set the sponsor badge.
+    company_keys: tuple[str, ...]
+    is_large_employer: bool
+
+
+def assign_names(
+    organisations: Sequence[Organisation], brands: Mapping[str, Sequence[str]]
+) -> Iterator[NamedOrganisation]:
+    """`brands` maps a registered name to its advert names.
+
+    A brand takes its company key from any namesake: "Wise" is the payments company, not the charity WISE.
+    """
+    brand_keys = _get_brand_keys(organisations, brands)
+    all_brand_keys = {key for keys in brand_keys.values() for key in keys}
+    for organisation in organisations:
+        registered_key = organisation.registered_key
+        own_brand_keys = brand_keys.get(organisation.legal_name, ())
+        name_parts = split_trading_names(organisation.name)
+        trading_keys = filter(None, map(normalize_company_name, name_parts)) if len(name_parts) > 1 else ()
+        keeps_registered_key = registered_key and registered_key not in all_brand_keys
+        yield NamedOrganisation(
+            organisation,
+            search_names=tuple(dict.fromkeys([registered_key, *trading_keys, *own_brand_keys])),
+            company_keys=(registered_key, *own_brand_keys) if keeps_registered_key else own_brand_keys,
+            is_large_employer=bool(own_brand_keys),
+        )
+
+
+def _get_brand_keys(
+    organisations: Sequence[Organisation], brands: Mapping[str, Sequence[str]]
+) -> dict[str, tuple[str, ...]]:
+    """Return company keys by legal name, for the brands whose organisation is on the register."""
+    legal_names = {organisation.legal_name for organisation in organisations}
+    registered_keys = {organisation.registered_key for organisation in organisations}
+    brand_keys = {}
+    for registered_name, advert_names in brands.items():
+        legal_name = normalize_legal_name(registered_name)
+        if legal_name in legal_names:
+            keys = [normalize_company_name(name) for name in advert_names]
+            # Adverts often append "UK" to a brand, but a company registered under that name keeps it.
+            uk_keys = {f"{key} uk" for key in keys if not key.endswith(" uk")} - registered_keys
+            brand_keys[legal_name] = (*keys, *sorted(uk_keys))
+    return brand_keys

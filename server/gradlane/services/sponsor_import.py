@@ -1,0 +1,171 @@
+"""Replaces the register in one transaction, so searches see the old edition until it commits."""
+
+import hashlib
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from datetime import date
+from functools import lru_cache
+
+import psycopg
+from psycopg import sql
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, BigInteger, Text, any_, delete, literal, select, text
+
+from gradlane.analysis.sponsors.names import NamedOrganisation, assign_names
+from gradlane.analysis.sponsors.organisations import Licence, Location
+from gradlane.analysis.sponsors.search_terms import build_filter_terms, build_search_key
+from gradlane.analysis.sponsors.snapshot import encode_snapshot
+from gradlane.clients.sponsor_register import (
+    RegisterEdition,
+    RegisterError,
+    download_register,
+    find_published_file,
+    parse_file_name_date,
+)
+from gradlane.clock import get_now
+from gradlane.content.brands import load_employer_brands
+from gradlane.extensions import db
+from gradlane.models import Sponsor, SponsorRegister, SponsorWord
+from gradlane.services.sponsor_register import find_register, lock_register
+from gradlane.settings import get_settings
+
+# Editions months apart differ by about 1%; a larger fall has meant an incomplete file.
+MAX_ROW_COUNT_FALL_PERCENT = 5
+
+_SPONSOR_COLUMNS = (
+    *("id", "search_key", "search_vector", "is_registered_name"),
+    *("name", "company_keys", "is_large_employer"),
+    *("locations", "routes", "type_rating", "standing"),
+)
+
+
+class ShrunkenRegisterError(RegisterError):
+    """The only refusal that the operator can override."""
+
+
+@dataclass(frozen=True)
+class ImportResult:
+    register: SponsorRegister
+    row_errors: list[str]
+
+
+def import_register(
+    source: str | None = None, *, published_on: date | None = None, force: bool = False
+) -> ImportResult:
+    """Load `source`, a path or URL, or else the current published file. Raises `RegisterError`."""
+    if source is None:
+        published_file = find_published_file(get_settings().sponsor_publication_url)
+        source, published_on = published_file.url, published_on or published_file.published_on
+    edition = download_register(source)
+    published_on = published_on or parse_file_name_date(source) or get_now().date()
+    return ImportResult(replace_register(edition, published_on, force=force), edition.row_errors)
+
+
+def replace_register(edition: RegisterEdition, published_on: date, *, force: bool = False) -> SponsorRegister:
+    lock_register()
+    previous_register = find_register()
+    if previous_register and not force:
+        _validate_row_count(edition.row_count, previous_register.row_count)
+
+    organisations = list(assign_names(edition.organisations, load_employer_brands()))
+    _replace_sponsors(organisations)
+    _replace_words(organisations)
+    snapshot = encode_snapshot(organisations, published_on)
+    register = SponsorRegister(
+        published_on=published_on,
+        imported_at=get_now(),
+        row_count=edition.row_count,
+        organisation_count=len(organisations),
+        routes=sorted(
+            {route for organisation in edition.organisations for route in organisation.licence.routes}
+        ),
+        version=hashlib.blake2b(snapshot, digest_size=16).hexdigest(),
+        snapshot=snapshot,
+    )
+    db.session.execute(delete(SponsorRegister))
+    db.session.add(register)
+    db.session.flush()
+    # Searches must be fast from the commit on, not from autovacuum's next visit.
+    db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
+    db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))
+    # Stored sponsor standings are refreshed here, inside the transaction.
+    db.session.commit()
+    return register
+
+
+def _validate_row_count(row_count: int, previous_row_count: int) -> None:
+    fall = previous_row_count - row_count
+    if fall * 100 > previous_row_count * MAX_ROW_COUNT_FALL_PERCENT:
+        raise ShrunkenRegisterError(
+            f"the row count fell by {fall / previous_row_count:.1%}, from {previous_row_count:,} to "
+            f"{row_count:,}, which is more than {MAX_ROW_COUNT_FALL_PERCENT}%; the file may be incomplete"
+        )
+
+
+def _replace_sponsors(organisations: Sequence[NamedOrganisation]) -> None:
+    # The search index then takes the new rows in one merge, at the end.
+    db.session.execute(text("SET LOCAL gin_pending_list_limit = '64MB'"))
+    obsolete_ids = set(db.session.scalars(select(Sponsor.id)))
+
+    def generate_new_rows() -> Iterator[tuple[object, ...]]:
+        for organisation in organisations:
+            for row in _build_rows(organisation):
+                row_id = int.from_bytes(hashlib.blake2b(to_json(row), digest_size=8).digest(), signed=True)
+                if row_id in obsolete_ids:
+                    obsolete_ids.remove(row_id)
+                else:
+                    yield row_id, *row
+
+    _copy_rows(Sponsor.__tablename__, _SPONSOR_COLUMNS, generate_new_rows())
+    db.session.execute(
+        delete(Sponsor).where(Sponsor.id == any_(literal(list(obsolete_ids), ARRAY(BigInteger))))
+    )
+
+
+def _build_rows(named: NamedOrganisation) -> Iterator[tuple[object, ...]]:
+    """Yield the values of `_SPONSOR_COLUMNS`, except `id`, for each of the organisation's names."""
+    organisation = named.organisation
+    filter_terms, *licence_values = _encode_licence(organisation.locations, organisation.licence)
+    values = (
+        organisation.name,
+        to_json(named.company_keys).decode(),
+        named.is_large_employer,
+        *licence_values,
+    )
+    # Spellings that differ only in their spaces share a row, so a search key finds an organisation once.
+    terms_by_key: dict[str, str] = {}
+    for search_name in named.search_names:
+        search_key = build_search_key(search_name.split())
+        terms_by_key[search_key] = f"{search_name} {terms_by_key.get(search_key, filter_terms)}"
+    for index, (search_key, terms) in enumerate(terms_by_key.items()):
+        yield search_key, terms, index == 0, *values
+
+
+@lru_cache(maxsize=16_384)
+def _encode_licence(locations: tuple[Location, ...], licence: Licence) -> tuple[str, ...]:
+    return (
+        " ".join(build_filter_terms([location.town for location in locations], licence.routes)),
+        to_json(locations).decode(),
+        to_json(licence.routes).decode(),
+        licence.rating.value,
+        licence.standing.value,
+    )
+
+
+def _replace_words(organisations: Sequence[NamedOrganisation]) -> None:
+    words = {word for named in organisations for name in named.search_names for word in name.split()}
+    stored_words = set(db.session.scalars(select(SponsorWord.word)))
+    _copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(words - stored_words)))
+    obsolete_words = literal(list(stored_words - words), ARRAY(Text))
+    db.session.execute(delete(SponsorWord).where(SponsorWord.word == any_(obsolete_words)))
+
+
+def _copy_rows(table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
+    connection = db.session.connection().connection.driver_connection
+    assert isinstance(connection, psycopg.Connection)
+    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
+        sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_names))
+    )
+    with connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for row in rows:
+            copy.write_row(row)
