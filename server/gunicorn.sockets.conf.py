@@ -9,5 +9,6 @@ bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('SOCKET_PORT', '8
 workers = 1
 worker_class = "gthread"
 threads = 1000
+worker_connections = 2 * threads
 # Sockets never finish by themselves, and clients reconnect after a restart.
 graceful_timeout = 5
