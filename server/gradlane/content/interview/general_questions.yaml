@@ -1,0 +1,198 @@
+# Questions for any role, by question type. The daily drill draws on these, so keep more than 180.
+competency:
+  - Tell me about a time you worked in a team to achieve something you could not have done alone.
+  - Describe a time a team you were in was not working well together. What did you do?
+  - Tell me about a time you helped a teammate who was struggling.
+  - Give an example of when you joined an established team and had to find your place in it.
+  - Describe a time you worked with people whose backgrounds were very different from yours.
+  - Tell me about a time you led a group towards a goal.
+  - Describe a time you had to motivate people who had lost interest.
+  - Give an example of when you delegated work. How did you decide who did what?
+  - Tell me about a time you took the lead when nobody was in charge.
+  - Tell me about a time your team disagreed. What did you do?
+  - Describe a time you worked with someone you found difficult.
+  - Tell me about a time you disagreed with someone more senior than you.
+  - Give an example of when you helped two people settle an argument.
+  - Tell me about a time you had a difficult conversation that you would rather have avoided.
+  - Describe a time you explained something complicated to someone new to the subject.
+  - Tell me about a presentation you gave that needed careful preparation.
+  - Give an example of when you changed the way you communicate to suit your audience.
+  - Tell me about a time you had to give someone bad news.
+  - Describe a time a misunderstanding caused a problem. How did you clear it up?
+  - Tell me about a time you persuaded someone to change their mind.
+  - Describe a time you won support for an unpopular idea.
+  - Give an example of when you negotiated an agreement that suited both sides.
+  - Tell me about the hardest problem you have solved.
+  - Describe a time you found the root cause of a problem that kept coming back.
+  - Tell me about a time your first solution did not work. What did you try next?
+  - Give an example of when you used data to reach a conclusion.
+  - Describe a time you had to make sense of a large amount of information.
+  - Tell me about a time you researched a subject and found something unexpected.
+  - Describe a time you made a decision without all the information you wanted.
+  - Tell me about a difficult decision you made. How did you weigh the options?
+  - Give an example of a calculated risk you took.
+  - Tell me about a time you had to make a decision quickly.
+  - Describe a time you had several deadlines at once. How did you prioritise?
+  - Tell me about an event or project you planned from start to finish.
+  - Give an example of when you delivered something on a tight budget.
+  - Tell me about a time you realised you were going to miss a deadline.
+  - Describe a time you balanced your studies with other commitments.
+  - Tell me about a time you worked under real pressure.
+  - Describe a setback you have had and how you recovered from it.
+  - Tell me about a time you kept going when you wanted to give up.
+  - Tell me about a time you failed at something that mattered to you.
+  - Describe a mistake you made. What did you do once you noticed it?
+  - Tell me about a time you received criticism that was hard to hear.
+  - Give an example of when you asked for feedback and acted on it.
+  - Describe a time you gave someone honest feedback on their work.
+  - Tell me about a time your plans changed at the last minute.
+  - Describe a time you had to adapt to an unfamiliar environment.
+  - Give an example of when you were given a task with unclear instructions.
+  - Tell me about a time you had to learn a new skill quickly.
+  - Describe something you taught yourself outside your course.
+  - Tell me about a time you had to ask for help.
+  - Give an example of when you stepped outside your comfort zone.
+  - Tell me about a time you took the initiative without being asked.
+  - Describe a time you went beyond what was expected of you.
+  - Give an example of when you improved the way something was done.
+  - Tell me about a time you used technology to make a task more efficient.
+  - Describe a time you came up with an original idea. What became of it?
+  - Tell me about a time you dealt with an unhappy customer.
+  - Give an example of when you gave someone excellent service.
+  - Describe a time you had to say no to a request.
+  - Tell me about a time you built trust with someone who was wary of you.
+  - Describe a time you supported someone who was upset.
+  - Tell me about a time you made sure that someone felt included.
+  - Give an example of when you coached or mentored someone.
+  - Tell me about a time you spotted an error that others had missed.
+  - Describe a time when accuracy mattered more than speed. How did you check your work?
+  - Tell me about a time you did the right thing when it would have been easier not to.
+  - Describe a time you were trusted with confidential information.
+  - Tell me about the achievement you are proudest of.
+  - Describe a time you set yourself a demanding goal. How did you work towards it?
+motivational:
+  - Why do you want this role?
+  - Why do you want to work for us?
+  - What first drew you to this field?
+  - Why have you chosen us over our competitors?
+  - What do you hope to gain from your first year in this role?
+  - Where do you see yourself in five years?
+  - Why did you choose your degree subject?
+  - How has your degree prepared you for this career?
+  - Why should we hire you?
+  - Tell me about yourself and what brought you to this interview.
+  - What do you know about our organisation, and what appeals to you?
+  - Which of our values means the most to you, and why?
+  - What are you looking for in an employer?
+  - Which part of this job do you expect to enjoy most?
+  - What do you expect to find hardest about this career, and why do you still want it?
+  - What other careers have you considered, and why did you choose this one?
+  - What have you done to find out whether this career suits you?
+  - What motivates you to do your best work?
+  - Why do you want to join a graduate scheme?
+  - Who has influenced your choice of career, and how?
+  - What would you like to have achieved by the end of your training?
+  - What does a successful career look like to you?
+  - Why do you want to start your career in an organisation of our size?
+  - Which of our teams or projects interests you most, and why?
+  - What would make you want to stay with us for the long term?
+  - What did your work experience teach you about the career you want?
+  - What would you bring to this role that other graduates might not?
+  - Why is now the right time for you to take this job?
+  - How does this role fit your long-term goals?
+  - What kind of difference do you want to make through your work?
+strengths:
+  - What is your greatest strength?
+  - What is your biggest weakness, and what are you doing about it?
+  - What kind of work gives you energy?
+  - Which tasks drain you, and how do you get them done?
+  - What would your friends say you are good at?
+  - How would your last manager or tutor describe you?
+  - What does a good day look like for you?
+  - What do you find easy that other people find hard?
+  - Which tasks tend to stay at the bottom of your to-do list?
+  - Do you prefer starting things or finishing them?
+  - Do you prefer the big picture or the detail?
+  - Do you work best alone or with other people?
+  - What are you doing when you lose track of time?
+  - What role do you naturally take in a team?
+  - How do you cope with stress?
+  - How do you stay motivated when work is repetitive?
+  - How do you learn best?
+  - How do you keep yourself organised?
+  - How do you feel about speaking in front of a group?
+  - How do you react when someone criticises your work?
+  - Which skill would you most like to improve this year?
+  - What did you enjoy most about your studies?
+  - What do you do in your spare time, and what does it say about you?
+  - What do people usually come to you for help with?
+  - Which three words describe you best, and why?
+  - In what kind of environment do you do your best work?
+  - How do you feel when plans change at short notice?
+  - How do you know when you have done a good job?
+  - Are you more comfortable with numbers or with words?
+  - How do you build relationships with people you have just met?
+  - What frustrates you at work, and how do you handle it?
+  - Which of your habits has helped you most?
+situational:
+  - Two managers each give you an urgent task due this afternoon. What would you do?
+  - You realise that a report you sent to a client contains an error. What would you do?
+  - A teammate keeps missing deadlines, and it is holding up your work. How would you handle it?
+  - Your manager asks you to do something in a way you think is wrong. What would you do?
+  - You see a colleague claim expenses for a personal meal. What would you do?
+  - A client asks you a question and you do not know the answer. What would you say?
+  - You are given a task with unclear instructions and your manager is away. What would you do?
+  - A colleague takes the credit for your work in a meeting. How would you respond?
+  - An angry customer blames you for a problem that you did not cause. What would you do?
+  - You realise on Wednesday that you cannot meet Friday's deadline. What would you do?
+  - You finish your work early and everyone around you is busy. What would you do?
+  - A quiet colleague keeps being talked over in meetings. What would you do?
+  - You receive confidential information that was meant for someone else. What would you do?
+  - You are asked to present to senior leaders at an hour's notice. How would you prepare?
+  - Your first review is much more critical than you expected. How would you respond?
+  - A colleague seems withdrawn and their work is slipping. What would you do?
+  - You spot a quicker way to do a task that your team has done the same way for years. What would you do?
+  - The requirements of your project change a week before it is due. What would you do?
+  - Two people in your team disagree and the work has stalled. What would you do?
+  - A client asks for extra work that is not part of the agreement. How would you respond?
+  - You are asked to use a system that you have never seen before. How would you get up to speed?
+  - You hear a colleague make an offensive joke about another colleague. What would you do?
+  - You need information from another team, and they are not replying. What would you do?
+  - A supplier offers you tickets to a match while their contract is under review. What would you do?
+  - You notice a mistake in your manager's slides just before a meeting. What would you do?
+  - Your workload has grown until you are staying late every day. What would you do?
+  - You are asked to lead a group of people who are more experienced than you. How would you approach it?
+  - You see someone skip a safety check to save time. What would you do?
+  - You join a team that works remotely. How would you build relationships in your first month?
+  - The equipment fails halfway through your presentation. What would you do?
+  - A friend asks you about a client that your team is working with. What would you say?
+  - Your project's budget is cut by a third. How would you decide what to drop?
+commercial_awareness:
+  - What is the biggest challenge facing our industry?
+  - Which recent news story could affect our organisation, and how?
+  - How do you think artificial intelligence will change this sector?
+  - Who are our main competitors, and what sets us apart?
+  - How does an organisation like ours make or receive its money?
+  - How do changes in interest rates affect our customers?
+  - How does inflation affect an organisation like ours?
+  - Which company do you admire, and what makes its strategy work?
+  - Name a business that has struggled recently. What should it have done differently?
+  - What does the move to net zero mean for our sector?
+  - If you ran this organisation, what would you change first?
+  - Where do you see the biggest opportunity for growth in our market?
+  - How has hybrid working changed the economics of our industry?
+  - What do our customers value most, and how is that changing?
+  - Which new law or regulation matters most to this sector?
+  - How would a recession affect our business?
+  - What risks should a business weigh before expanding overseas?
+  - How could an organisation like ours cut costs without harming its service?
+  - Which trend in our industry do you think is overrated, and why?
+  - What would a serious data breach cost an organisation like ours?
+  - How will an ageing population affect demand in our sector?
+  - How could a new competitor disrupt our market?
+  - What makes a brand worth paying more for? Use a company you know.
+  - How do skills shortages affect employers in this sector?
+  - How do global events affect UK businesses? Use a recent example.
+  - What do you think our industry will look like in ten years?
+  - Which measures would tell you whether our business is doing well?
+  - When should a business put its reputation ahead of its profit?
