@@ -1,0 +1,81 @@
+"""Scores one answer against the rubric of its question type."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from gradlane.analysis.interview.content import (
+    Criterion,
+    DefectName,
+    Rubric,
+    Signal,
+    load_defect_rules,
+    load_rubrics,
+)
+from gradlane.analysis.interview.defects import DefectContext, find_defects
+from gradlane.analysis.interview.relevance import Relevance, assess_relevance
+from gradlane.analysis.interview.signals import ParsedAnswer, parse_answer
+from gradlane.analysis.interview.types import Turn
+from gradlane.analysis.interview.words import Span
+
+# An answer with no disqualifying defect is at least an attempt.
+MIN_ATTEMPT_RATING = 2
+# A criterion with this score counts as a strength, and one below it gets advice.
+MIN_MET_SCORE = 0.5
+# Subtracted from the weighted score for each stock phrase or aside, since they dilute the evidence.
+DILUTION_PENALTY = 0.025
+DILUTING_SIGNALS = (Signal.VAGUENESS, Signal.BUZZWORD, Signal.DIGRESSION)
+
+
+class CriterionScore(NamedTuple):
+    criterion: Criterion
+    # From 0 to 1.
+    score: float
+
+    @property
+    def is_met(self) -> bool:
+        return self.score >= MIN_MET_SCORE
+
+
+@dataclass(frozen=True)
+class Assessment:
+    turn: Turn
+    answer: ParsedAnswer
+    rubric: Rubric
+    relevance: Relevance
+    criterion_scores: Sequence[CriterionScore]
+    defects: Mapping[DefectName, Span]
+
+    @property
+    def is_disqualified(self) -> bool:
+        return any(load_defect_rules()[name].is_disqualifying for name in self.defects)
+
+    @property
+    def weighted_score(self) -> float:
+        score = sum(criterion.weight * score for criterion, score in self.criterion_scores)
+        return score - DILUTION_PENALTY * sum(map(self.answer.count_signal, DILUTING_SIGNALS))
+
+    @property
+    def rating(self) -> int:
+        rating = MIN_ATTEMPT_RATING + sum(
+            self.weighted_score >= score for score in self.rubric.rating_thresholds
+        )
+        return min([rating, *(load_defect_rules()[name].max_rating for name in self.defects)])
+
+    def list_gaps(self) -> list[CriterionScore]:
+        """Return the criteria that are short of full marks, the costliest first."""
+        gaps = [item for item in self.criterion_scores if item.score < 1]
+        return sorted(gaps, key=lambda item: (item.is_met, item.criterion.weight * (item.score - 1)))
+
+
+def assess_turn(turn: Turn) -> Assessment:
+    answer = parse_answer(turn.answer, turn.question.text)
+    rubric = load_rubrics()[turn.question.type]
+    relevance = assess_relevance(turn.question, answer)
+    scores = [CriterionScore(criterion, _score_criterion(criterion, answer)) for criterion in rubric.criteria]
+    defects = find_defects(DefectContext(turn.question, answer, relevance))
+    return Assessment(turn, answer, rubric, relevance, scores, defects)
+
+
+def _score_criterion(criterion: Criterion, answer: ParsedAnswer) -> float:
+    return min(1.0, sum(answer.count_signal(signal) / target for signal, target in criterion.signals.items()))

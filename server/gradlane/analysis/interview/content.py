@@ -1,0 +1,201 @@
+"""Schemas and cached loaders for the word lists and rubrics in content/interview."""
+
+from collections.abc import Mapping
+from enum import StrEnum, auto
+from functools import cache
+from typing import Annotated
+
+from pydantic import BeforeValidator
+
+from gradlane.analysis.interview.types import QuestionType
+from gradlane.content.loader import ContentModel, load_content
+
+
+def _split_commas(text: str) -> list[str]:
+    return [item.strip() for item in text.split(",")]
+
+
+# Comma-separated text, because YAML would read the list items "no", "on" and "off" as booleans.
+WordSet = Annotated[frozenset[str], BeforeValidator(_split_commas)]
+
+
+class Signal(StrEnum):
+    """A kind of evidence in an answer."""
+
+    # Found by the phrases in cues.yaml.
+    SETTING = auto()
+    REASON = auto()
+    INSIGHT = auto()
+    CONSEQUENCE = auto()
+    RESULT = auto()
+    REFLECTION = auto()
+    CONTINGENCY = auto()
+    CONSULTATION = auto()
+    FOLLOW_THROUGH = auto()
+    TRADE_OFF = auto()
+    OPINION = auto()
+    EMPLOYER_LINK = auto()
+    RESEARCH = auto()
+    ENTHUSIASM = auto()
+    ASPIRATION = auto()
+    ILLUSTRATION = auto()
+    VAGUENESS = auto()
+    BUZZWORD = auto()
+    BLAME = auto()
+    MISCONDUCT = auto()
+    DIGRESSION = auto()
+    FILLER = auto()
+    REFUSAL = auto()
+    SELF_INTEREST = auto()
+    # Derived from the grammar of the answer.
+    CONCRETE_DETAIL = auto()
+    EMPLOYER_DETAIL = auto()
+    OWN_ACTION = auto()
+    TEAM_ACTION = auto()
+    PLANNED_STEP = auto()
+    HABIT = auto()
+    PAST_EVENT = auto()
+    OUTCOME = auto()
+
+
+class Dimension(StrEnum):
+    """A bar of the overall feedback."""
+
+    RELEVANCE = auto()
+    SPECIFICS = auto()
+    OWN_ACTIONS = auto()
+    REASONING = auto()
+    OUTCOME = auto()
+    REFLECTION = auto()
+
+    @property
+    def label(self) -> str:
+        return self.replace("_", " ").capitalize()
+
+
+class Position(StrEnum):
+    """Where a prompt for a missing fact goes in the rewritten example."""
+
+    AFTER_OPENING = auto()
+    BEFORE_RESULT = auto()
+    BEFORE_REFLECTION = auto()
+    END = auto()
+
+
+class DefectName(StrEnum):
+    EMPTY = auto()
+    TOO_SHORT = auto()
+    GIBBERISH = auto()
+    REFUSAL = auto()
+    REPETITION = auto()
+    BUZZWORDS = auto()
+    OFF_TOPIC = auto()
+    HOSTILITY = auto()
+    MISCONDUCT = auto()
+    BLAME = auto()
+    WEAK_RELEVANCE = auto()
+    HYPOTHETICAL = auto()
+    SELF_INTEREST = auto()
+    VAGUE = auto()
+    RAMBLING = auto()
+    TEAM_ONLY = auto()
+    NO_RESULT = auto()
+    FILLERS = auto()
+
+
+class Grammar(ContentModel):
+    determiners: WordSet
+    subject_pronouns: WordSet
+    object_pronouns: WordSet
+    prepositions: WordSet
+    particles: WordSet
+    coordinators: WordSet
+    subordinators: WordSet
+    modals: WordSet
+    auxiliaries: WordSet
+    adverbs: WordSet
+    hesitations: WordSet
+    numbers: WordSet
+    stative_verbs: WordSet
+    reporting_verbs: WordSet
+    clause_head_nouns: WordSet
+    clause_openings: WordSet
+    verbs: WordSet
+    irregular_verbs: dict[str, str]
+    non_past_words: WordSet
+    doubling_verbs: WordSet
+    contractions: dict[str, str]
+    apostrophe_contractions: dict[str, str]
+    capitalised_words: WordSet
+
+
+class Topic(ContentModel):
+    label: str
+    triggers: WordSet
+    cues: WordSet
+    is_open: bool = False
+    needs_people: bool = False
+
+
+class Criterion(ContentModel):
+    dimension: Dimension
+    weight: float
+    signals: dict[Signal, int]
+    strength: str
+    improvement: str
+    prompt: str
+    position: Position
+    follow_up: str | None = None
+
+
+class Rubric(ContentModel):
+    label: str
+    outline: str
+    criteria: tuple[Criterion, ...]
+    # The least weighted scores for ratings of 3, 4 and 5.
+    rating_thresholds: tuple[float, float, float]
+    # The least evidence, in topic cues, that an answer is on the question's subject.
+    min_topic_fit: float
+    # The topic that every question of this type is about.
+    topic: str | None = None
+    limitation: str | None = None
+
+
+class DefectRule(ContentModel):
+    max_rating: int
+    improvement: str
+    summary: str
+    is_disqualifying: bool = False
+    # The dimensions whose own points would repeat or contradict this one.
+    replaces: tuple[Dimension, ...] = ()
+    follow_up: str | None = None
+
+
+@cache
+def load_grammar() -> Grammar:
+    return load_content("interview/grammar.yaml", Grammar)
+
+
+@cache
+def load_generic_words() -> list[str]:
+    return _split_commas(load_content("interview/generic_words.yaml", str))
+
+
+@cache
+def load_cues() -> Mapping[Signal, frozenset[str]]:
+    return load_content("interview/cues.yaml", dict[Signal, WordSet])
+
+
+@cache
+def load_topics() -> Mapping[str, Topic]:
+    return load_content("interview/topics.yaml", dict[str, Topic])
+
+
+@cache
+def load_rubrics() -> Mapping[QuestionType, Rubric]:
+    return load_content("interview/rubrics.yaml", dict[QuestionType, Rubric])
+
+
+@cache
+def load_defect_rules() -> Mapping[DefectName, DefectRule]:
+    return load_content("interview/defects.yaml", dict[DefectName, DefectRule])

@@ -1,0 +1,219 @@
+"""Checks for the faults that limit an answer's rating. Each returns the words to quote, or None."""
+
+from collections.abc import Callable, Mapping, Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+from gradlane.analysis.interview.content import DefectName, Signal, load_grammar
+from gradlane.analysis.interview.relevance import Relevance
+from gradlane.analysis.interview.signals import ParsedAnswer
+from gradlane.analysis.interview.types import Question, QuestionType
+from gradlane.analysis.interview.words import Span, is_content_word, split_words
+
+# Fewer words than this cannot hold a claim and a reason for it.
+MIN_WORD_COUNT = 6
+# About half of the words in English speech are function words. Keyword lists and mashed keys have few.
+MIN_FUNCTION_WORD_SHARE = 0.17
+# Word pairs such as "the of", per word. A speaker who restarts a phrase stays well below this.
+MAX_BROKEN_PAIR_DENSITY = 0.05
+# A real answer has few content words that it has used already or taken from the question.
+MIN_NEW_WORD_SHARE = 0.34
+MAX_BUZZWORD_DENSITY = 0.09
+MAX_FILLER_DENSITY = 0.08
+MAX_DIGRESSION_DENSITY = 0.028
+# An answer with fewer concrete details than this has no particular case in it.
+MIN_DETAIL_COUNT = 4
+# An answer with this many details has substance, whatever stock phrases it also uses.
+SUBSTANTIAL_DETAIL_COUNT = 12
+# A refusal comes first. Later, "I did not know" is part of a story.
+MAX_REFUSAL_INDEX = 6
+OPENING = Span(0, 1)
+
+
+@dataclass(frozen=True)
+class DefectContext:
+    question: Question
+    answer: ParsedAnswer
+    relevance: Relevance
+
+    def count_signal(self, signal: Signal) -> int:
+        return self.answer.count_signal(signal)
+
+    def get_first_span(self, *signals: Signal) -> Span:
+        return min((span for signal in signals for span in self.answer.evidence[signal]), default=OPENING)
+
+    @property
+    def detail_count(self) -> int:
+        return self.count_signal(Signal.CONCRETE_DETAIL)
+
+    @property
+    def expects_story(self) -> bool:
+        return self.question.type is QuestionType.COMPETENCY
+
+
+def find_defects(context: DefectContext) -> dict[DefectName, Span]:
+    """Return the defects in order of seriousness."""
+    if not context.answer.words:
+        return {DefectName.EMPTY: Span(0, 0)}
+    return {name: span for name, check in DEFECT_CHECKS.items() if (span := check(context))}
+
+
+def _check_length(context: DefectContext) -> Span | None:
+    return OPENING if len(context.answer.words) < MIN_WORD_COUNT else None
+
+
+def _check_gibberish(context: DefectContext) -> Span | None:
+    texts = [word.text for word in context.answer.words]
+    broken_pairs = _find_broken_pairs(texts)
+    if len(broken_pairs) >= max(2, MAX_BROKEN_PAIR_DENSITY * len(texts)):
+        return broken_pairs[0]
+    has_no_sentence = not context.answer.predicates and _lacks_function_words(context.answer)
+    return OPENING if has_no_sentence and not context.count_signal(Signal.BUZZWORD) else None
+
+
+def _check_refusal(context: DefectContext) -> Span | None:
+    if not context.count_signal(Signal.REFUSAL) or context.detail_count >= MIN_DETAIL_COUNT:
+        return None
+    span = context.get_first_span(Signal.REFUSAL)
+    has_attempt = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.OWN_ACTION) > 1
+    return span if span.start <= MAX_REFUSAL_INDEX and not has_attempt else None
+
+
+def _check_repetition(context: DefectContext) -> Span | None:
+    stems = [word.stem for word in context.answer.words if is_content_word(word.text)]
+    new_stems = set(stems).difference(word.stem for word in split_words(context.question.text))
+    is_repetitive = len(new_stems) <= MIN_NEW_WORD_SHARE * len(stems)
+    return OPENING if is_repetitive and len(new_stems) < SUBSTANTIAL_DETAIL_COUNT else None
+
+
+def _check_buzzwords(context: DefectContext) -> Span | None:
+    answer = context.answer
+    is_dense = answer.calculate_density(Signal.BUZZWORD) >= MAX_BUZZWORD_DENSITY
+    is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= 3
+    is_list = _lacks_function_words(answer) and len(answer.predicates) <= 1
+    return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list else None
+
+
+def _check_off_topic(context: DefectContext) -> Span | None:
+    return OPENING if context.relevance.is_off_topic else None
+
+
+def _check_weak_relevance(context: DefectContext) -> Span | None:
+    return OPENING if context.relevance.is_doubtful else None
+
+
+def _check_hostility(context: DefectContext) -> Span | None:
+    has_contribution = context.count_signal(Signal.OWN_ACTION) + context.count_signal(Signal.HABIT) > 0
+    is_hostile = context.count_signal(Signal.BLAME) >= 3 and not has_contribution
+    return context.get_first_span(Signal.BLAME) if is_hostile else None
+
+
+def _check_blame(context: DefectContext) -> Span | None:
+    # One such word in a substantial answer is usually reported speech, as in "he felt stupid".
+    tolerated_count = 1 if context.detail_count >= SUBSTANTIAL_DETAIL_COUNT else 0
+    return (
+        context.get_first_span(Signal.BLAME) if context.count_signal(Signal.BLAME) > tolerated_count else None
+    )
+
+
+def _check_misconduct(context: DefectContext) -> Span | None:
+    is_unexplained = (
+        context.count_signal(Signal.MISCONDUCT) and context.detail_count < SUBSTANTIAL_DETAIL_COUNT
+    )
+    return context.get_first_span(Signal.MISCONDUCT) if is_unexplained else None
+
+
+def _check_hypothetical(context: DefectContext) -> Span | None:
+    general_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.HABIT)
+    is_general = general_count >= 2 and general_count > 2 * context.count_signal(Signal.OWN_ACTION)
+    if context.expects_story and is_general:
+        return context.get_first_span(Signal.PLANNED_STEP, Signal.HABIT)
+    return None
+
+
+def _check_self_interest(context: DefectContext) -> Span | None:
+    is_about_perks = (
+        context.count_signal(Signal.SELF_INTEREST) and context.detail_count < SUBSTANTIAL_DETAIL_COUNT
+    )
+    if context.question.type is QuestionType.MOTIVATIONAL and is_about_perks:
+        return context.get_first_span(Signal.SELF_INTEREST)
+    return None
+
+
+def _check_vagueness(context: DefectContext) -> Span | None:
+    stock_phrase_count = context.count_signal(Signal.VAGUENESS) + context.count_signal(Signal.BUZZWORD)
+    step_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.OWN_ACTION)
+    is_vague = context.detail_count + step_count < MIN_DETAIL_COUNT + stock_phrase_count
+    return context.get_first_span(Signal.VAGUENESS, Signal.BUZZWORD) if is_vague else None
+
+
+def _check_rambling(context: DefectContext) -> Span | None:
+    is_dense = context.answer.calculate_density(Signal.DIGRESSION) >= MAX_DIGRESSION_DENSITY
+    is_rambling = is_dense and context.count_signal(Signal.DIGRESSION) >= 3
+    return context.get_first_span(Signal.DIGRESSION) if is_rambling else None
+
+
+def _check_team_only(context: DefectContext) -> Span | None:
+    team_count = context.count_signal(Signal.TEAM_ACTION)
+    is_team_only = team_count >= 1 and team_count > 3 * context.count_signal(Signal.OWN_ACTION)
+    return context.get_first_span(Signal.TEAM_ACTION) if context.expects_story and is_team_only else None
+
+
+def _check_result(context: DefectContext) -> Span | None:
+    is_unfinished = context.count_signal(Signal.OWN_ACTION) and not context.count_signal(Signal.OUTCOME)
+    word_count = len(context.answer.words)
+    return Span(word_count - 1, word_count) if context.expects_story and is_unfinished else None
+
+
+def _check_fillers(context: DefectContext) -> Span | None:
+    is_dense = context.answer.calculate_density(Signal.FILLER) >= MAX_FILLER_DENSITY
+    return (
+        context.get_first_span(Signal.FILLER)
+        if is_dense and context.count_signal(Signal.FILLER) >= 3
+        else None
+    )
+
+
+def _lacks_function_words(answer: ParsedAnswer) -> bool:
+    function_word_count = sum(not is_content_word(word.text) for word in answer.words)
+    return function_word_count < MIN_FUNCTION_WORD_SHARE * len(answer.words)
+
+
+def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:
+    """Find adjacent words that no English sentence has, even one with a learner's mistakes."""
+    grammar = load_grammar()
+    articles = {"the", "a", "an", "my", "our", "your", "their"}
+    not_after_article = (
+        articles | grammar.prepositions | grammar.coordinators | grammar.auxiliaries | {"i", "because"}
+    )
+    return [
+        Span(index, index + 2)
+        for index, (first, second) in enumerate(pairwise(texts))
+        if first != second
+        and (
+            (first in articles and second in not_after_article - {"like"})
+            or (first in grammar.prepositions | grammar.coordinators and second == "of")
+            or (first == "of" and second in {"with", "to", "for", "by", "at"})
+        )
+    ]
+
+
+DEFECT_CHECKS: Mapping[DefectName, Callable[[DefectContext], Span | None]] = {
+    DefectName.REFUSAL: _check_refusal,
+    DefectName.TOO_SHORT: _check_length,
+    DefectName.GIBBERISH: _check_gibberish,
+    DefectName.REPETITION: _check_repetition,
+    DefectName.BUZZWORDS: _check_buzzwords,
+    DefectName.HOSTILITY: _check_hostility,
+    DefectName.OFF_TOPIC: _check_off_topic,
+    DefectName.MISCONDUCT: _check_misconduct,
+    DefectName.BLAME: _check_blame,
+    DefectName.WEAK_RELEVANCE: _check_weak_relevance,
+    DefectName.HYPOTHETICAL: _check_hypothetical,
+    DefectName.SELF_INTEREST: _check_self_interest,
+    DefectName.VAGUE: _check_vagueness,
+    DefectName.RAMBLING: _check_rambling,
+    DefectName.TEAM_ONLY: _check_team_only,
+    DefectName.NO_RESULT: _check_result,
+    DefectName.FILLERS: _check_fillers,
+}

@@ -1,0 +1,191 @@
+"""Finds the evidence in an answer that the rubrics and the defect checks count."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from gradlane.analysis.interview.content import Signal, load_cues, load_generic_words, load_grammar
+from gradlane.analysis.interview.predicates import Predicate, Subject, Tense, find_predicates, get_word_text
+from gradlane.analysis.interview.words import Span, Word, is_content_word, split_words, stem_phrases
+from gradlane.analysis.phrase_index import PhraseIndex
+
+# A result is told after the actions, so an event in the first part of an answer is background.
+MIN_OUTCOME_POSITION = 0.55
+# "Your" and what follows it, as in "your projects team advised on the tidal scheme".
+EMPLOYER_PHRASE_WORD_COUNT = 10
+# A cue such as "because" is evidence only if it introduces something concrete within this many words.
+CUE_SCOPE_WORD_COUNT = 14
+SIGNALS_NEEDING_DETAIL = (Signal.REASON, Signal.INSIGHT, Signal.CONSEQUENCE, Signal.TRADE_OFF, Signal.OPINION)
+# These count each occurrence. The others count distinct wordings, so that repetition gains nothing.
+REPEATABLE_SIGNALS = frozenset({Signal.FILLER, Signal.DIGRESSION})
+# After these, "like" is a verb or a comparison, and "kind of" names a category.
+NON_FILLER_CONTEXT = frozenset(
+    {
+        "i",
+        "would",
+        "not",
+        "also",
+        "really",
+        "look",
+        "looks",
+        "looked",
+        "feel",
+        "felt",
+        "seem",
+        "seems",
+        "seemed",
+    }
+    | {"the", "that", "this", "what", "a", "any", "some", "we", "they", "do", "did", "if"}
+)
+
+
+@dataclass(frozen=True)
+class ParsedAnswer:
+    text: str
+    words: Sequence[Word]
+    predicates: Sequence[Predicate]
+    evidence: Mapping[Signal, Sequence[Span]]
+
+    def count_signal(self, signal: Signal) -> int:
+        return len(self.evidence[signal])
+
+    def calculate_density(self, signal: Signal) -> float:
+        """Return the occurrences of `signal` per word."""
+        return self.count_signal(signal) / max(len(self.words), 1)
+
+
+def parse_answer(text: str, question_text: str) -> ParsedAnswer:
+    words = split_words(text)
+    predicates = find_predicates(words)
+    texts = [word.text for word in words]
+    evidence = {
+        signal: [Span(match.start, match.end) for match in index.find_matches(texts)]
+        for signal, index in _build_cue_indexes().items()
+    }
+    evidence[Signal.FILLER] = _find_fillers(words, evidence[Signal.FILLER])
+    details = _find_concrete_details(words, question_text, evidence)
+    detail_indexes = {span.start for span in details}
+    evidence[Signal.CONCRETE_DETAIL] = details
+    evidence[Signal.EMPLOYER_DETAIL] = [
+        Span(index, index + 1)
+        for link in evidence[Signal.EMPLOYER_LINK]
+        for index in range(link.end, link.end + EMPLOYER_PHRASE_WORD_COUNT)
+        if index in detail_indexes
+    ]
+    for signal in SIGNALS_NEEDING_DETAIL:
+        evidence[signal] = [
+            cue
+            for cue in evidence[signal]
+            if not detail_indexes.isdisjoint(range(cue.end, cue.end + CUE_SCOPE_WORD_COUNT))
+        ]
+    evidence |= _classify_predicates(predicates, is_story=_is_story(predicates, evidence))
+    evidence[Signal.OUTCOME] = _find_outcomes(len(words), predicates, evidence)
+    distinct_evidence = {
+        signal: spans if signal in REPEATABLE_SIGNALS else _remove_repeats(words, spans, signal)
+        for signal, spans in evidence.items()
+    }
+    return ParsedAnswer(text, words, predicates, distinct_evidence)
+
+
+def _find_fillers(words: Sequence[Word], candidates: Iterable[Span]) -> list[Span]:
+    hesitations = load_grammar().hesitations
+    return sorted(
+        [span for span in candidates if get_word_text(words, span.start - 1) not in NON_FILLER_CONTEXT]
+        + [Span(index, index + 1) for index, word in enumerate(words) if word.text in hesitations]
+    )
+
+
+def _find_concrete_details(
+    words: Sequence[Word], question_text: str, evidence: Mapping[Signal, Sequence[Span]]
+) -> list[Span]:
+    """Find the content words that are not generic, not from the question and not numbers."""
+    excluded_stems = _get_generic_stems().union(word.stem for word in split_words(question_text))
+    excluded_indexes = {
+        index
+        for signal in (Signal.BUZZWORD, Signal.VAGUENESS, Signal.BLAME, Signal.DIGRESSION, Signal.FILLER)
+        for span in evidence[signal]
+        for index in range(*span)
+    }
+    return [
+        Span(index, index + 1)
+        for index, word in enumerate(words)
+        if is_content_word(word.text)
+        and word.text.isalpha()
+        and word.stem not in excluded_stems
+        and index not in excluded_indexes
+    ]
+
+
+def _is_story(predicates: Sequence[Predicate], evidence: Mapping[Signal, Sequence[Span]]) -> bool:
+    past_count = sum(predicate.tense is Tense.PAST for predicate in predicates)
+    return past_count + len(evidence[Signal.SETTING]) >= 2
+
+
+def _classify_predicates(predicates: Sequence[Predicate], *, is_story: bool) -> dict[Signal, list[Span]]:
+    evidence: dict[Signal, list[Span]] = {
+        signal: []
+        for signal in (
+            Signal.OWN_ACTION,
+            Signal.TEAM_ACTION,
+            Signal.PLANNED_STEP,
+            Signal.HABIT,
+            Signal.PAST_EVENT,
+        )
+    }
+    for predicate in predicates:
+        span = Span(predicate.start, predicate.verb_index + 1)
+        if predicate.tense is Tense.PAST:
+            evidence[Signal.PAST_EVENT].append(span)
+        if not predicate.is_action or predicate.subject is Subject.OTHER:
+            continue
+        if predicate.tense is Tense.CONDITIONAL:
+            evidence[Signal.PLANNED_STEP].append(span)
+        elif predicate.subject is Subject.TEAM:
+            evidence[Signal.TEAM_ACTION].append(span)
+        # Speakers of other languages often tell a story in the present tense.
+        elif predicate.tense is Tense.PAST or is_story:
+            evidence[Signal.OWN_ACTION].append(span)
+        else:
+            evidence[Signal.HABIT].append(span)
+    return evidence
+
+
+def _find_outcomes(
+    word_count: int, predicates: Sequence[Predicate], evidence: Mapping[Signal, Sequence[Span]]
+) -> list[Span]:
+    """Find result phrases, and what other people or things did, late in the answer and after an action."""
+    actions = [*evidence[Signal.OWN_ACTION], *evidence[Signal.TEAM_ACTION], *evidence[Signal.HABIT]]
+    if not actions:
+        return []
+    first_index = max(min(actions).end, word_count * MIN_OUTCOME_POSITION)
+    events = [
+        Span(predicate.start, predicate.verb_index + 1)
+        for predicate in predicates
+        if predicate.subject is not Subject.SELF
+        and predicate.tense is Tense.PAST
+        and not predicate.is_subordinate
+    ]
+    spans_by_end = {span.end: span for span in [*evidence[Signal.RESULT], *events] if span.end > first_index}
+    return sorted(spans_by_end.values())
+
+
+def _remove_repeats(words: Sequence[Word], spans: Iterable[Span], signal: Signal) -> list[Span]:
+    # A connective is repeated only if the same words follow it.
+    context_word_count = 2 if signal in SIGNALS_NEEDING_DETAIL else 0
+    spans_by_wording: dict[tuple[str, ...], Span] = {}
+    for span in spans:
+        wording = tuple(word.stem for word in words[span.start : span.end + context_word_count])
+        spans_by_wording.setdefault(wording, span)
+    return list(spans_by_wording.values())
+
+
+@cache
+def _build_cue_indexes() -> Mapping[Signal, PhraseIndex[None]]:
+    return {
+        signal: PhraseIndex((phrase, None) for phrase in phrases) for signal, phrases in load_cues().items()
+    }
+
+
+@cache
+def _get_generic_stems() -> frozenset[str]:
+    return stem_phrases([*load_generic_words(), *load_grammar().numbers])

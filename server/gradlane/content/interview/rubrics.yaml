@@ -1,0 +1,273 @@
+# One rubric for each question type.
+#
+# A criterion's score is the sum of count / target over its `signals`, limited to 1. The weights of a rubric
+# add up to 1. `dimension` is the bar that it contributes to. `strength` quotes the evidence for the first
+# signal that has any. `prompt` is added to the rewritten example, at `position`, when the criterion is not met.
+competency:
+  label: Your experience
+  rating_thresholds: [0.3, 0.6, 0.8]
+  min_topic_fit: 0.9
+  outline: >-
+    When I was [where you were and what your role was], [what happened that fits the question]. I [the first
+    thing you did yourself], because [your reason]. I then [your next step]. As a result, [what changed].
+    Since then, I [what you now do differently].
+  criteria:
+    - dimension: specifics
+      weight: 0.22
+      signals: {concrete_detail: 22}
+      strength: "You gave detail that an interviewer can picture: “{quote}”."
+      improvement: "“{quote}” needs more detail. Say where you were, who was involved and what made it hard."
+      prompt: "The difficulty was [what exactly made it hard, and what was at stake]."
+      position: after_opening
+      follow_up: Can you give me more detail? Where were you, and what exactly made it hard?
+    - dimension: own_actions
+      weight: 0.22
+      signals: {own_action: 4}
+      strength: "You said what you did yourself: “{quote}”."
+      improvement: "After “{quote}”, take the interviewer through two or three steps that you took yourself."
+      prompt: "My own part was to [two or three steps you took yourself]."
+      position: before_result
+      follow_up: What did you do yourself? Take me through your own steps.
+    - dimension: outcome
+      weight: 0.22
+      signals: {outcome: 2}
+      strength: "You showed what came of it: “{quote}”."
+      improvement: "You end on “{quote}”. Say what changed because of your work, and how you know."
+      prompt: "As a result, [what changed, and how you know]."
+      position: before_reflection
+      follow_up: How did it turn out? What changed because of what you did?
+    - dimension: reasoning
+      weight: 0.18
+      signals: {reason: 2, insight: 3}
+      strength: "You let the interviewer hear your thinking: “{quote}”."
+      improvement: "You say “{quote}”, but not why. Give the reason you chose that over the alternatives."
+      prompt: "I took that approach because [your reason, and the option you ruled out]."
+      position: before_result
+      follow_up: Why did you choose that approach? What else did you consider?
+    - dimension: reflection
+      weight: 0.16
+      signals: {reflection: 1}
+      strength: "You drew a lesson from it: “{quote}”."
+      improvement: "After “{quote}”, add one sentence on what you learned or now do differently."
+      prompt: "Since then, I [what you now do differently]."
+      position: end
+
+motivational:
+  label: Motivation
+  rating_thresholds: [0.25, 0.58, 0.8]
+  min_topic_fit: 1.2
+  topic: motivation
+  outline: >-
+    My interest began when I [an experience of your own], and what I enjoyed most was [the part that drew you
+    in]. I am applying to you because [something you have found out that is true only of this employer]. That
+    matters to me because [how it fits what you want to learn or do].
+  criteria:
+    - dimension: own_actions
+      weight: 0.25
+      signals: {own_action: 3, past_event: 8}
+      strength: "You backed your interest with your own experience: “{quote}”."
+      improvement: "“{quote}” is a claim that any applicant could make. Name something you did that sparked or tested your interest."
+      prompt: "I tested that interest when I [something you did, and what you enjoyed about it]."
+      position: after_opening
+      follow_up: What have you done that shows that interest? Give me one example.
+    - dimension: specifics
+      weight: 0.2
+      signals: {employer_detail: 4, research: 3}
+      strength: "You said something particular to this employer: “{quote}”."
+      improvement: "“{quote}” could be said to any employer. Add a project, a person you met or a part of the training that only they have."
+      prompt: "You stand out to me because [a project, person or part of the training that only this employer has]."
+      position: end
+      follow_up: What have you found out about us that you could not say of any other employer?
+    - dimension: specifics
+      weight: 0.3
+      signals: {concrete_detail: 24}
+      strength: "Your reasons are concrete: “{quote}”."
+      improvement: "Go one level deeper than “{quote}”. Which part of the day-to-day work do you mean?"
+      prompt: "The part of the work that appeals most is [a task you would do in the job]."
+      position: after_opening
+    - dimension: reasoning
+      weight: 0.15
+      signals: {reason: 2, aspiration: 2, enthusiasm: 4}
+      strength: "You explained why it matters to you: “{quote}”."
+      improvement: "You say “{quote}”. Connect that to what you want to learn or do next."
+      prompt: "That matters to me because [how it fits what you want to learn or do]."
+      position: end
+    - dimension: reflection
+      weight: 0.1
+      signals: {reflection: 1, insight: 1, enthusiasm: 2}
+      strength: "You know what suits you: “{quote}”."
+      improvement: "After “{quote}”, say what your experience has shown you about the work that suits you."
+      prompt: "My experience so far has shown me that [the kind of work that suits you]."
+      position: end
+
+strengths:
+  label: Strengths
+  rating_thresholds: [0.2, 0.55, 0.8]
+  min_topic_fit: 0.6
+  topic: self_description
+  outline: >-
+    For me, it is [your honest answer, in a few words]. For example, when [a recent occasion], I [what you did],
+    and [what came of it]. Knowing this about myself, I [how you use it or manage it at work].
+  criteria:
+    - dimension: own_actions
+      weight: 0.27
+      signals: {own_action: 3, habit: 6}
+      strength: "You showed it in action: “{quote}”."
+      improvement: "You say “{quote}”. Prove it with one recent occasion and what you did."
+      prompt: "For example, when [a recent occasion], I [what you did]."
+      position: before_result
+      follow_up: Can you give me a recent example of that? What did you do?
+    - dimension: specifics
+      weight: 0.33
+      signals: {concrete_detail: 20}
+      strength: "The detail makes it believable: “{quote}”."
+      improvement: "“{quote}” stays general. Name the place, the task or the person."
+      prompt: "It shows most when [a particular task or setting]."
+      position: after_opening
+    - dimension: outcome
+      weight: 0.2
+      signals: {outcome: 2}
+      strength: "You showed the effect: “{quote}”."
+      improvement: "You end on “{quote}”. Say what difference it has made, or what someone else noticed."
+      prompt: "As a result, [what changed, or what someone else noticed]."
+      position: before_reflection
+      follow_up: What difference has that made? How do you know?
+    - dimension: reflection
+      weight: 0.2
+      signals: {reflection: 2, enthusiasm: 2, reason: 3}
+      strength: "You showed that you know yourself: “{quote}”."
+      improvement: "After “{quote}”, say what this tells you about yourself and why it matters in this job."
+      prompt: "In this job, that means [how you would use it or manage it]."
+      position: end
+
+situational:
+  label: Judgement
+  rating_thresholds: [0.22, 0.58, 0.78]
+  min_topic_fit: 0.3
+  outline: >-
+    First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
+    and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
+    would stop it happening again].
+  criteria:
+    - dimension: own_actions
+      weight: 0.2
+      signals: {planned_step: 5, habit: 8, own_action: 8}
+      strength: "You committed to clear steps: “{quote}”."
+      improvement: "“{quote}” is only a start. Set out what you would do first, next and last."
+      prompt: "I would then [your next step, and who you would tell]."
+      position: end
+      follow_up: What would you do next, and who would you tell?
+    - dimension: reasoning
+      weight: 0.27
+      signals: {reason: 3}
+      strength: "You gave the reason behind your choice: “{quote}”."
+      improvement: "You say “{quote}”, but not why. Name what is at risk, and for whom."
+      prompt: "That comes first because [what is at risk, and for whom]."
+      position: after_opening
+      follow_up: Why would you handle it that way? What is at risk?
+    - dimension: specifics
+      weight: 0.28
+      signals: {concrete_detail: 22}
+      strength: "Your plan is practical: “{quote}”."
+      improvement: "Make “{quote}” concrete: what exactly would you check, and what would you say?"
+      prompt: "In particular, I would check [the facts you would need]."
+      position: after_opening
+    - dimension: outcome
+      weight: 0.15
+      signals: {contingency: 1}
+      strength: "You planned for more than one outcome: “{quote}”."
+      improvement: "You end on “{quote}”. Say what you would do if that did not work."
+      prompt: "If that did not work, I would [your fallback]."
+      position: end
+      follow_up: Suppose that did not work. What would you do then?
+    - dimension: reflection
+      weight: 0.1
+      signals: {follow_through: 2}
+      strength: "You thought beyond the immediate fix: “{quote}”."
+      improvement: "After “{quote}”, say how you would follow up or stop it happening again."
+      prompt: "Afterwards, I would [how you would follow up or stop it happening again]."
+      position: end
+
+commercial_awareness:
+  label: Commercial awareness
+  rating_thresholds: [0.14, 0.45, 0.75]
+  min_topic_fit: 1.2
+  topic: business
+  limitation: It cannot check whether what you say about companies, markets or the news is true or up to date.
+  outline: >-
+    I would pick [one named company, event or trend]. It matters because [how it changes costs, income or
+    demand]. On the other hand, [a risk or a counter-argument]. For you, I think it means [what this employer
+    should do or watch].
+  criteria:
+    - dimension: specifics
+      weight: 0.4
+      signals: {concrete_detail: 32}
+      strength: "You got down to particulars: “{quote}”."
+      improvement: "“{quote}” stays at headline level. Name one company, event or figure that you have followed."
+      prompt: "One example is [a named company, event or figure]."
+      position: after_opening
+      follow_up: Can you give me a real example of that, such as a company or a recent event?
+    - dimension: reasoning
+      weight: 0.25
+      signals: {reason: 4, consequence: 5}
+      strength: "You traced cause and effect: “{quote}”."
+      improvement: "You say “{quote}”. Follow it through: what happens to costs, income or demand?"
+      prompt: "This matters because [how it changes costs, income or demand]."
+      position: after_opening
+      follow_up: How does that feed through to costs, income or demand?
+    - dimension: reflection
+      weight: 0.15
+      signals: {trade_off: 2}
+      strength: "You weighed more than one side: “{quote}”."
+      improvement: "Test “{quote}” against a risk or a counter-argument."
+      prompt: "On the other hand, [a risk or a counter-argument]."
+      position: end
+    - dimension: outcome
+      weight: 0.2
+      signals: {employer_detail: 6, opinion: 3}
+      strength: "You reached a view of your own: “{quote}”."
+      improvement: "You end on “{quote}”. Finish with what this employer should do about it."
+      prompt: "For you, I think it means [what this employer should do or watch]."
+      position: end
+      follow_up: What does that mean for us, and what would you do about it?
+
+technical:
+  label: Role knowledge
+  rating_thresholds: [0.17, 0.45, 0.68]
+  min_topic_fit: 0.5
+  limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.
+  outline: >-
+    In short, [the answer in one plain sentence]. It works that way because [the principle behind it]. For
+    example, [a case from your studies or work]. The main limit is [when it does not apply, or what it costs].
+  criteria:
+    - dimension: specifics
+      weight: 0.45
+      signals: {concrete_detail: 26}
+      strength: "You explained it in concrete terms: “{quote}”."
+      improvement: "Go further than “{quote}”. Name the parts or steps involved."
+      prompt: "In practice, that involves [the main parts or steps]."
+      position: after_opening
+      follow_up: Can you go one level deeper? What are the main parts or steps?
+    - dimension: reasoning
+      weight: 0.23
+      signals: {reason: 3, consequence: 4}
+      strength: "You explained why, as well as what: “{quote}”."
+      improvement: "You say “{quote}”. Explain why that is so."
+      prompt: "This matters because [the principle behind it]."
+      position: end
+      follow_up: Why does that matter in practice?
+    - dimension: own_actions
+      weight: 0.2
+      signals: {own_action: 2, illustration: 2}
+      strength: "You tied it to an example: “{quote}”."
+      improvement: "After “{quote}”, give an example, ideally from your own studies or work."
+      prompt: "For example, [a case from your own studies or work]."
+      position: end
+      follow_up: Where have you used that yourself?
+    - dimension: reflection
+      weight: 0.12
+      signals: {trade_off: 2, contingency: 3}
+      strength: "You recognised the limits: “{quote}”."
+      improvement: "After “{quote}”, mention a limit or a trade-off."
+      prompt: "The main limit is [when it does not apply, or what it costs]."
+      position: end

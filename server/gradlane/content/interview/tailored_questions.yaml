@@ -1,0 +1,15 @@
+# Templates for questions about the user's own role, CV and advert. `{subject}` is filled in.
+role:
+  - {type: motivational, text: "You are aiming for {subject} roles. Why do you want to do this work?"}
+  - {type: motivational, text: "Why should we hire you ahead of other applicants for {subject} roles?"}
+  - {type: motivational, text: "What do you hope to learn in your first {subject} role, and why?"}
+cv_experience:
+  - {type: competency, text: "Your CV mentions that you {subject}. What was the hardest problem you solved along the way?"}
+  - {type: competency, text: "Your CV mentions that you {subject}. What did you do yourself, and what came of it?"}
+  - {type: competency, text: "Your CV mentions that you {subject}. Talk me through a decision you made there, and why."}
+cv_skill:
+  - {type: competency, text: "Your CV mentions {subject}. Tell me about a time you put that to use, and what came of it."}
+advert_skill:
+  - {type: competency, text: "The advert asks for {subject}. Tell me about a time you put that to use."}
+advert_duty:
+  - {type: competency, text: "The advert says you will {subject}. Tell me about a time you did something similar."}
