@@ -61,7 +61,8 @@ def write_summary(assessments: Sequence[Assessment], rating: int, scores: Mappin
     defect_counts = Counter(next(iter(item.defects)) for item in assessments if item.defects)
     if defect_counts:
         name, count = defect_counts.most_common(1)[0]
-        return f"{VERDICTS[rating]} {_name_answers(count, len(assessments))} {load_defect_rules()[name].summary}."
+        subject = _name_answers(count, len(assessments))
+        return f"{VERDICTS[rating]} {subject} {load_defect_rules()[name].summary}."
     weakest = min(scores, key=lambda dimension: scores[dimension])
     if scores[weakest] >= MIN_STRONG_SCORE:
         return VERDICTS[rating]
