@@ -37,6 +37,9 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     mail_sender: str
 
+    # A JSON list of the URLs or paths that are imported on a schedule.
+    role_feeds: list[str] = []
+
     sponsor_publication_url: str = (
         "https://www.gov.uk/api/content/government/publications/register-of-licensed-sponsors-workers"
     )

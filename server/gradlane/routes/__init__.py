@@ -6,6 +6,7 @@ from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.cv import blueprint as cv_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
 from gradlane.routes.plans import blueprint as plans_blueprint
+from gradlane.routes.roles import blueprint as roles_blueprint
 from gradlane.routes.sponsors import blueprint as sponsors_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
 
@@ -16,6 +17,7 @@ BLUEPRINTS = [
     cv_blueprint,
     health_blueprint,
     plans_blueprint,
+    roles_blueprint,
     sponsors_blueprint,
     usage_blueprint,
 ]

@@ -26,6 +26,7 @@ from gradlane.clock import get_now
 from gradlane.content.brands import load_employer_brands
 from gradlane.extensions import db
 from gradlane.models import Sponsor, SponsorRegister, SponsorWord
+from gradlane.services.role_sponsorship import refresh_sponsor_standings
 from gradlane.services.sponsor_register import find_register, lock_register
 from gradlane.settings import get_settings
 
@@ -88,7 +89,7 @@ def replace_register(edition: RegisterEdition, published_on: date, *, force: boo
     # Searches must be fast from the commit on, not from autovacuum's next visit.
     db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
     db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))
-    # Stored sponsor standings are refreshed here, inside the transaction.
+    refresh_sponsor_standings()
     db.session.commit()
     return register
 

@@ -7,15 +7,10 @@ from hypothesis import strategies as st
 from gradlane.analysis.adverts.dates import parse_advert_date
 from gradlane.analysis.adverts.location import is_in_uk
 from gradlane.analysis.adverts.plain_text import convert_to_plain_text
-from gradlane.analysis.adverts.posting import RawPosting, parse_posting
+from gradlane.analysis.adverts.posting import parse_posting
 from gradlane.analysis.adverts.salary import parse_salary
 from gradlane.analysis.adverts.seniority import Seniority, estimate_seniority
-
-
-def build_raw_posting(**fields):
-    return RawPosting(
-        "line 2", **{"title": "Analyst", "company": "Acme", "url": "https://example.com/1"} | fields
-    )
+from tests.roles.factories import build_raw_posting
 
 
 @pytest.mark.parametrize(

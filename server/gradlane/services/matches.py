@@ -1,0 +1,101 @@
+"""Lists open roles in the order that suits a user's CV, target role and visa route."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import Text, cast, false, literal, select, true
+from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import InstrumentedAttribute, joinedload
+
+from gradlane.analysis.matching.match_criteria import MatchCriteria, build_match_criteria
+from gradlane.analysis.matching.search_terms import build_search_query
+from gradlane.analysis.matching.sponsor_standing import SponsorStanding
+from gradlane.analysis.matching.visa_rules import SalaryShortfall, find_salary_shortfall
+from gradlane.errors import InvalidRequestError
+from gradlane.extensions import db
+from gradlane.models import Role, RoleAdvert, User
+from gradlane.models.accounts import VisaRoute
+from gradlane.models.roles import SponsorRank
+from gradlane.schemas.roles import MatchQuery
+from gradlane.services.match_ranking import Condition, SortKey, rank_roles
+from gradlane.services.pagination import Page, decode_cursor, encode_cursor
+
+SPONSORED_VISA_ROUTES = (VisaRoute.SKILLED_WORKER, VisaRoute.GRADUATE)
+STANDINGS_WITH_LICENCE = (SponsorStanding.LICENSED, SponsorStanding.B_RATED)
+
+
+@dataclass(frozen=True)
+class Match:
+    role: Role
+    match_pct: int
+    salary_shortfall: SalaryShortfall | None
+
+
+def list_matches(user: User, query: MatchQuery) -> Page[Match]:
+    conditions = [
+        build_search_condition(Role.keyword_vector, query.q),
+        build_search_condition(Role.location_vector, query.location),
+        Role.sponsor_standing.in_(STANDINGS_WITH_LICENCE) if query.sponsors_only else true(),
+    ]
+    return list_page(user, conditions, query.cursor, query.limit)
+
+
+def list_top_matches(user: User, limit: int = 3, excluded_role_ids: Collection[UUID] = ()) -> list[Match]:
+    return list(list_page(user, [Role.id.not_in(excluded_role_ids)], None, limit).items)
+
+
+def needs_sponsor(user: User) -> bool:
+    return user.profile is not None and user.profile.visa_route in SPONSORED_VISA_ROUTES
+
+
+def build_user_criteria(user: User) -> MatchCriteria:
+    if user.profile is None:
+        return build_match_criteria("", [])
+    return build_match_criteria(user.profile.target_role, user.profile.skills)
+
+
+def build_match(user: User, role: Role, match_pct: int) -> Match:
+    return Match(role, match_pct, find_salary_shortfall(role.annual_salary) if needs_sponsor(user) else None)
+
+
+def build_search_condition(vector: InstrumentedAttribute[str], text: str) -> Condition:
+    if not text:
+        return true()
+    search_query = build_search_query(text)
+    return vector.bool_op("@@")(cast(literal(search_query, Text), TSQUERY)) if search_query else false()
+
+
+def list_page(user: User, conditions: Sequence[Condition], cursor: str | None, limit: int) -> Page[Match]:
+    """Read the sponsor ranks in turn until the page is full. Other users have a single group."""
+    criteria = build_user_criteria(user)
+    groups = [Role.sponsor_rank == rank.value for rank in SponsorRank] if needs_sponsor(user) else [true()]
+    first_group_index, after = parse_cursor(cursor) if cursor else (0, None)
+    entries: list[tuple[int, SortKey]] = []
+    for group_index, group in enumerate(groups):
+        # One role beyond the page tells whether another page follows.
+        missing_count = limit + 1 - len(entries)
+        if group_index >= first_group_index and missing_count:
+            keys = rank_roles(criteria, [Role.is_open(), group, *conditions], after, missing_count)
+            entries += [(group_index, key) for key in keys]
+            after = None
+    matches = load_matches(user, [key for _, key in entries[:limit]])
+    if len(entries) <= limit:
+        return Page(matches, None)
+    last_group_index, last_key = entries[limit - 1]
+    return Page(matches, encode_cursor([last_group_index, *last_key]))
+
+
+def parse_cursor(cursor: str) -> tuple[int, SortKey]:
+    group_index, score, posted_at, role_id = decode_cursor(cursor, [int, int, date, UUID])
+    if group_index not in range(len(SponsorRank)) or not 0 <= score <= 100:
+        raise InvalidRequestError("cursor: not a cursor that this list returned")
+    return group_index, SortKey(score, posted_at, role_id)
+
+
+def load_matches(user: User, keys: Sequence[SortKey]) -> list[Match]:
+    statement = select(Role).where(Role.id.in_([key.role_id for key in keys]))
+    statement = statement.options(joinedload(Role.advert).load_only(RoleAdvert.url))
+    roles = {role.id: role for role in db.session.scalars(statement)}
+    return [build_match(user, roles[key.role_id], key.score) for key in keys]
