@@ -30,6 +30,14 @@ lowercase_tool_cues: [in, using, use, used, advanced, basic]
 # "Excel at" and "React to" are verbs.
 following_non_skill_cues: [at, to, under, quickly, of, the]
 
+# Phrases that contain a skill's term without meaning the skill. Most come from adverts' benefits and small print.
+non_skill_phrases:
+  [taught me, self-taught, led to, led by, curriculum vitae, pension scheme, life insurance, health insurance,
+   medical insurance, dental insurance, national insurance, travel insurance, recruitment process,
+   recruitment team, recruitment agency, safer recruitment, application deadline, training budget,
+   learning budget, graduate training programme, disclosure and barring, enhanced disclosure, council tax,
+   tax-free, structured induction, full induction, permanent contracts, fixed-term contracts]
+
 # Words of a job title that state the level or the contract, not the occupation.
 ignored_title_words:
   [graduate, grad, trainee, junior, jr, senior, intern, internship, apprentice, apprenticeship, placement, entry,

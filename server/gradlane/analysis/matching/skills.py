@@ -64,7 +64,11 @@ def load_skills() -> Mapping[str, Skill]:
 
 def find_skills(text: str) -> list[str]:
     """Return the names of the skills that `text` mentions, in order of first mention."""
-    matches = _build_term_index().find_matches(split_lowercase_tokens(text))
+    matches = [
+        PhraseMatch(start, end, term)
+        for start, end, term in _build_term_index().find_matches(split_lowercase_tokens(text))
+        if term is not None
+    ]
     has_ambiguous_term = any(match.value.is_ambiguous for match in matches)
     cased_tokens = split_tokens(text) if has_ambiguous_term else []
     names = (
@@ -91,7 +95,8 @@ def add_implied_skills(names: Iterable[str]) -> set[str]:
 
 
 @cache
-def _build_term_index() -> PhraseIndex[_Term]:
+def _build_term_index() -> PhraseIndex[_Term | None]:
+    """Phrases that only look like skills map to None, and hide the shorter terms inside them."""
     skills = load_skills().values()
     entries = [(term, _Term(skill, True)) for skill in skills for term in skill.ambiguous_terms]
     plain_entries = [
@@ -103,7 +108,8 @@ def _build_term_index() -> PhraseIndex[_Term]:
     derived_entries = [
         (variant, value) for term, value in plain_entries for variant in _derive_variants(term)
     ]
-    return PhraseIndex(entries + plain_entries + derived_entries)
+    non_skill_entries = [(phrase, None) for phrase in load_matching_terms().non_skill_phrases]
+    return PhraseIndex([*entries, *plain_entries, *derived_entries, *non_skill_entries])
 
 
 def _derive_variants(term: str) -> Iterator[str]:

@@ -11,6 +11,7 @@ class MatchingTerms(ContentModel):
     following_skill_cues: frozenset[str]
     lowercase_tool_cues: frozenset[str]
     following_non_skill_cues: frozenset[str]
+    non_skill_phrases: tuple[str, ...]
     ignored_title_words: frozenset[str]
     title_word_spellings: dict[str, str]
     unrelated_titles: tuple[str, ...]

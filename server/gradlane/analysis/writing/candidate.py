@@ -6,9 +6,10 @@ from dataclasses import dataclass
 from gradlane.analysis.matching.role_profiles import GENERAL_ROLE_ID, RoleProfile
 from gradlane.analysis.matching.role_resolver import resolve_role_or_general
 from gradlane.analysis.matching.skills import SkillKind, load_skills
-from gradlane.analysis.writing.rewrites import get_first_sentence, rewrite_as_action
+from gradlane.analysis.writing.rewrites import get_first_sentence, lowercase_first_letter, rewrite_as_action
 from gradlane.analysis.writing.statements import Statement
 
+UNKNOWN_SUBJECT = "[Your subject]"
 # More than three skills in one sentence read as a list.
 SENTENCE_SKILL_COUNT = 3
 
@@ -40,7 +41,7 @@ class Candidate:
     evidenced_skills: Set[str]
     bullets: Sequence[Statement]
     # "Economics graduate", or a prompt for it.
-    description: str = "[Your subject] graduate"
+    description: str
 
 
 def resolve_target_role(text: str) -> TargetRole:
@@ -52,9 +53,14 @@ def write_summary(candidate: Candidate) -> str:
     return f"{write_introduction(candidate)} {write_best_result(candidate)} {write_aim(candidate.role)}"
 
 
-def write_introduction(candidate: Candidate) -> str:
+def select_leading_skills(candidate: Candidate) -> list[str]:
+    """Return the candidate's few most important skills for the role, those with evidence first."""
     names = select_specific_skills(candidate.role.select_skills(candidate.skills))
-    skills = join_skills(names[:SENTENCE_SKILL_COUNT]) or "[two skills that the role needs]"
+    return sorted(names, key=lambda name: name not in candidate.evidenced_skills)[:SENTENCE_SKILL_COUNT]
+
+
+def write_introduction(candidate: Candidate) -> str:
+    skills = join_skills(select_leading_skills(candidate)) or "[two skills that the role needs]"
     return f"{candidate.description} with skills in {skills}, gained through [job, placement or project]."
 
 
@@ -64,8 +70,7 @@ def write_best_result(candidate: Candidate) -> str:
         if bullet.has_action_verb and bullet.has_outcome and bullet.has_quantity:
             sentence = get_first_sentence(bullet)
             if sentence.has_outcome:
-                clause = rewrite_as_action(sentence)
-                return f"I {clause[0].lower()}{clause[1:]}."
+                return f"I {lowercase_first_letter(rewrite_as_action(sentence))}."
     return "At [employer or project], I [your best result, with a number]."
 
 
@@ -81,7 +86,7 @@ def select_specific_skills(names: Iterable[str]) -> list[str]:
 def format_skill(name: str) -> str:
     """Return the skill's name as it is written inside a sentence."""
     is_proper_noun = load_skills()[name].kind in (SkillKind.TOOL, SkillKind.LANGUAGE)
-    return name if is_proper_noun or not name[1].islower() else name[0].lower() + name[1:]
+    return name if is_proper_noun or not name[1].islower() else lowercase_first_letter(name)
 
 
 def join_skills(names: Sequence[str]) -> str:

@@ -1,10 +1,11 @@
 """Turns what the checks find into a score and ranked fixes."""
 
 import math
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
+from gradlane.analysis.writing.rewrites import lowercase_first_letter
 from gradlane.content.loader import ContentModel, load_content
 
 FULL_SCORE = 100
@@ -48,6 +49,8 @@ class Fix:
 class Advice(ContentModel):
     title: str
     reason: str
+    # Checks that one edit would satisfy share a group, and make one fix.
+    group: str | None = None
 
 
 @cache
@@ -62,31 +65,52 @@ def calculate_shortfall(actual: float, expected: float) -> float:
 
 def calculate_score(findings: Iterable[Finding], penalties: Mapping[str, int]) -> int:
     """Return 0–100. Findings only subtract, so removing one cannot lower the score."""
-    penalty = math.fsum(penalties[finding.check_id] * finding.severity for finding in findings)
-    return max(round(FULL_SCORE - penalty), 0)
+    return max(round(FULL_SCORE - _sum_penalties(findings, penalties)), 0)
 
 
 def build_fixes(
     findings: Iterable[Finding], penalties: Mapping[str, int], *, part_name: str, weight: int, role_name: str
 ) -> tuple[Fix, ...]:
     """Return the fixes for a part that is worth `weight` points of the overall score, costliest first."""
-    fixes = []
-    for finding in findings:
-        advice = load_advice()[finding.check_id]
-        reason = advice.reason.format(role=role_name)
-        if finding.occurrence_count > 1:
-            reason += f" We found {finding.occurrence_count} like this."
-        fixes.append(
-            Fix(
-                key=f"{part_name}.{finding.check_id}",
-                text=advice.title,
-                reason=reason,
-                rewrite=finding.rewrite,
-                quote=finding.quote,
-                highlight=finding.highlight,
-                skills=finding.skills,
-                occurrence_count=finding.occurrence_count,
-                points=round(penalties[finding.check_id] * finding.severity * weight / FULL_SCORE, 2),
-            )
+    findings_by_group: dict[str, list[Finding]] = {}
+    for finding in sorted(findings, key=lambda finding: -_sum_penalties([finding], penalties)):
+        findings_by_group.setdefault(load_advice()[finding.check_id].group or finding.check_id, []).append(
+            finding
         )
+    fixes = [
+        _build_fix(
+            f"{part_name}.{group}",
+            grouped,
+            _sum_penalties(grouped, penalties) * weight / FULL_SCORE,
+            role_name,
+        )
+        for group, grouped in findings_by_group.items()
+    ]
     return tuple(sorted(fixes, key=lambda fix: -fix.points))
+
+
+def _build_fix(key: str, findings: Sequence[Finding], points: float, role_name: str) -> Fix:
+    """Show the first of `findings` in full, and name the others."""
+    finding, *other_findings = findings
+    advice = load_advice()
+    reason = advice[finding.check_id].reason.format(role=role_name)
+    if finding.occurrence_count > 1:
+        reason += f" We found {finding.occurrence_count} like this."
+    if other_findings:
+        titles = (lowercase_first_letter(advice[other.check_id].title) for other in other_findings)
+        reason += f" While you're there: {'; '.join(titles)}."
+    return Fix(
+        key=key,
+        text=advice[finding.check_id].title,
+        reason=reason,
+        rewrite=finding.rewrite,
+        quote=finding.quote,
+        highlight=finding.highlight,
+        skills=finding.skills,
+        occurrence_count=finding.occurrence_count,
+        points=round(points, 2),
+    )
+
+
+def _sum_penalties(findings: Iterable[Finding], penalties: Mapping[str, int]) -> float:
+    return math.fsum(penalties[finding.check_id] * finding.severity for finding in findings)

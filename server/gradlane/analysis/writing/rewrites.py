@@ -27,7 +27,7 @@ def rewrite_with_outcome(statement: Statement) -> str:
 
 def rewrite_with_scale(statement: Statement) -> str:
     clause = rewrite_as_action(get_first_sentence(statement))
-    if "[number]" in clause:
+    if "[" in clause and find_countable_noun_offset(clause) is None:
         return f"{clause}."
     offset = find_countable_noun_offset(clause)
     if offset is None:
@@ -48,7 +48,8 @@ def rewrite_as_action(sentence: Statement) -> str:
         clause = _convert_verbs(text, to_past=True)
     else:
         clause = "[Action verb] [what you did and for whom]"
-        if sentence.word_count <= DUTY_NOUN_WORD_COUNT and not sentence.is_first_person:
+        is_noun_phrase = not sentence.opening_index and not sentence.opening_word.endswith("ing")
+        if is_noun_phrase and sentence.word_count <= DUTY_NOUN_WORD_COUNT:
             clause = f"[Action verb] {lowercase_first_word(text)}"
     return capitalize_first_letter(correct_wording(clause))
 
@@ -88,11 +89,15 @@ def capitalize_first_letter(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
+def lowercase_first_letter(text: str) -> str:
+    return text[:1].lower() + text[1:]
+
+
 def lowercase_first_word(text: str) -> str:
     """Lower-case the first word, unless its capitals mark an acronym or a name ("SQL", "Power BI")."""
     first_word, _, remainder = text.partition(" ")
     is_name = not first_word[1:].islower() or remainder[:1].isupper()
-    return text if is_name else text[:1].lower() + text[1:]
+    return text if is_name else lowercase_first_letter(text)
 
 
 def _get_text_from(sentence: Statement, token_index: int) -> str:

@@ -15,6 +15,14 @@ EXPECTED_EVIDENCED_SKILL_COUNT = 5
 MAX_SUGGESTED_SKILL_COUNT = 5
 
 
+def run_role_skill_checks(candidate: Candidate, quote: str | None) -> list[Finding | None]:
+    return [
+        check_core_skills(candidate, quote),
+        check_supporting_skills(candidate, quote),
+        check_skill_evidence(candidate, quote),
+    ]
+
+
 def check_core_skills(candidate: Candidate, quote: str | None) -> Finding | None:
     names = candidate.role.profile.core_skills
     expected_count = round(len(names) * EXPECTED_CORE_SKILL_SHARE)

@@ -1,6 +1,7 @@
 """Analyses one bullet, sentence or paragraph once, for every check to read."""
 
 import re
+import textwrap
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -10,14 +11,21 @@ from gradlane.analysis.writing.lexicon import Lexicon, Phrase, PhraseKind, WeakO
 YEAR_PATTERN = re.compile(r"\b(?:19[6-9]|20[0-4])\d\b")
 SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[a-z0-9)%]{2}[.!?])\s+(?=[A-Z])")
 
+# A shorter line names a skill without showing it in use.
+MIN_EVIDENCE_WORD_COUNT = 4
 # The longest weak opening, "involved in helping out with", has five tokens.
 MAX_OPENING_TOKEN_COUNT = 5
 # A shorter line can lack function words and still be a sentence: "Built three Python tools".
-MIN_KEYWORD_LIST_WORD_COUNT = 10
+MIN_KEYWORD_LIST_WORD_COUNT = 8
+# A line with an action or a figure gets more benefit of the doubt.
+MIN_FACTUAL_KEYWORD_LIST_WORD_COUNT = 22
 # English prose is about 30% function words, and terse bullets are above 10%.
 MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE = 0.06
 # "...that the partner adopted": the verb of a relative clause comes within this many tokens.
 RELATIVE_CLAUSE_TOKEN_COUNT = 4
+MAX_CLAUSE_TOKEN_COUNT = 16
+# About 80 words. It bounds the length of a quote and the cost of a rewrite.
+MAX_SENTENCE_LENGTH = 500
 CLAUSE_OPENERS = frozenset({"that", "which", "whom", ";", ",", "from"})
 
 
@@ -40,6 +48,12 @@ class Statement:
         return self.tokens[self.opening_index] if self.tokens else ""
 
     @property
+    def is_evidence(self) -> bool:
+        """Tell whether a skill named here is shown in use, rather than listed or boasted of."""
+        is_boast = not self.has_quantity and bool(self.find_phrases(PhraseKind.CLICHE))
+        return self.word_count >= MIN_EVIDENCE_WORD_COUNT and not self.is_keyword_list and not is_boast
+
+    @property
     def is_first_person(self) -> bool:
         return bool(self.tokens) and self.tokens[0] in ("i", "my")
 
@@ -58,11 +72,14 @@ def parse_statement(text: str) -> Statement:
     word_count = len(text.split())
     phrases = lexicon.phrases.find_matches(tokens)
     opening_index, weak_opening = _find_opening(tokens, lexicon)
-    has_action_verb = weak_opening is None and _is_action_verb(tokens[opening_index:], lexicon)
-    is_keyword_list = _is_keyword_list(tokens, word_count, has_action_verb, lexicon)
-    has_quantity = not is_keyword_list and _has_quantity(tokens, lexicon)
-    # Without an action or a figure, "improve" or "which" is as likely to be part of a wish or an aside.
-    can_state_outcome = not is_keyword_list and (has_action_verb or has_quantity)
+    is_passive = "was" in tokens[:opening_index] or "am" in tokens[:opening_index]
+    has_action_verb = not (weak_opening or is_passive) and _is_action_verb(tokens[opening_index:], lexicon)
+    has_quantity = _has_quantity(tokens, lexicon)
+    is_keyword_list = _is_keyword_list(tokens, word_count, has_action_verb or has_quantity, lexicon)
+    has_quantity = has_quantity and not is_keyword_list
+    has_cliche = any(match.value.kind is PhraseKind.CLICHE for match in phrases)
+    # Without a plain action or a figure, "improve" or "which" is as likely to be a boast, a wish or an aside.
+    can_state_outcome = has_quantity or (has_action_verb and not has_cliche and not is_keyword_list)
     return Statement(
         text=text,
         tokens=tokens,
@@ -78,7 +95,16 @@ def parse_statement(text: str) -> Statement:
 
 
 def split_sentences(text: str) -> list[str]:
-    return [sentence for sentence in SENTENCE_BREAK_PATTERN.split(text.strip()) if sentence]
+    """Split `text` into sentences. Text without full stops is cut at `MAX_SENTENCE_LENGTH`."""
+    sentences: list[str] = []
+    for sentence in SENTENCE_BREAK_PATTERN.split(text.strip()):
+        is_too_long = len(sentence) > MAX_SENTENCE_LENGTH
+        sentences += (
+            textwrap.wrap(sentence, MAX_SENTENCE_LENGTH, expand_tabs=False, replace_whitespace=False)
+            if is_too_long
+            else [sentence]
+        )
+    return [sentence for sentence in sentences if sentence]
 
 
 def _find_opening(tokens: Sequence[str], lexicon: Lexicon) -> tuple[int, PhraseMatch[WeakOpening] | None]:
@@ -99,8 +125,8 @@ def _is_action_verb(tokens: Sequence[str], lexicon: Lexicon) -> bool:
     return tokens[0] != verb.participle if verb else lexicon.is_past_tense(tokens[0])
 
 
-def _is_keyword_list(tokens: Sequence[str], word_count: int, has_action_verb: bool, lexicon: Lexicon) -> bool:
-    if word_count < MIN_KEYWORD_LIST_WORD_COUNT * (2 if has_action_verb else 1):
+def _is_keyword_list(tokens: Sequence[str], word_count: int, has_fact: bool, lexicon: Lexicon) -> bool:
+    if word_count < (MIN_FACTUAL_KEYWORD_LIST_WORD_COUNT if has_fact else MIN_KEYWORD_LIST_WORD_COUNT):
         return False
     function_words = lexicon.wording.function_words
     function_word_count = sum(token in function_words for token in tokens)
@@ -128,7 +154,7 @@ def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], 
     if any(match.value.kind is PhraseKind.OUTCOME for match in phrases):
         return True
     return any(
-        _starts_result_clause(token, tokens[index + 1 :], lexicon)
+        _starts_result_clause(token, tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
         for index, token in enumerate(tokens[:-1])
         if token in CLAUSE_OPENERS
     )

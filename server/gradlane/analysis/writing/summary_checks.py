@@ -7,6 +7,7 @@ from gradlane.analysis.matching.skills import add_implied_skills, find_skills
 from gradlane.analysis.writing.candidate import (
     Candidate,
     TargetRole,
+    select_specific_skills,
     write_aim,
     write_best_result,
     write_introduction,
@@ -15,12 +16,27 @@ from gradlane.analysis.writing.candidate import (
 from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
 from gradlane.analysis.writing.lexicon import PhraseKind
 from gradlane.analysis.writing.statements import Statement
-from gradlane.analysis.writing.wording_checks import check_phrases
+from gradlane.analysis.writing.wording_checks import check_keyword_list, check_phrases
 
 # One skill can be a passing mention. Two show a direction.
 EXPECTED_SUMMARY_SKILL_COUNT = 2
-# Naming this many of the role's skills in use is as concrete as quoting a figure.
+# Naming this many of the role's specific skills is as concrete as quoting a figure.
 CONCRETE_SUMMARY_SKILL_COUNT = 3
+
+
+def run_summary_checks(
+    sentences: Sequence[Statement], candidate: Candidate, min_word_count: int, max_word_count: int
+) -> list[Finding | None]:
+    if keyword_list := check_keyword_list(sentences, write_summary(candidate)):
+        return [keyword_list]
+    skills = find_role_skills(" ".join(sentence.text for sentence in sentences), candidate.role)
+    return [
+        check_summary_length(sentences, candidate, min_word_count, max_word_count),
+        check_summary_target(sentences, candidate.role),
+        check_unfocused_aim(sentences, candidate.role),
+        check_summary_evidence(sentences, candidate, skills),
+        check_summary_skills(sentences, candidate, skills),
+    ]
 
 
 def is_role_named(text: str, role: TargetRole) -> bool:
@@ -64,7 +80,9 @@ def check_summary_evidence(
         (sentence.has_quantity or sentence.has_outcome) and not sentence.find_phrases(PhraseKind.CLICHE)
         for sentence in sentences
     )
-    if has_fact or len(candidate.evidenced_skills & set(summary_skills)) >= CONCRETE_SUMMARY_SKILL_COUNT:
+    has_cliche = any(sentence.find_phrases(PhraseKind.CLICHE) for sentence in sentences)
+    is_specific = len(select_specific_skills(summary_skills)) >= CONCRETE_SUMMARY_SKILL_COUNT
+    if has_fact or (is_specific and not has_cliche):
         return None
     return Finding("summary_without_evidence", rewrite=write_best_result(candidate), quote=sentences[0].text)
 

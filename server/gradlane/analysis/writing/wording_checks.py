@@ -4,11 +4,19 @@ from collections.abc import Callable, Sequence
 
 from gradlane.analysis.writing.fixes import Finding
 from gradlane.analysis.writing.lexicon import PhraseKind
-from gradlane.analysis.writing.rewrites import EXAMPLE_BULLET, capitalize_first_letter, correct_wording
-from gradlane.analysis.writing.statements import Statement, split_sentences
+from gradlane.analysis.writing.rewrites import (
+    EXAMPLE_BULLET,
+    capitalize_first_letter,
+    correct_wording,
+    get_first_sentence,
+    rewrite_as_action,
+)
+from gradlane.analysis.writing.statements import Statement, parse_statement, split_sentences
 
 # One slip is forgivable, and a fault that appears this often is a habit that costs the whole penalty.
 HABIT_OCCURRENCE_COUNT = 3
+# A line this short, such as "Data cleaning", is one keyword of a vertical list.
+MAX_KEYWORD_WORD_COUNT = 2
 
 
 def calculate_habit_severity(occurrence_count: int) -> float:
@@ -50,7 +58,7 @@ def check_informal_wording(statements: Sequence[Statement]) -> Finding | None:
 
 def check_vague_wording(statements: Sequence[Statement]) -> Finding | None:
     imprecise_statements = [statement for statement in statements if not statement.has_quantity]
-    return check_phrases("vague_wording", PhraseKind.VAGUE_WORDING, imprecise_statements, _correct_sentence)
+    return check_phrases("vague_wording", PhraseKind.VAGUE_WORDING, imprecise_statements, _rewrite_precisely)
 
 
 def check_negative_remarks(statements: Sequence[Statement]) -> Finding | None:
@@ -60,11 +68,20 @@ def check_negative_remarks(statements: Sequence[Statement]) -> Finding | None:
 
 def check_keyword_list(statements: Sequence[Statement], replacement: str = EXAMPLE_BULLET) -> Finding | None:
     """Report a part that is mostly keyword lists. One list among sentences is an ordinary list of tools."""
-    keyword_lists = [statement for statement in statements if statement.is_keyword_list]
+    keyword_lists = [
+        statement
+        for statement in statements
+        if statement.is_keyword_list
+        or (statement.word_count <= MAX_KEYWORD_WORD_COUNT and not statement.has_action_verb)
+    ]
     keyword_count = sum(statement.word_count for statement in keyword_lists)
     if keyword_count * 2 <= sum(statement.word_count for statement in statements):
         return None
-    return Finding("keyword_list", rewrite=replacement, quote=keyword_lists[0].text)
+    return Finding("keyword_list", rewrite=replacement, quote=get_first_sentence(keyword_lists[0]).text)
+
+
+def _rewrite_precisely(sentence: str) -> str:
+    return f"{rewrite_as_action(parse_statement(sentence))}."
 
 
 def _correct_sentence(sentence: str) -> str:

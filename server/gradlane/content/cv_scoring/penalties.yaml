@@ -28,11 +28,11 @@ experience:
   missing_experience: 100
   keyword_list: 40
   few_outcomes: 28
-  thin_experience: 24
+  thin_experience: 16
   little_scale: 14
   duty_opening: 12
   undated_entries: 10
-  unrelated_experience: 10
+  unrelated_experience: 8
   long_cv: 10
   assistance_opening: 8
   missing_action_verb: 8
@@ -53,7 +53,7 @@ experience:
   mixed_date_formats: 2
 education:
   missing_education: 100
-  keyword_list: 45
+  keyword_list: 70
   missing_degree_class: 26
   missing_degree_title: 20
   undated_entries: 15
@@ -66,9 +66,10 @@ education:
   missing_school_grades: 6
 skills:
   missing_skills: 100
+  keyword_list: 45
+  unevidenced_skills: 36
   missing_core_skills: 36
-  unevidenced_skills: 40
-  hidden_text: 20
+  hidden_text: 10
   missing_supporting_skills: 12
   generic_skills: 10
   cliches: 8

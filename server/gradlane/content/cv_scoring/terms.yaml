@@ -23,8 +23,8 @@ education:
 
 # Parts of an e-mail address that are nicknames, unless the user's name contains them.
 informal_email_words:
-  [xoxo, xx, babe, baby, sexy, hottie, princess, cutie, cute, lol, crazy, party, gamer, boi, gurl, girl, lad, big,
-   lil, cool, dude, ninja, beast, legend, killer, swag, queen, cheeky, sparkle, fluffy, lover, luv, footie, "4eva",
+  [xoxo, xx, babe, baby, sexy, hottie, princess, cutie, cute, crazy, party, gamer, boi, gurl, girl, big,
+   cool, dude, ninja, beast, legend, killer, swag, queen, cheeky, sparkle, fluffy, lover, luv, footie, "4eva",
    "4life", "420", "666", "69"]
 
 street_words: [road, rd, street, avenue, ave, lane, close, drive, row, way, crescent, terrace, court, grove, gardens, place]

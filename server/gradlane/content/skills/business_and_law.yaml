@@ -23,7 +23,9 @@ practice:
     aliases:
       [double-entry, journal entries, general ledger, purchase ledger, sales ledger, accounts payable,
        accounts receivable, invoicing, credit control, posted journals]
-  Reconciliations: {aliases: [reconciliation, reconciled, reconciling, reconcile]}
+  Reconciliations:
+    aliases: [reconciliation, reconciled, reconciling, reconcile]
+    implies: [Attention to detail]
   Accounting standards: {aliases: [ifrs, uk gaap, frs 102, gaap]}
   Auditing: {aliases: [audit, audited, external audit, internal audit, substantive testing]}
   Internal controls: {aliases: [controls testing, control testing, sox]}
@@ -47,7 +49,7 @@ practice:
   Due diligence: {}
   Actuarial modelling: {aliases: [actuarial, reserving, stochastic modelling, survival model, chain ladder]}
   Insurance: {aliases: [underwriting, reinsurance, solvency ii]}
-  Pensions: {aliases: [pension scheme]}
+  Pensions: {aliases: [defined benefit]}
   Risk management:
     aliases: [risk register, risk analysis, operational risk, market risk, stress testing, raid log]
   Risk assessment: {aliases: [assessed risk, assessing risk]}
@@ -77,7 +79,7 @@ practice:
   Client relationships:
     aliases:
       [client care, client management, account management, relationship management, client-facing,
-       client meeting, client service, client liaison]
+       client meeting, client service, client liaison, client contact]
   Project management:
     aliases: [managed projects, project delivery, project coordination, prince2, apm pfq, project-managed]
   Project planning: {aliases: [project plan, gantt chart, gantt, critical path]}
@@ -113,14 +115,17 @@ practice:
   Property management:
     aliases: [landlord and tenant, rent review, lease renewal, lettings, commercial property, real estate]
   Legal research: {aliases: [case law, researched the law, research note, research memo], implies: [Research]}
-  Legal drafting: {aliases: [drafting, drafted, legal writing, witness statement, skeleton argument]}
-  Contract law: {aliases: [contract review, commercial contract, reviewed contracts, nda]}
+  Legal drafting:
+    aliases: [drafting, drafted, legal writing, letters of advice, witness statement, skeleton argument]
+  Contract law: {aliases: [contract review, commercial contract, reviewed contracts, nda, contracts]}
   Litigation: {aliases: [dispute resolution, arbitration, civil procedure, tribunal, court proceedings]}
   Advocacy: {aliases: [mooting, moot, mock trial, oral submissions, cross-examination, debating]}
   Document review:
     aliases: [disclosure, e-disclosure, bundling, trial bundle, court bundle, hearing bundle, bundle]
+    implies: [Attention to detail]
   Client interviewing:
     aliases: [client interview, interviewed clients, advised clients, attendance note, taking instructions]
+    implies: [Client relationships]
   Case management: {aliases: [casework, caseload, case file, file management]}
   Pro bono: {aliases: [law clinic, legal advice clinic, legal advice centre, citizens advice]}
   Corporate law: {aliases: [company law, commercial law]}

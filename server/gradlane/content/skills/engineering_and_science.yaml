@@ -61,7 +61,7 @@ practice:
     aliases: [technical report, technical documentation, scientific writing, lab report]
     implies: [Report writing]
   Cost estimating: {aliases: [cost estimate, cost estimation, cost planning, cost plan]}
-  Quantity take-off: {aliases: [take-off, bill of quantities, bills of quantities, nrm]}
+  Quantity take-off: {aliases: [bill of quantities, bills of quantities, nrm]}
   Construction contracts:
     aliases: [jct, nec3, nec4, final account, interim valuation]
     implies: [Contract management]

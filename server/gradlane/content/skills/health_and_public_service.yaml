@@ -12,7 +12,10 @@ practice:
       [clinical assessment, abcde, a-e assessment, history taking, clinical examination, triage,
        assessed patients, nursing assessment]
   Clinical observations:
-    aliases: [news2, vital signs, patient observations, early warning score, deteriorating patient]
+    aliases:
+      [news2, vital signs, patient observations, early warning score, deteriorating patient,
+       recorded observations, took observations, recognising deterioration]
+    implies: [Patient assessment]
   Care planning: {aliases: [care plan, treatment plan, treatment planning, support plan]}
   Medicines management:
     aliases:
@@ -22,12 +25,14 @@ practice:
   Infection control: {aliases: [infection prevention, hand hygiene]}
   Safeguarding: {aliases: [child protection, mental capacity act]}
   Life support: {aliases: [basic life support, immediate life support, bls, cpr, resuscitation, first aid]}
-  Wound care: {aliases: [wound dressing, tissue viability, pressure ulcer, pressure area care]}
+  Wound care:
+    aliases: [wound dressing, tissue viability, pressure ulcer, pressure area care]
+    implies: [Patient care]
   Venepuncture: {aliases: [venipuncture, phlebotomy, cannulation]}
-  Catheter care: {aliases: [catheterisation]}
-  Discharge planning: {aliases: [discharge plan, discharges]}
-  End-of-life care: {aliases: [palliative care, palliative]}
-  Dementia care: {aliases: [dementia]}
+  Catheter care: {aliases: [catheterisation], implies: [Patient care]}
+  Discharge planning: {aliases: [discharge plan, discharges, safe discharge]}
+  End-of-life care: {aliases: [palliative care, palliative], implies: [Patient care]}
+  Dementia care: {aliases: [dementia], implies: [Patient care]}
   Clinical handover: {aliases: [sbar, handover]}
   Multidisciplinary working:
     aliases: [multidisciplinary, multi-disciplinary, mdt, multi-agency, interprofessional]

@@ -31,7 +31,7 @@ practice:
     aliases: [social media marketing, social media management, instagram, tiktok, community management]
   Content creation:
     aliases: [content marketing, content strategy, content calendar, created content, blog post, blog]
-  Copywriting: {aliases: [wrote copy, web copy, ad copy, product description]}
+  Copywriting: {aliases: [wrote copy, wrote blog, web copy, ad copy, product description]}
   SEO: {aliases: [search engine optimisation, keyword research, organic traffic, organic search]}
   Paid advertising:
     aliases: [ppc, paid social, paid search, paid media, meta ads, facebook ads, pay-per-click]
@@ -89,5 +89,5 @@ practice:
   Shorthand: {aliases: [teeline]}
   Fact-checking: {aliases: [fact-checked, fact check]}
   Editing: {aliases: [copy-editing, copyediting, sub-editing, edited, house style]}
-  Proofreading: {aliases: [proofread, proof-reading]}
+  Proofreading: {aliases: [proofread, proof-reading], implies: [Attention to detail]}
   Publishing processes: {aliases: [manuscript, rights and permissions, editorial process]}

@@ -35,6 +35,10 @@
   before_verb: "[What you did yourself] to help {base}"
   before_noun: "[What you did yourself] as part of {rest}"
 - kind: assistance
+  phrases: [supported the team, supported the team with, supported the team in]
+  before_verb: "[What you did yourself] to help {base}"
+  before_noun: "{text} by [what you did yourself]"
+- kind: assistance
   phrases: [worked on, working on]
   before_verb: "{past}"
   before_noun: "[What you did yourself] on {rest}"
@@ -42,6 +46,7 @@
   phrases:
     [attended, attending, shadowed, shadowing, watched, watching, observed, observing, sat in on, learnt, learned,
      gained experience, gained an insight, gained insight, gained an understanding, gained exposure, exposed to,
-     got to, went to, went along, looked at, spent some time, saw, signed up]
+     got to, went to, went along, looked at, spent some time, spent time, spent a week,
+     spent two weeks, spent a day, saw, signed up]
   before_verb: "{text}, then [what you did with what you learnt]"
   before_noun: "{text}, then [what you did with what you learnt]"

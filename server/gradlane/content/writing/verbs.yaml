@@ -7,7 +7,7 @@ regular:
    consult, contact, convert, cook, coordinate, correct, count, cover, create, curate, define, deliver,
    demonstrate, deploy, design, develop, devise, diagnose, direct, dispense, distribute, document, double, draft,
    earn, edit, educate, enable, encourage, engage, engineer, ensure, enter, escalate, establish, estimate,
-   evaluate, examine, exceed, expand, explain, extract, facilitate, file, fill, film, fix, follow, gather,
+   evaluate, examine, exceed, expand, explain, extract, face, facilitate, file, fill, film, fix, follow, gather,
    generate, greet, guide, halve, handle, help, host, identify, implement, improve, increase, inspect, install,
    integrate, interpret, interview, introduce, investigate, issue, launch, liaise, lift, load, look, lower,
    maintain, manage, mark, measure, mentor, merge, migrate, monitor, motivate, move, negotiate, open, operate,

@@ -51,7 +51,6 @@ replacements:
     various different: "[number]"
     various other: "[number] other"
     numerous: "[number]"
-    several: "[number]"
     lots of: "[number]"
     loads of: "[number]"
     a lot of: "[how many or how much]"
@@ -66,12 +65,7 @@ replacements:
     and so on: ""
     and stuff: ""
     etc: ""
-    as and when required: ""
-    as required: ""
-    when needed: ""
-    when asked: ""
     basically: ""
-    sometimes: "[how often]"
     on a day to day basis: daily
   informal_wording:
     uni: university
@@ -82,7 +76,6 @@ replacements:
     pretty good: good
     hopefully: ""
     gonna: going to
-    obs: observations
   misspelling:
     acheive: achieve
     acheived: achieved

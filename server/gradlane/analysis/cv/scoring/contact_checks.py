@@ -12,6 +12,7 @@ from gradlane.analysis.writing.statements import Statement, parse_statement
 
 DOCUMENT_TITLE_PATTERN = re.compile(r"^(?:curriculum vitae|cv|r[eé]sum[eé])\b", re.IGNORECASE)
 STREET_ADDRESS_PATTERN = re.compile(r"\b\d{1,4}[a-z]?,? (?:[A-Z][a-z']+ ){1,3}(?P<street_word>[A-Z][a-z]+)\b")
+TRIPLED_LETTER_PATTERN = re.compile(r"([a-z])\1\1")
 PROFILE_SITES = ("linkedin", "github", "portfolio", "behance")
 
 
@@ -52,7 +53,8 @@ def check_email_tone(cv: ParsedCv) -> Finding | None:
         local_part = local_part.replace(name_part, ".")
     words = load_scoring_terms().informal_email_words
     parts = re.findall(r"[a-z]+|4[a-z]+|\d+", local_part)
-    if not any(part in words or (part.isalpha() and part.startswith(words)) for part in parts):
+    has_nickname = any(part in words or (part.isalpha() and part.startswith(words)) for part in parts)
+    if not has_nickname and not TRIPLED_LETTER_PATTERN.search(local_part):
         return None
     return Finding("informal_email", rewrite=f"[firstname.surname]@{domain}", quote=cv.contact.email)
 

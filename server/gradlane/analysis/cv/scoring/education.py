@@ -5,8 +5,10 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.document import CvLine
+from gradlane.analysis.cv.scoring.entries import has_date
 from gradlane.analysis.cv.scoring.terms import EducationTerm, build_education_index
 from gradlane.analysis.phrase_index import get_character_span
+from gradlane.analysis.writing.candidate import UNKNOWN_SUBJECT
 from gradlane.analysis.writing.statements import Statement, parse_statement
 
 SUBJECT_PATTERN = re.compile(
@@ -16,8 +18,7 @@ SUBJECT_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
-# A line that names a degree without its award: "Business degree".
-DEGREE_WORD = "degree"
+DEGREE_WORDS = frozenset({"degree", "university", "uni"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,7 +43,9 @@ def parse_education(cv_lines: Sequence[CvLine]) -> Education:
                 subject = subject_match["subject"] if subject_match else None
             for term in match.value:
                 lines_by_term.setdefault(term, line)
-    return Education(lines, lines_by_term, _find_degree_line(lines, lines_by_term), subject)
+    if degree_line := lines_by_term.get(EducationTerm.DEGREE_TITLE):
+        return Education(lines, lines_by_term, degree_line, subject)
+    return Education(lines, lines_by_term, _find_untitled_degree_line(lines), subject=None)
 
 
 def is_narrative(line: Statement) -> bool:
@@ -51,15 +54,14 @@ def is_narrative(line: Statement) -> bool:
 
 def describe_graduate(education: Education) -> str:
     status = "student" if EducationTerm.IN_PROGRESS in education.lines_by_term else "graduate"
-    return f"{education.subject or '[Your subject]'} {status}"
+    return f"{education.subject or UNKNOWN_SUBJECT} {status}"
 
 
-def _find_degree_line(
-    lines: Sequence[Statement], lines_by_term: Mapping[EducationTerm, Statement]
-) -> Statement | None:
-    return (
-        lines_by_term.get(EducationTerm.DEGREE_TITLE)
-        or next((line for line in lines if DEGREE_WORD in line.tokens and not is_narrative(line)), None)
-        or next((line for line in lines if "university" in line.tokens and not is_narrative(line)), None)
-        or next(iter(lines), None)
-    )
+def _find_untitled_degree_line(lines: Sequence[Statement]) -> Statement | None:
+    """Return the line that stands for a degree with no award, such as "History degree" or "History 2026"."""
+    for index, line in enumerate(lines):
+        if DEGREE_WORDS.isdisjoint(line.tokens) or is_narrative(line):
+            continue
+        is_under_dated_title = index > 0 and not has_date(line.text) and "\t" in lines[index - 1].text
+        return lines[index - 1] if is_under_dated_title else line
+    return lines[0] if lines else None

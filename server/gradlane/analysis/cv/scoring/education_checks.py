@@ -34,6 +34,8 @@ def run_education_checks(facts: CvFacts) -> list[Finding | None]:
     if degree_line is None:
         return [Finding("missing_education", rewrite=EXAMPLE_DEGREE)]
     date_lines = [line for line in education.lines if has_date(line.text)]
+    if not date_lines and (keyword_list := check_keyword_list(education.lines, EXAMPLE_DEGREE)):
+        return [keyword_list]
     return [
         check_degree_title(education, degree_line),
         check_degree_class(education, degree_line),
@@ -42,7 +44,6 @@ def run_education_checks(facts: CvFacts) -> list[Finding | None]:
         check_school_grades(education),
         check_narrative(education),
         check_date_order(date_lines) if date_lines else build_undated_finding(degree_line.text),
-        None if date_lines else check_keyword_list(education.lines, EXAMPLE_DEGREE),
         check_negative_remarks(education.lines),
         check_misspellings(education.lines),
     ]

@@ -20,6 +20,8 @@ ONGOING_YEAR = 9999
 MIN_TITLE_CAPITALIZED_WORD_SHARE = 0.5
 # An undated line of this length in sentence case describes the job rather than naming it.
 MIN_DESCRIPTION_WORD_COUNT = 7
+# A job title, employer, town and dates fit in this many words.
+MAX_TITLE_WORD_COUNT = 14
 
 
 @dataclass(slots=True)
@@ -110,6 +112,8 @@ def _is_description(line: CvLine, statement: Statement, is_dated: bool) -> bool:
         return is_sentence or not (is_dated and _is_title_case(line.text))
     if "\t" in line.text or _is_title_case(line.text):
         return False
+    if statement.word_count > MAX_TITLE_WORD_COUNT:
+        return True
     if is_dated or line.is_bold:
         return is_sentence and statement.word_count >= MIN_DESCRIPTION_WORD_COUNT
     is_participle = statement.opening_word.endswith("ing") and statement.word_count > 2

@@ -45,7 +45,7 @@ def run_experience_checks(facts: CvFacts) -> list[Finding | None]:
         bullet_checks.check_short_bullets(bullets),
         bullet_checks.check_repeated_verb(bullets),
         bullet_checks.check_duplicate_bullets(bullets),
-        wording_checks.check_keyword_list(all_lines),
+        wording_checks.check_keyword_list(bullets if date_lines else all_lines),
         wording_checks.check_cliches(bullets, EXAMPLE_BULLET),
         wording_checks.check_vague_wording(bullets),
         wording_checks.check_informal_wording(bullets),

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.document import CvLine, CvSection, OtherSectionName, ParsedCv, SectionName
-from gradlane.analysis.cv.scoring.education import Education, describe_graduate, parse_education
+from gradlane.analysis.cv.scoring.education import Education, describe_graduate, is_narrative, parse_education
 from gradlane.analysis.cv.scoring.entries import Entry, parse_entries
 from gradlane.analysis.matching.skills import add_implied_skills, find_skills
 from gradlane.analysis.writing.candidate import Candidate, TargetRole
@@ -12,8 +12,6 @@ from gradlane.analysis.writing.statements import Statement, parse_statement, spl
 
 # Hobbies and referees' job titles are not the candidate's skills.
 SECTIONS_WITHOUT_SKILLS = (OtherSectionName.INTERESTS, OtherSectionName.REFERENCES)
-# A shorter line names a skill without showing it in use.
-MIN_EVIDENCE_WORD_COUNT = 4
 
 
 @dataclass(frozen=True, slots=True)
@@ -42,14 +40,12 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
     project_bullets = [bullet for entry in projects for bullet in entry.bullets]
 
     all_bullets = bullets + project_bullets
-    experience_skills = _find_skills_in(bullet for bullet in all_bullets if _is_evidence(bullet))
-    study_skills = _find_skills_in(
-        line for line in education.lines if not line.is_keyword_list or ":" in line.text
-    )
+    experience_skills = _find_skills_in(bullet for bullet in all_bullets if bullet.is_evidence)
+    study_skills = _find_skills_in(line for line in education.lines if not is_narrative(line))
     listed_skills = _find_skills_in(skill_lines)
     other_texts = [
         summary,
-        *(bullet.text for bullet in all_bullets if not _is_evidence(bullet)),
+        *(bullet.text for bullet in all_bullets if not bullet.is_evidence),
         *(line.text for entry in entries + projects for line in entry.title_lines),
         *(
             section.text
@@ -82,10 +78,6 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
 
 def get_lines(section: CvSection | None) -> Sequence[CvLine]:
     return section.lines if section else ()
-
-
-def _is_evidence(bullet: Statement) -> bool:
-    return not bullet.is_keyword_list and bullet.word_count >= MIN_EVIDENCE_WORD_COUNT
 
 
 def _find_skills_in(statements: Iterable[Statement]) -> list[str]:

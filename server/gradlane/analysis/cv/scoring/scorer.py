@@ -11,7 +11,7 @@ from gradlane.analysis.cv.scoring.experience_checks import run_experience_checks
 from gradlane.analysis.cv.scoring.facts import CvFacts, gather_facts
 from gradlane.analysis.cv.scoring.result import CvScore, SectionScore, SectionStatus
 from gradlane.analysis.cv.scoring.skills_checks import check_hidden_text, run_skills_checks
-from gradlane.analysis.cv.scoring.summary_checks import run_summary_checks
+from gradlane.analysis.cv.scoring.summary_checks import run_personal_profile_checks
 from gradlane.analysis.writing.candidate import resolve_target_role
 from gradlane.analysis.writing.fixes import FULL_SCORE, Finding, build_fixes, calculate_score
 from gradlane.content.loader import load_content
@@ -48,7 +48,7 @@ def score_cv(parsed_cv: ParsedCv, target_role: str, job_description: str | None 
 def collect_findings(facts: CvFacts) -> dict[SectionName, list[Finding]]:
     results = {
         SectionName.CONTACT: run_contact_checks(facts),
-        SectionName.SUMMARY: run_summary_checks(facts),
+        SectionName.SUMMARY: run_personal_profile_checks(facts),
         SectionName.EXPERIENCE: run_experience_checks(facts),
         SectionName.EDUCATION: run_education_checks(facts),
         SectionName.SKILLS: [*run_skills_checks(facts), check_hidden_text(facts.cv)],

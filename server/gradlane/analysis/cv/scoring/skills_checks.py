@@ -14,7 +14,7 @@ from gradlane.analysis.writing.lexicon import PhraseKind
 from gradlane.analysis.writing.statements import Statement
 
 # About two lines of a Skills section.
-READY_LIST_SKILL_COUNT = 12
+READY_LIST_SKILL_COUNT = 10
 EXPECTED_SPECIFIC_SKILL_COUNT = 3
 # Even a software graduate's full tool set is shorter than this.
 MAX_LISTED_SKILL_COUNT = 40
@@ -25,14 +25,12 @@ SELF_RATING_PATTERN = re.compile(r"[★☆●○⭐]{3,}|\b(?:10|\d)/(?:5|10)\b|
 
 
 def run_skills_checks(facts: CvFacts) -> list[Finding | None]:
-    lines, candidate = facts.skill_lines, facts.candidate
+    lines = facts.skill_lines
     if not lines:
         return [build_missing_skills_finding(facts)]
-    quote = lines[0].text
     return [
-        skill_checks.check_core_skills(candidate, quote),
-        skill_checks.check_supporting_skills(candidate, quote),
-        skill_checks.check_skill_evidence(candidate, quote),
+        *skill_checks.run_role_skill_checks(facts.candidate, quote=lines[0].text),
+        check_unsupported_list(facts),
         check_generic_skills(facts),
         check_unlisted_tools(facts),
         check_skill_count(facts),
@@ -44,9 +42,26 @@ def run_skills_checks(facts: CvFacts) -> list[Finding | None]:
 
 
 def build_missing_skills_finding(facts: CvFacts) -> Finding:
-    skills = _rank_skills(facts)[:READY_LIST_SKILL_COUNT]
-    skill_list = ", ".join(skills) or "[the tools, techniques and languages that you have used]"
-    return Finding("missing_skills", rewrite=f"Skills: {skill_list}", skills=tuple(skills))
+    names = _rank_skills(facts)
+    tools = [name for name in names if load_skills()[name].kind is SkillKind.TOOL][:READY_LIST_SKILL_COUNT]
+    others = [name for name in names if load_skills()[name].kind is not SkillKind.TOOL][
+        :READY_LIST_SKILL_COUNT
+    ]
+    lines = [
+        f"{label}: {', '.join(group)}" for label, group in (("Skills", others), ("Tools", tools)) if group
+    ]
+    rewrite = "\n".join(lines) or "Skills: [the tools, techniques and languages that you have used]"
+    return Finding("missing_skills", rewrite=rewrite, skills=(*others, *tools))
+
+
+def check_unsupported_list(facts: CvFacts) -> Finding | None:
+    """Report a list of skills in a CV that has no sentence about anything its author did."""
+    if not facts.listed_skills or any(
+        item.is_evidence for item in (*facts.candidate.bullets, *facts.project_bullets)
+    ):
+        return None
+    rewrite = f"{facts.listed_skills[0]}: [where you used it, and what came of it]"
+    return Finding("keyword_list", rewrite=rewrite, quote=facts.skill_lines[0].text)
 
 
 def check_hidden_text(cv: ParsedCv) -> Finding | None:

@@ -10,21 +10,14 @@ MIN_SUMMARY_WORD_COUNT = 20
 MAX_SUMMARY_WORD_COUNT = 100
 
 
-def run_summary_checks(facts: CvFacts) -> list[Finding | None]:
+def run_personal_profile_checks(facts: CvFacts) -> list[Finding | None]:
     sentences, candidate = facts.summary_sentences, facts.candidate
     if not sentences:
         return [Finding("missing_summary", rewrite=write_summary(candidate))]
-    if keyword_list := wording_checks.check_keyword_list(sentences, write_summary(candidate)):
-        return [keyword_list]
-    skills = summary_checks.find_role_skills(" ".join(item.text for item in sentences), candidate.role)
     return [
-        summary_checks.check_summary_length(
+        *summary_checks.run_summary_checks(
             sentences, candidate, MIN_SUMMARY_WORD_COUNT, MAX_SUMMARY_WORD_COUNT
         ),
-        summary_checks.check_summary_target(sentences, candidate.role),
-        summary_checks.check_unfocused_aim(sentences, candidate.role),
-        summary_checks.check_summary_evidence(sentences, candidate, skills),
-        summary_checks.check_summary_skills(sentences, candidate, skills),
         wording_checks.check_cliches(sentences, write_introduction(candidate)),
         wording_checks.check_negative_remarks(sentences),
         wording_checks.check_informal_wording(sentences),
