@@ -2,7 +2,7 @@
 # Checks at 0 are suggestions. They complete the three fixes when a profile has fewer faults than that.
 headline:
   missing_headline: 100
-  cliches: 45
+  cliches: 60
   untargeted_headline: 35
   headline_without_skills: 30
   unfocused_aim: 20
@@ -11,6 +11,7 @@ headline:
 about:
   missing_about: 100
   keyword_list: 90
+  cliches: 30
   summary_without_evidence: 30
   short_summary: 30
   untargeted_summary: 20
@@ -21,6 +22,7 @@ about:
 experience:
   missing_profile_experience: 100
   few_outcomes: 35
+  cliches: 30
   keyword_list: 30
   little_scale: 20
   thin_experience: 20
@@ -34,7 +36,7 @@ keywords:
   missing_supporting_skills: 15
 clarity:
   little_text: 100
-  cliches: 70
+  cliches: 80
   keyword_list: 60
   misspellings: 30
   negative_remarks: 25

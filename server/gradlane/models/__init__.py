@@ -5,6 +5,7 @@ from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
 from gradlane.models.cv import CvDocument, CvScan, Fix
 from gradlane.models.plans import Plan, PlanTask
+from gradlane.models.reviews import ProfileReview
 from gradlane.models.roles import Role, RoleAdvert, RoleListing
 from gradlane.models.sponsors import Sponsor, SponsorRegister, SponsorWord
 from gradlane.models.usage import IdempotencyKey, MonthlyUsage
@@ -22,6 +23,7 @@ __all__ = [
     "Plan",
     "PlanTask",
     "Profile",
+    "ProfileReview",
     "Purchase",
     "Role",
     "RoleAdvert",

@@ -6,6 +6,8 @@ from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.cv import blueprint as cv_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
 from gradlane.routes.plans import blueprint as plans_blueprint
+from gradlane.routes.reviews import blueprint as reviews_blueprint
+from gradlane.routes.role_suggestions import blueprint as role_suggestions_blueprint
 from gradlane.routes.roles import blueprint as roles_blueprint
 from gradlane.routes.sponsors import blueprint as sponsors_blueprint
 from gradlane.routes.usage import blueprint as usage_blueprint
@@ -19,5 +21,7 @@ BLUEPRINTS = [
     plans_blueprint,
     roles_blueprint,
     sponsors_blueprint,
+    reviews_blueprint,
+    role_suggestions_blueprint,
     usage_blueprint,
 ]

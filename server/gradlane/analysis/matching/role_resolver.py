@@ -41,9 +41,9 @@ def resolve_role_or_general(text: str) -> RoleProfile:
     return resolve_role(text) or load_role_profiles()[GENERAL_ROLE_ID]
 
 
-def find_mentioned_role_ids(text: str) -> set[str]:
-    """Return the ids of the profiles whose titles or keywords appear in `text`, spelt correctly."""
-    matches = _build_title_index().find_matches(split_title_words(text))
+def find_mentioned_role_ids(title_words: list[str]) -> set[str]:
+    """Return the ids of the profiles whose titles or keywords are in the result of `split_title_words`."""
+    matches = _build_title_index().find_matches(title_words)
     return {match.value.profile.id for match in matches if match.value.profile}
 
 

@@ -161,7 +161,7 @@ def _has_skill_context(match: PhraseMatch[_Term], cased_tokens: Sequence[str]) -
     if is_short:
         return previous_token == next_token == "\n"
     if previous_token in CLAUSE_BOUNDARIES:
-        return _is_clause_end(cased_tokens, match.end)
+        return _is_clause_end(cased_tokens, match.end) or next_token.isdigit()
     return previous_token.islower() and next_token.lower() not in terms.following_non_skill_cues
 
 

@@ -8,6 +8,7 @@ from gradlane.analysis.writing.candidate import (
     Candidate,
     select_leading_skills,
     write_best_result,
+    write_introduction,
     write_summary,
 )
 from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
@@ -60,6 +61,7 @@ def run_about_checks(facts: ProfileFacts) -> list[Finding | None]:
     closing_line = "I can start in [month]. Message me here or at [your e-mail address]."
     return [
         *summary_checks.run_summary_checks(sentences, candidate, MIN_ABOUT_WORD_COUNT, MAX_ABOUT_WORD_COUNT),
+        wording_checks.check_cliches(sentences, write_introduction(candidate)),
         Finding("call_to_action", rewrite=closing_line, quote=sentences[-1].text),
     ]
 
@@ -76,6 +78,7 @@ def run_experience_checks(facts: ProfileFacts) -> list[Finding | None]:
         bullet_checks.check_substance(bullets, EXPECTED_BULLET_COUNT),
         *(bullet_checks.check_weak_opening(bullets, kind) for kind in OpeningKind),
         wording_checks.check_keyword_list(bullets),
+        wording_checks.check_cliches(bullets, EXAMPLE_BULLET),
         Finding(
             "featured_work", rewrite="See the work: [link to something you can share].", quote=bullets[0].text
         ),

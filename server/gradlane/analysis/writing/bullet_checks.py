@@ -56,7 +56,7 @@ def check_scale(bullets: Sequence[Statement], other_evidence: Sequence[Statement
 def check_substance(bullets: Sequence[Statement], expected_count: int) -> Finding | None:
     substantial_count = sum(
         bullet.word_count >= MIN_BULLET_WORD_COUNT
-        and not bullet.is_keyword_list
+        and bullet.is_evidence
         and (bullet.has_action_verb or bullet.has_quantity)
         for bullet in bullets
     )

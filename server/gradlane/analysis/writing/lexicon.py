@@ -60,11 +60,13 @@ class Wording(ContentModel):
     opening_fillers: frozenset[str]
     function_words: frozenset[str]
     determiners: frozenset[str]
-    prepositions: frozenset[str]
+    method_participles: frozenset[str]
+    sentence_words: frozenset[str]
     number_words: frozenset[str]
     number_labels: frozenset[str]
     countable_nouns: frozenset[str]
     default_duty_verb: str
+    participle_duty_verb: str
     duty_verbs: dict[str, frozenset[str]]
 
 

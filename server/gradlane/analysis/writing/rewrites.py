@@ -10,7 +10,8 @@ EXAMPLE_BULLET = "[Action verb] [what you did and for whom], which [result]."
 
 WORD_PATTERN = re.compile(r"[A-Za-z]+(?:-[A-Za-z]+)*|[,;]")
 SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r"\s+(?=[,.;](?:\s|$))")
-COORDINATORS = frozenset({",", "and"})
+COORDINATOR_PATTERN = re.compile(r"(,? and |, )")
+PARTICIPLE_PHRASE_PATTERN = re.compile(r"\b(?:by|in|on|with|for|of|through|including|while) [a-z]+ing\b")
 # The head of a duty such as "weekly regional sales reports" is among its first words.
 DUTY_NOUN_WORD_COUNT = 5
 
@@ -22,12 +23,16 @@ def rewrite_with_outcome(statement: Statement) -> str:
     is_observation = sentence.weak_opening and sentence.weak_opening.value.kind is OpeningKind.OBSERVATION
     if sentence.has_outcome or is_observation:
         return f"{clause}."
-    return f"{clause}. [What changed as a result]." if " which " in clause else f"{clause}, which [result]."
+    return (
+        f"{clause}. [What changed as a result]."
+        if " which " in clause or ";" in clause
+        else f"{clause}, which [result]."
+    )
 
 
 def rewrite_with_scale(statement: Statement) -> str:
     clause = rewrite_as_action(get_first_sentence(statement))
-    if "[" in clause and find_countable_noun_offset(clause) is None:
+    if "[number]" in clause:
         return f"{clause}."
     offset = find_countable_noun_offset(clause)
     if offset is None:
@@ -45,12 +50,15 @@ def rewrite_as_action(sentence: Statement) -> str:
     elif sentence.has_action_verb:
         clause = text
     elif _get_leading_participle(text):
-        clause = _convert_verbs(text, to_past=True)
+        clause = (
+            _convert_verbs(text, to_past=True) or f"{_choose_duty_verb(text)} {lowercase_first_letter(text)}"
+        )
+    elif sentence.opening_word != "being" and load_lexicon().wording.sentence_words.isdisjoint(
+        sentence.tokens
+    ):
+        clause = f"[Action verb] {lowercase_first_word(text)}"
     else:
         clause = "[Action verb] [what you did and for whom]"
-        is_noun_phrase = not sentence.opening_index and not sentence.opening_word.endswith("ing")
-        if is_noun_phrase and sentence.word_count <= DUTY_NOUN_WORD_COUNT:
-            clause = f"[Action verb] {lowercase_first_word(text)}"
     return capitalize_first_letter(correct_wording(clause))
 
 
@@ -116,7 +124,8 @@ def _rewrite_weak_opening(match: PhraseMatch[WeakOpening], sentence: Statement) 
     takes_infinitive = sentence.tokens[match.end - 1] in ("to", "helped", "help")
     if _get_leading_participle(rest) or (takes_infinitive and verb and first_word == verb.base):
         base, past = _convert_verbs(rest, to_past=False), _convert_verbs(rest, to_past=True)
-        return match.value.before_verb.format(base=base, past=past, text=text)
+        if base and past:
+            return match.value.before_verb.format(base=base, past=past, text=text)
     if sentence.tokens[match.end - 1] == "to" and match.value.kind is OpeningKind.DUTY:
         return f"[What you did] to {rest}"  # An unlisted verb follows, which cannot be conjugated safely.
     return match.value.before_noun.format(rest=rest, verb=_choose_duty_verb(rest), text=text)
@@ -124,11 +133,11 @@ def _rewrite_weak_opening(match: PhraseMatch[WeakOpening], sentence: Statement) 
 
 def _choose_duty_verb(duty: str) -> str:
     wording = load_lexicon().wording
-    for word in reversed(WORD_PATTERN.findall(duty.lower())[:DUTY_NOUN_WORD_COUNT]):
-        for verb, nouns in wording.duty_verbs.items():
-            if word in nouns:
-                return verb
-    return wording.default_duty_verb
+    words = WORD_PATTERN.findall(duty.lower())[:DUTY_NOUN_WORD_COUNT]
+    if any(word.endswith("ing") for word in words[:2]):
+        return wording.participle_duty_verb
+    verbs = (verb for word in words for verb, nouns in wording.duty_verbs.items() if word in nouns)
+    return next(verbs, wording.default_duty_verb)
 
 
 def _get_leading_participle(text: str) -> Verb | None:
@@ -147,26 +156,27 @@ def _is_object_start(word: str) -> bool:
     return word in wording.determiners or word in wording.countable_nouns or word == "and"
 
 
-def _convert_verbs(text: str, *, to_past: bool) -> str:
-    """Convert the leading verb of `text`, and the verbs coordinated with it, to the past or base form."""
+def _convert_verbs(text: str, *, to_past: bool) -> str | None:
+    """Convert the leading verb of `text`, and the verbs coordinated with it, to the past or base form.
+
+    Return None when verbs and nouns are coordinated, because converting only some is ungrammatical.
+    """
     lexicon = load_lexicon()
-    words = list(WORD_PATTERN.finditer(text))
-    is_participle_chain = words[0][0].endswith("ing")
-    converted_text = ""
-    offset = 0
-    for index, word in enumerate(words):
-        previous_word = words[index - 1][0] if index else ","
-        if word[0].endswith("ing") and previous_word in lexicon.wording.prepositions:
-            break  # Later participles belong to this preposition: "with washing and dressing".
-        verb = lexicon.verbs_by_form.get(word[0].lower())
-        if verb is None or previous_word not in COORDINATORS:
-            continue
+    parts = COORDINATOR_PATTERN.split(text)
+    is_participle_chain = _get_leading_participle(text) is not None
+    for index in range(0, len(parts), 2):
+        first_word, separator, remainder = parts[index].partition(" ")
+        verb = lexicon.verbs_by_form.get(first_word.lower())
+        has_object = _is_object_start(remainder.partition(" ")[0])
         if is_participle_chain:
-            is_verb = _get_leading_participle(text[word.start() :]) is not None
+            is_verb = _get_leading_participle("".join(parts[index:])) is not None
+            follows_bare_verb = index > 0 and " " not in parts[index - 2]
+            if not is_verb and (first_word.endswith("ing") or follows_bare_verb):
+                return None
         else:
-            next_word = words[index + 1][0] if index + 1 < len(words) else ""
-            is_verb = word[0] == verb.base and _is_object_start(next_word)
-        if index == 0 or is_verb:
-            converted_text += text[offset : word.start()] + (verb.past if to_past else verb.base)
-            offset = word.end()
-    return converted_text + text[offset:]
+            is_verb = index == 0 or (has_object and verb is not None and first_word == verb.base)
+        if verb and is_verb:
+            parts[index] = (verb.past if to_past else verb.base) + separator + remainder
+        if PARTICIPLE_PHRASE_PATTERN.search(remainder):
+            break  # Later participles belong to this preposition: "with washing and dressing".
+    return "".join(parts)

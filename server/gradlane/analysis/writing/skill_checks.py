@@ -48,7 +48,7 @@ def check_skill_evidence(candidate: Candidate, quote: str | None) -> Finding | N
     elif load_skills()[claimed_names[0]].kind is SkillKind.TOOL:
         rewrite = f"Used {claimed_names[0]} to [task] at [employer or project], which [result]."
     else:
-        rewrite = f"[A task that shows your {format_skill(claimed_names[0])}], which [result]."
+        rewrite = f"[An example of your {format_skill(claimed_names[0])} in practice], which [result]."
     skills = tuple(claimed_names[:MAX_SUGGESTED_SKILL_COUNT])
     return Finding("unevidenced_skills", rewrite=rewrite, quote=quote, skills=skills, severity=severity)
 

@@ -149,7 +149,14 @@ def _has_quantity(tokens: Sequence[str], lexicon: Lexicon) -> bool:
 
 
 def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], lexicon: Lexicon) -> bool:
-    if not lexicon.outcome_verb_forms.isdisjoint(tokens):
+    # "To improve sales" is an aim. It is a result only with a figure.
+    if any(
+        index == 0
+        or tokens[index - 1] != "to"
+        or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
+        for index, token in enumerate(tokens)
+        if token in lexicon.outcome_verb_forms
+    ):
         return True
     if any(match.value.kind is PhraseKind.OUTCOME for match in phrases):
         return True
@@ -163,7 +170,11 @@ def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], 
 def _starts_result_clause(opener: str, clause: Sequence[str], lexicon: Lexicon) -> bool:
     if opener == "from":  # "from 62% to 91%"
         return clause[0][0].isdigit() and not YEAR_PATTERN.fullmatch(clause[0]) and "to" in clause
-    if opener == ",":  # ", removing 640 duplicates"
-        is_participle = clause[0].endswith("ing") and clause[0] not in lexicon.wording.prepositions
-        return is_participle and _has_quantity(clause, lexicon)
+    if opener == ",":  # ", removing 640 duplicates", but not a list such as ", cleaning and filing"
+        if not clause[0].endswith("ing") or clause[0] in lexicon.wording.method_participles:
+            return False
+        is_list = {",", "and"} & set(clause[:RELATIVE_CLAUSE_TOKEN_COUNT])
+        return _has_quantity(clause, lexicon) or (
+            len(clause) > 2 and clause[1] in lexicon.wording.determiners and not is_list
+        )
     return any(lexicon.is_past_tense(word) for word in clause[:RELATIVE_CLAUSE_TOKEN_COUNT])

@@ -40,9 +40,12 @@ def run_summary_checks(
 
 
 def is_role_named(text: str, role: TargetRole) -> bool:
-    if role.is_known:
-        return role.profile.id in find_mentioned_role_ids(text)
-    return set(split_title_words(role.name)) <= set(split_title_words(text))
+    """Accept any title of the role's profile, or the words of its name in any order."""
+    words = split_title_words(text)
+    names = (role.name, role.profile.title) if role.is_known else (role.name,)
+    if any(set(split_title_words(name)).issubset(words) for name in names):
+        return True
+    return role.profile.id in find_mentioned_role_ids(words)
 
 
 def find_role_skills(text: str, role: TargetRole) -> list[str]:

@@ -4,7 +4,7 @@ education:
   degree_title:
     [ba, bsc, b.sc, b.a, beng, b.eng, meng, m.eng, llb, ll.b, llm, bn, bnurs, bmid, bed, barch, bcom, b.com, bba,
      btech, b.tech, mtech, m.tech, b.e, bs, b.s, ms, m.s, ma, m.a, msc, m.sc, msci, mres, mphil, mba, mpharm, mchem,
-     mphys, mmath, mbiol, mcomp, mbbs, mbchb, bds, bmus, bmedsci, bvsc, phd, ph.d, dphil, pgce, pgde, pgdip, pgdl,
+     mphys, mmath, mbiol, mcomp, mbbs, mbchb, bds, bmus, bmedsci, bvsc, phd, ph.d, dphil,
      fda, fdsc, hnd, bachelor, bachelors, master of, masters, "master's", doctor of, hons]
   degree_class:
     ["2:1", "2:2", "2:i", "2:ii", "2.1", "2.2", 1st, first class, "first-class", "first)", "(first", ", first",

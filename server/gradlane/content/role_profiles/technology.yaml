@@ -6,7 +6,8 @@
      Programmer, Java developer, Python developer, .NET developer, Mobile developer, App developer,
      Games developer, Application developer, Software development engineer, Embedded software engineer]
   keywords:
-    [software engineering, software development, developer, software, swe, ios engineer, android engineer]
+    [software engineering, software development, developer, software, swe, backend, ios engineer,
+     android engineer]
   core_skills: [Programming, Git, Software testing, APIs, SQL, Agile]
   supporting_skills:
     [Python, Java, JavaScript, TypeScript, C#, C++, Algorithms, Object-oriented programming, CI/CD, Docker,

@@ -82,6 +82,7 @@ practice:
        client meeting, client service, client liaison, client contact]
   Project management:
     aliases: [managed projects, project delivery, project coordination, prince2, apm pfq, project-managed]
+    implies: [Organisation]
   Project planning: {aliases: [project plan, gantt chart, gantt, critical path]}
   Reporting:
     aliases:
@@ -111,6 +112,7 @@ practice:
       [line management, team management, staff management, managed a team, supervised, performance management]
   Event management:
     aliases: [event planning, event coordination, organised events, event logistics, events management]
+    implies: [Organisation]
   Administration: {aliases: [administrative, data entry, minute taking, office administration]}
   Property management:
     aliases: [landlord and tenant, rent review, lease renewal, lettings, commercial property, real estate]

@@ -19,7 +19,8 @@ tool:
   NVivo: {implies: [Qualitative research]}
 practice:
   Mechanical design: {aliases: [design for manufacture, dfm, machine design, component design]}
-  Technical drawing: {aliases: [engineering drawing, gd&t, tolerancing, detail drawing, construction drawing]}
+  Technical drawing:
+    aliases: [engineering drawing, gd&t, tolerancing, detail drawing, construction drawing, drawings]
   Finite element analysis: {aliases: [fea, finite element, stress analysis]}
   Computational fluid dynamics: {aliases: [cfd, openfoam], implies: [Fluid mechanics]}
   Fluid mechanics: {aliases: [fluid dynamics, hydraulics]}
@@ -54,7 +55,7 @@ practice:
     aliases: [lean manufacturing, six sigma, kaizen, 5s]
     ambiguous_terms: [Lean]
     implies: [Process improvement]
-  Root cause analysis: {aliases: [root cause, fmea, 8d, five whys]}
+  Root cause analysis: {aliases: [root cause, fmea, 8d, five whys], implies: [Problem solving]}
   Quality control: {aliases: [quality assurance, quality management, iso 9001, qc, quality check]}
   Health and safety: {aliases: [h&s, coshh, nebosh, iosh, cscs, cdm regulations, manual handling]}
   Technical writing:

@@ -91,21 +91,23 @@ practice:
   Programming: {aliases: [coding, software development, software engineering]}
   Object-oriented programming: {aliases: [oop, object-oriented, design patterns], implies: [Programming]}
   Algorithms: {aliases: [data structures, algorithm design]}
-  APIs: {aliases: [api, rest api, restful, web services, microservices]}
+  APIs: {aliases: [api, rest api, restful, web services, microservices, endpoint]}
   Databases: {aliases: [database, database design]}
   Software testing:
     aliases:
       [unit test, unit testing, integration test, integration testing, tdd, test-driven development, junit,
-       pytest, regression testing, manual testing, end-to-end test]
+       pytest, regression testing, manual testing, contract test, test coverage, test suite, end-to-end test]
     ambiguous_terms: [Jest]
   Test automation:
     aliases: [automated test, automated testing, automation testing]
     implies: [Software testing]
   Test planning: {aliases: [test plan, test case, test script]}
-  Debugging: {aliases: [debugged, bug fixing, bug report, defect tracking]}
+  Debugging:
+    aliases: [debugged, bug fixing, bug report, defect tracking, fixed bugs]
+    implies: [Problem solving]
   Code review: {aliases: [pull request, pair programming, reviewed code]}
   CI/CD: {aliases: [continuous integration, continuous delivery, continuous deployment, ci pipeline]}
-  Agile: {aliases: [scrum, kanban, sprint planning, two-week sprint]}
+  Agile: {aliases: [scrum, kanban, sprint planning, two-week sprint, sprint review, stand-ups]}
   Cloud computing: {aliases: [cloud infrastructure, cloud platform, cloud services]}
   Web development: {aliases: [web application, web app, front-end, frontend, back-end, backend, full-stack]}
   Responsive design: {aliases: [mobile-first, responsive layout]}
@@ -127,12 +129,15 @@ practice:
       [incident management, security incident, threat detection, threat intelligence, digital forensics]
   Technical support:
     aliases: [it support, helpdesk, help desk, service desk, first-line support, 1st line support]
-  Troubleshooting: {aliases: [troubleshoot, fault finding, fault diagnosis, diagnosed faults]}
+  Troubleshooting:
+    aliases: [troubleshoot, fault finding, fault diagnosis, diagnosed faults]
+    implies: [Problem solving]
   ITIL: {}
   Data analysis:
     aliases:
       [data analytics, analysing data, analyse data, analysed data, data interpretation,
        quantitative analysis, exploratory analysis]
+    implies: [Analytical thinking]
   Data visualisation: {aliases: [dashboard, dashboarding, data viz]}
   Data cleaning:
     aliases: [data cleansing, data wrangling, data quality, data validation, cleaned data, data preparation]

@@ -27,17 +27,21 @@
   before_verb: "[What you did yourself] to help {base}"
   before_noun: "[What you did yourself] to help with {rest}"
 - kind: assistance
-  phrases: [helped, helped to, helped out, helping, helping to, helping out, help, help to, assisted, assisting, assist]
+  phrases: [helped, helped to, helped out, helping, helping to, helping out, help to, assisted, assisting, assist]
   before_verb: "[What you did yourself] to help {base}"
   before_noun: "[What you did yourself] to help {rest}"
 - kind: assistance
-  phrases: [involved in, involved with, took part in, taking part in, participated in, contributed to, part of]
+  phrases: [involved in, involved with, took part in, taking part in, participated in, part of]
   before_verb: "[What you did yourself] to help {base}"
   before_noun: "[What you did yourself] as part of {rest}"
 - kind: assistance
   phrases: [supported the team, supported the team with, supported the team in]
   before_verb: "[What you did yourself] to help {base}"
   before_noun: "{text} by [what you did yourself]"
+- kind: assistance
+  phrases: [contributed to]
+  before_verb: "[What you did yourself] to help {base}"
+  before_noun: "[What you did yourself] for {rest}"
 - kind: assistance
   phrases: [worked on, working on]
   before_verb: "{past}"

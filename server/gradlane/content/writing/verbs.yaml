@@ -2,7 +2,7 @@
 regular:
   [accelerate, achieve, adapt, address, administer, advise, advocate, allocate, analyse, analyze, answer, apply,
    appraise, arrange, assemble, assess, audit, automate, balance, benchmark, book, boost, brief, calculate,
-   calibrate, campaign, capture, care, carry, chair, change, check, clean, clear, close, coach, code, collaborate,
+   calibrate, campaign, capture, care, carry, chair, change, chase, check, clean, clear, close, coach, code, collaborate,
    collate, collect, communicate, compare, compile, complete, compose, conduct, configure, consolidate, construct,
    consult, contact, convert, cook, coordinate, correct, count, cover, create, curate, define, deliver,
    demonstrate, deploy, design, develop, devise, diagnose, direct, dispense, distribute, document, double, draft,
@@ -25,6 +25,7 @@ irregular:
   bring: [brought, bringing]
   build: [built, building]
   buy: [bought, buying]
+  catch: [caught, catching]
   choose: [chose, choosing]
   control: [controlled, controlling]
   cut: [cut, cutting]
@@ -79,7 +80,7 @@ irregular:
 # Participles that are usually nouns ("marketing materials"), so a rewrite keeps them unless an article follows.
 noun_participles:
   [booking, briefing, building, coaching, coding, drawing, engineering, forecasting, meeting, modelling, opening,
-   planning, programming, reading, reporting, scheduling, screening, shipping, teaching, testing, training]
+   planning, programming, reading, reporting, scheduling, screening, shipping, testing, training]
 
 # Verbs that state a change or a success, in any form and anywhere in a bullet.
 outcome_verbs:

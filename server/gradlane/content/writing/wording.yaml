@@ -17,7 +17,13 @@ phrases:
      a dynamic, "dynamic,", ambitious, punctual, friendly person, outgoing, trustworthy, an asset to,
      fast-paced environment, fast-paced environments, at the end of the day, no i in team, leverage, leveraging,
      innovative solutions, impactful, next level, lifelong learner, enthusiast, evangelist, ever since i was,
-     from a young age, strive for excellence, drive results, driving results, new challenges, new challenge]
+     from a young age, strive for excellence, drive results, driving results, new challenges, new challenge, spearheaded, spearheading,
+     transformative, transformational, strategic alignment, strategic initiatives, holistic growth, leveraged synergies,
+     culture of excellence, operational excellence, commitment to excellence, seamless, seamlessly, mission-critical,
+     core competencies, low-hanging fruit, actionable insights, deliver value, delivering value, drive value,
+     drive growth, drive innovation, driving innovation, drive success, exceptional results, outstanding results,
+     exceed expectations, exceeding expectations, trailblazer, seasoned, influencer, thrive in, thrives in,
+     dedicated professional, motivated individual, driven individual, innovative thinker, maximise impact]
   unfocused_aim:
     [any opportunity, any opportunities, any job, any role, any position, any company, any kind of,
      consider anything, do anything, anything really, need a job, want a job, looking for a job, looking for work,
@@ -42,7 +48,8 @@ phrases:
      within budget, ahead of target, above target, a day early, days early, weeks early, fell by, fell from, rose by,
      rose from, dropped by, down from, up from, sold out, promoted to, selected for, chosen for, shortlisted for,
      nominated for, named in, rated, ranked, first place, second place, published in, featured in, accepted by,
-     signed off, with no errors, without errors, turned a, freeing, allowing, became, in time for]
+     signed off, with no errors, without errors, turned a, freeing, allowing, became, in time for,
+     ", so", went from, went on to, entered production, went live, now sold, free of charge, before the deadline]
 
 # Phrases that a rewrite replaces. An empty replacement deletes the phrase.
 replacements:
@@ -58,6 +65,11 @@ replacements:
     a number of: "[number]"
     a wide range of: "[number]"
     quite a few: "[number]"
+    lots of things: "[what exactly]"
+    various things: "[what exactly]"
+    various tasks: "[which tasks]"
+    various jobs: "[which tasks]"
+    various different tasks: "[which tasks]"
     stuff: "[what exactly]"
     things: "[what exactly]"
     side of things: side
@@ -71,7 +83,6 @@ replacements:
     uni: university
     mates: friends
     kids: children
-    a bit of: some
     really good: valuable
     pretty good: good
     hopefully: ""
@@ -159,7 +170,12 @@ opening_fillers:
 function_words:
   [a, an, the, of, to, in, for, with, by, "on", at, from, that, which, as, into, is, was, i, my, using, across, per]
 determiners: [a, an, the, all, new, their, my, our, its, each, every]
-prepositions: [by, in, "on", with, for, of, through, including, after, before, while, as, about, to]
+# After a comma, other participles introduce a result (", ending the delays"). These introduce a method.
+method_participles:
+  [including, using, working, involving, covering, focusing, following, ensuring, during, making, taking, dealing,
+   helping, assisting, supporting, providing, learning, gaining, developing, demonstrating, showing]
+# A line with one of these is a full sentence, so a verb cannot simply be put in front of it.
+sentence_words: [i, my, we, it, this, there, was, is, were, are]
 
 number_words:
   [two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty,
@@ -177,10 +193,15 @@ countable_nouns:
 
 # The verb that a rewrite puts before a duty, by the duty's noun.
 default_duty_verb: Handled
+# This one also reads naturally before participles: "cleaning, stock rotation and serving customers".
+participle_duty_verb: Took care of
 duty_verbs:
   Produced: [reports, report, posts, content, drawings, newsletter, newsletters, minutes, presentations, designs]
   Carried out:
     [counts, checks, audits, inspections, tests, testing, research, analysis, surveys, experiments, calculations,
      observations, obs, assessments, maintenance]
   Managed: [team, budget, accounts, project, projects, rota, stock, inbox, website, diary, money, finances]
+  Supervised: [children, staff, volunteers, pupils]
+  Taught: [lessons, classes]
+  Ran: [till, tills, bar, reception, events, sessions]
   Completed: [placements, placement, training, internship, course]

@@ -16,6 +16,7 @@ from gradlane.analysis.writing import bullet_checks, wording_checks
 from gradlane.analysis.writing.fixes import Finding
 from gradlane.analysis.writing.lexicon import OpeningKind
 from gradlane.analysis.writing.rewrites import EXAMPLE_BULLET
+from gradlane.analysis.writing.summary_checks import is_role_named
 
 EXAMPLE_TITLE = "[Job title], [employer], [start month and year] – [end month and year]"
 # Two roles of three points each is the least that shows a pattern.
@@ -52,12 +53,18 @@ def run_experience_checks(facts: CvFacts) -> list[Finding | None]:
         wording_checks.check_negative_remarks(bullets),
         wording_checks.check_misspellings(all_lines),
         check_entry_dates(entries),
-        check_date_order(date_lines),
+        None if _opens_with_target_role(facts) else check_date_order(date_lines),
         check_date_formats(date_lines),
         check_undescribed_entries(titled_entries),
         check_crowded_entries(titled_entries),
         check_page_count(facts.cv, titled_entries),
     ]
+
+
+def _opens_with_target_role(facts: CvFacts) -> bool:
+    """Putting the most relevant job first is accepted practice, whatever its dates."""
+    title = " ".join(line.text for line in facts.experience_entries[0].title_lines)
+    return facts.candidate.role.is_known and is_role_named(title, facts.candidate.role)
 
 
 def check_entry_dates(entries: Sequence[Entry]) -> Finding | None:
