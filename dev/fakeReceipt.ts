@@ -10,7 +10,6 @@ export function buildFakeReceipt(tier: PaidTier, userId: string): Receipt {
     originalTransactionId: userId,
     productId: `app.gradlane.${tier}.monthly`,
     appAccountToken: userId,
-    purchaseDate: now,
     signedDate: now,
     expiresDate: now + SUBSCRIPTION_PERIOD_MS,
   };

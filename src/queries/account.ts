@@ -7,7 +7,7 @@ import { removeAccountValues } from '@/utils/accountStorage';
 import { cancelAllReminders } from '@/utils/reminders';
 import { shareJsonFile } from '@/utils/shareJsonFile';
 
-export const accountKeys = { user: ['user'] } as const;
+import { sharedKeys } from './keys';
 
 export async function refreshUser(): Promise<null> {
   setUser(await fetchUser());
@@ -23,7 +23,7 @@ export async function clearDeviceAccount(): Promise<void> {
 
 /** Keeps the session store's user current. The store owns the user; the query only schedules the fetch. */
 export function useUserRefresh(): void {
-  useQuery({ queryKey: accountKeys.user, queryFn: refreshUser, staleTime: 0 });
+  useQuery({ queryKey: sharedKeys.user, queryFn: refreshUser, staleTime: 0 });
 }
 
 export function useDeleteAccount() {

@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { planKeys } from './plan';
-import { usageKeys } from './usage';
+import { sharedKeys } from './keys';
 
 /** Returns a function that refetches what any completed work can change: the plan, progress and usage. */
 export function useInvalidateActivity(): () => void {
   const queryClient = useQueryClient();
   return () => {
-    for (const queryKey of [planKeys.today, planKeys.progress, usageKeys.current]) {
+    for (const queryKey of [sharedKeys.plan, sharedKeys.progress, sharedKeys.usage]) {
       void queryClient.invalidateQueries({ queryKey });
     }
   };

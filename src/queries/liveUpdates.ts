@@ -4,9 +4,7 @@ import { useEffect } from 'react';
 import { getSocket, subscribeToChanges } from '@/api/socket';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
-import { accountKeys } from './account';
-import { planKeys } from './plan';
-import { usageKeys } from './usage';
+import { sharedKeys } from './keys';
 
 /** Keeps the socket open while online, and refetches what its events name. */
 export function useLiveConnection(): void {
@@ -16,11 +14,11 @@ export function useLiveConnection(): void {
   useEffect(() => {
     if (!isOnline) return;
     const unsubscribeFromUser = subscribeToChanges('user', () => {
-      void queryClient.invalidateQueries({ queryKey: accountKeys.user });
-      void queryClient.invalidateQueries({ queryKey: usageKeys.current });
+      void queryClient.invalidateQueries({ queryKey: sharedKeys.user });
+      void queryClient.invalidateQueries({ queryKey: sharedKeys.usage });
     });
     const unsubscribeFromPlan = subscribeToChanges('plan', () => {
-      void queryClient.invalidateQueries({ queryKey: planKeys.today });
+      void queryClient.invalidateQueries({ queryKey: sharedKeys.plan });
     });
     getSocket().connect();
     return () => {

@@ -8,6 +8,8 @@ import { showToast } from '@/stores/toast';
 import { setReachedCounter } from '@/stores/usage';
 import { buildAccountKey } from '@/utils/accountStorage';
 
+import { sharedKeys } from './keys';
+
 declare module '@tanstack/react-query' {
   interface Register {
     /** `hasInlineError`: the screen shows the failure itself, so no toast is needed. */
@@ -18,7 +20,7 @@ declare module '@tanstack/react-query' {
 export const QUERY_CACHE_NAME = 'cache';
 
 /** Queries whose key starts with one of these stay readable after a cold start with no network. */
-const PERSISTED_KEY_PREFIXES = [['plan'], ['progress'], ['cv'], ['usage']];
+const PERSISTED_KEY_PREFIXES = [sharedKeys.plan, sharedKeys.progress, sharedKeys.cvScans, sharedKeys.usage];
 
 /** Changing it discards stored replies, which is needed when a persisted reply gains a required field. */
 const CACHE_VERSION = '1';

@@ -3,10 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { Schemas } from '@/api/types';
 import { fetchTiers, fetchUsage } from '@/api/usage';
 
-export const usageKeys = { current: ['usage'], tiers: ['tiers'] } as const;
+import { sharedKeys } from './keys';
 
 export function useUsage() {
-  return useQuery({ queryKey: usageKeys.current, queryFn: fetchUsage });
+  return useQuery({ queryKey: sharedKeys.usage, queryFn: fetchUsage });
 }
 
 /** This month's allowance for `counter`. Undefined while unknown and when the tier has no limit. */
@@ -20,5 +20,5 @@ export function useAllowance(
 }
 
 export function useTiers() {
-  return useQuery({ queryKey: usageKeys.tiers, queryFn: fetchTiers });
+  return useQuery({ queryKey: ['tiers'], queryFn: fetchTiers });
 }

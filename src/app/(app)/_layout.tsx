@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useDailyReminderSchedule } from '@/hooks/useDailyReminderSchedule';
 import { usePaywallOnLimit } from '@/hooks/usePaywallOnLimit';
 import { useUnfinishedPurchases } from '@/queries/billing';
+import { useOfflineCopies } from '@/queries/offlineCopies';
 import { useReminderNavigation } from '@/utils/reminders';
 
 // A link to any screen opens it above the tabs, so that Back works.
@@ -12,6 +13,7 @@ export default function AppLayout() {
   usePaywallOnLimit();
   useReminderNavigation();
   useUnfinishedPurchases();
+  useOfflineCopies();
   useDailyReminderSchedule();
 
   return (

@@ -1,0 +1,45 @@
+import type { CvScan } from '@/api/cv';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconLine } from '@/components/ui/IconLine';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/utils/format';
+
+import { FixCard } from './FixCard';
+import { listRankedFixes } from './sections';
+
+export function FixList({ scan }: { scan: CvScan }) {
+  const fixes = listRankedFixes(scan);
+  const topFix = fixes.find((fix) => !fix.done);
+  return (
+    <>
+      {fixes.map((fix) => (
+        <FixCard key={fix.id} fix={fix} isHighlighted={fix === topFix} />
+      ))}
+      {!topFix && (
+        <EmptyState
+          icon="checkmark-done"
+          tone="green"
+          title={fixes.length > 0 ? 'Every fix is done' : 'Nothing to fix'}
+          message={
+            fixes.length > 0
+              ? 'Upload the new version to see your score move.'
+              : 'This CV passed all of our checks.'
+          }
+        />
+      )}
+      {scan.resolvedFixes.length > 0 && (
+        <Card>
+          <Text variant="label" tone="green">
+            {formatCount(scan.resolvedFixes.length, 'fix', 'fixes')} resolved since your last scan
+          </Text>
+          {scan.resolvedFixes.map((fix, index) => (
+            <IconLine key={index} icon="checkmark-circle" tone="green">
+              {fix.text}
+            </IconLine>
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

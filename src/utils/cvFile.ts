@@ -1,0 +1,45 @@
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+
+import { UserFacingError } from '@/api/errorMessages';
+import type { LocalFile } from '@/api/upload';
+
+import { getFileSize } from './pickedFile';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+const MAX_FILE_MEGABYTES = 5;
+
+const MIME_TYPES_BY_EXTENSION = new Map([
+  ['pdf', 'application/pdf'],
+  ['docx', 'application/vnd.openxmlformats-officedocument.wordprocessingml.document'],
+]);
+const MIME_TYPES = [...MIME_TYPES_BY_EXTENSION.values()];
+
+export const CV_FILE_HINT = `PDF or Word (.docx), up to ${MAX_FILE_MEGABYTES} MB`;
+
+export async function pickCvFile(): Promise<DocumentPickerAsset | undefined> {
+  return (await getDocumentAsync({ type: MIME_TYPES, copyToCacheDirectory: true })).assets?.[0];
+}
+
+/** Throws a UserFacingError for a file that the server would refuse by its type or size. */
+export function validateCvFile(asset: DocumentPickerAsset): LocalFile {
+  const extension = asset.name.split('.').at(-1)?.toLowerCase() ?? '';
+  if (extension === 'doc') {
+    throw new UserFacingError(
+      'That is an old Word (.doc) file. Save it as a DOCX or PDF and upload it again.',
+    );
+  }
+  // Cloud providers can report a generic MIME type, or a name with no extension.
+  const type =
+    MIME_TYPES_BY_EXTENSION.get(extension) ?? MIME_TYPES.find((mimeType) => mimeType === asset.mimeType);
+  if (!type)
+    throw new UserFacingError("That file isn't a PDF or DOCX. Save your CV in one of those formats.");
+
+  const megabytes = getFileSize(asset) / BYTES_PER_MEGABYTE;
+  if (megabytes > MAX_FILE_MEGABYTES) {
+    const sizeText = (Math.ceil(megabytes * 10) / 10).toFixed(1);
+    throw new UserFacingError(
+      `That file is ${sizeText} MB. Choose one that is ${MAX_FILE_MEGABYTES} MB or smaller.`,
+    );
+  }
+  return { uri: asset.uri, name: asset.name, type };
+}
