@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { spacing, tones } from '@/constants/theme';
@@ -14,6 +14,8 @@ export type ListScreenProps<Item> = ScreenHeaderProps & {
   /** Stays below the header while the list scrolls, such as a search field and filters. */
   toolbar?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  /** A new value scrolls the list back to the top, for example when a filter changes. */
+  contentKey?: string;
   list: FlashListProps<Item>;
 };
 
@@ -22,9 +24,14 @@ function RowSeparator() {
 }
 
 /** A screen whose content is one virtualised list. */
-export function ListScreen<Item>({ toolbar, onRefresh, list, ...header }: ListScreenProps<Item>) {
+export function ListScreen<Item>({ toolbar, onRefresh, contentKey, list, ...header }: ListScreenProps<Item>) {
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [contentKey]);
+
   return (
     <ScreenFrame {...header}>
       {toolbar && (
@@ -33,6 +40,7 @@ export function ListScreen<Item>({ toolbar, onRefresh, list, ...header }: ListSc
         </Column>
       )}
       <FlashList
+        ref={listRef}
         tabIndex={0}
         ItemSeparatorComponent={RowSeparator}
         keyboardShouldPersistTaps="handled"
