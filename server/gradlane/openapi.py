@@ -41,6 +41,7 @@ def build_openapi_document(app: APIFlask) -> JsonObject:
     for path_item in document["paths"].values():
         for operation in path_item.values():
             complete_operation(operation)
+    describe_audio_upload(document["paths"]["/interviews/{session_id}/turn"]["post"])
     return document
 
 
@@ -69,3 +70,13 @@ def complete_operation(operation: JsonObject) -> None:
     endpoint_id = operation["operationId"].partition("_")[2]
     if endpoint_id in {endpoint.replace(".", "_") for endpoint in PUBLIC_ENDPOINTS}:
         operation["security"] = []
+
+
+def describe_audio_upload(operation: JsonObject) -> None:
+    """APIFlask allows one body schema for a route, and this route takes JSON or a file."""
+    content = operation["requestBody"]["content"]
+    del content["application/x-www-form-urlencoded"]
+    audio_schema = {"type": "string", "format": "binary", "description": "WAV, m4a or WebM, up to 3 minutes."}
+    content["multipart/form-data"] = {
+        "schema": {"type": "object", "properties": {"audio": audio_schema}, "required": ["audio"]}
+    }

@@ -30,6 +30,15 @@ class Settings(BaseSettings):
 
     cv_worker_count: int = Field(default=2, ge=1)
 
+    llm_base_url: str | None = None
+    llm_model: str = "default"
+    llm_api_key: SecretStr | None = None
+
+    transcription_url: str | None = None
+    transcription_model: str = "whisper-1"
+    # Each worker of the embedded engine takes one core while it runs, and about 250 MB.
+    transcription_worker_count: int = Field(default=2, ge=1)
+
     smtp_host: str
     smtp_port: int = 587
     smtp_use_tls: bool = True

@@ -4,6 +4,7 @@ from gradlane.models.accounts import AuthSession, LinkToken, PendingEmail, Profi
 from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
 from gradlane.models.cv import CvDocument, CvScan, Fix
+from gradlane.models.interviews import AnswerRetry, InterviewSession, InterviewTurn
 from gradlane.models.plans import Plan, PlanTask
 from gradlane.models.reviews import ProfileReview
 from gradlane.models.roles import Role, RoleAdvert, RoleListing
@@ -11,12 +12,15 @@ from gradlane.models.sponsors import Sponsor, SponsorRegister, SponsorWord
 from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
+    "AnswerRetry",
     "AuthSession",
     "Base",
     "CvDocument",
     "CvScan",
     "Fix",
     "IdempotencyKey",
+    "InterviewSession",
+    "InterviewTurn",
     "LinkToken",
     "MonthlyUsage",
     "PendingEmail",

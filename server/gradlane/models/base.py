@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import ARRAY, DateTime, Enum, ForeignKey, MetaData, Text
@@ -13,6 +13,7 @@ from gradlane.clock import get_now
 MAX_ENUM_VALUE_LENGTH = 32
 
 CreatedAt = Annotated[datetime, mapped_column(default=get_now)]
+JsonObject = dict[str, Any]
 
 
 def list_enum_values(enum_type: type[StrEnum]) -> list[str]:

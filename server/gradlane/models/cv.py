@@ -1,6 +1,5 @@
 """Scanned CVs. The uploaded file is not kept: only its details and extracted text."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
@@ -8,9 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from gradlane.analysis.cv.document import SectionName
-from gradlane.models.base import CreatedAt, OwnedRecord
-
-JsonObject = dict[str, Any]
+from gradlane.models.base import CreatedAt, JsonObject, OwnedRecord
 
 
 class CvDocument(OwnedRecord):

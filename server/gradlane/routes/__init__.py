@@ -5,6 +5,7 @@ from gradlane.routes.auth import blueprint as auth_blueprint
 from gradlane.routes.billing import blueprint as billing_blueprint
 from gradlane.routes.cv import blueprint as cv_blueprint
 from gradlane.routes.health import blueprint as health_blueprint
+from gradlane.routes.interviews import blueprint as interviews_blueprint
 from gradlane.routes.plans import blueprint as plans_blueprint
 from gradlane.routes.reviews import blueprint as reviews_blueprint
 from gradlane.routes.role_suggestions import blueprint as role_suggestions_blueprint
@@ -18,6 +19,7 @@ BLUEPRINTS = [
     billing_blueprint,
     cv_blueprint,
     health_blueprint,
+    interviews_blueprint,
     plans_blueprint,
     roles_blueprint,
     sponsors_blueprint,

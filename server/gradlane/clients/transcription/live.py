@@ -27,6 +27,6 @@ class LiveTranscription:
     def add_audio(self, pcm: bytes) -> LiveTranscript:
         samples = join_samples([self._pending_samples, self._resampler.convert_pcm(pcm, self._sample_rate)])
         *complete_segments, self._pending_samples = split_at_pauses(samples)
-        complete_text = self._transcriber.transcribe_samples(join_samples(complete_segments))
-        self._final_text = join_texts([self._final_text, complete_text])
+        complete_texts = [self._transcriber.transcribe_samples(segment) for segment in complete_segments]
+        self._final_text = join_texts([self._final_text, *complete_texts])
         return LiveTranscript(self._final_text, self._transcriber.transcribe_samples(self._pending_samples))
