@@ -7,6 +7,8 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('socket.io-client', () => ({ io: () => require('./standInSocket').standInSocket }));
+jest.mock('expo-audio', () => require('./standInAudio'));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
 jest.mock('expo-notifications', () => require('./standInNotifications'));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -1,0 +1,77 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radii, shadows, tones } from '@/constants/theme';
+import { LEVEL_HISTORY_LENGTH, MAX_RECORDING_SECONDS, type VoiceRecorder } from '@/hooks/useVoiceRecorder';
+import { formatDuration } from '@/utils/format';
+
+const METER_HEIGHT = 36;
+const BAR_WIDTH = 4;
+const BUTTON_SIZE = 80;
+
+const HINTS: Record<VoiceRecorder['status'], string> = {
+  idle: 'Tap to start speaking',
+  recording: "Tap when you've finished",
+  transcribing: 'Finishing your transcript…',
+};
+
+function LevelMeter({ levels }: { levels: number[] }) {
+  const paddedLevels = [...Array<number>(LEVEL_HISTORY_LENGTH - levels.length).fill(0), ...levels];
+  return (
+    <Row gap="none" justify="space-between" aria-hidden style={styles.meter}>
+      {paddedLevels.map((level, index) => (
+        <View key={index} style={[styles.bar, { height: Math.max(BAR_WIDTH, level * METER_HEIGHT) }]} />
+      ))}
+    </Row>
+  );
+}
+
+export function RecordControls({ recorder, isDisabled }: { recorder: VoiceRecorder; isDisabled: boolean }) {
+  const { status, levels, elapsedSeconds, start, stop } = recorder;
+  const isIdle = status === 'idle';
+  return (
+    <Column align="center" gap="sm">
+      {!isIdle && <LevelMeter levels={levels} />}
+      <Text variant="small" tone="muted" role="timer" style={styles.timer}>
+        {formatDuration(elapsedSeconds)} / {formatDuration(MAX_RECORDING_SECONDS)}
+      </Text>
+      <Touchable
+        label={isIdle ? 'Start recording' : 'Stop recording'}
+        haptic="choice"
+        disabled={status === 'transcribing' || (isIdle && isDisabled)}
+        onPress={isIdle ? start : stop}
+        style={[styles.button, isIdle && isDisabled && styles.disabled]}
+      >
+        {status === 'transcribing' ? (
+          <ActivityIndicator color={tones.primary} aria-hidden />
+        ) : (
+          <Icon name={isIdle ? 'mic' : 'stop'} size={30} />
+        )}
+      </Touchable>
+      <Text variant="small" tone="muted" aria-live="polite">
+        {HINTS[status]}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { height: METER_HEIGHT, width: '86%' },
+  bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: tones.accent },
+  timer: { fontVariant: ['tabular-nums'] },
+  button: {
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentFill,
+    boxShadow: shadows.glow,
+  },
+  disabled: { opacity: 0.5 },
+});

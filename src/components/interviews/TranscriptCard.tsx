@@ -1,0 +1,45 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { VoiceRecorder } from '@/hooks/useVoiceRecorder';
+
+function getPlaceholder({ status, transcript }: VoiceRecorder): string {
+  if (status === 'idle') return 'Your words will appear here as you speak. Aim for 60 to 90 seconds.';
+  return transcript ? 'Listening…' : "Keep going. Your words will appear when you've finished.";
+}
+
+export function TranscriptCard({ recorder }: { recorder: VoiceRecorder }) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { finalText = '', partialText = '' } = recorder.transcript ?? {};
+  const isLive = recorder.status === 'recording' && recorder.transcript !== null;
+  return (
+    <Card testID="live-transcript" style={styles.card}>
+      {isLive ? (
+        <Badge icon="ellipse" tone="red" label="Live transcript" />
+      ) : (
+        <Badge tone="muted" label="Transcript" />
+      )}
+      <ScrollView
+        ref={scrollViewRef}
+        tabIndex={0}
+        nestedScrollEnabled
+        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
+        style={styles.text}
+      >
+        <Text>
+          {finalText && `${finalText} `}
+          <Text tone="muted">{finalText || partialText ? partialText : getPlaceholder(recorder)}</Text>
+        </Text>
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  // The text scrolls inside the space that is left, so its newest line stays in view.
+  text: { flexGrow: 1, flexBasis: 72 },
+});
