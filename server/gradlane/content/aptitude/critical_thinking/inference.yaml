@@ -272,11 +272,11 @@ passages:
     items:
       - id: inference-10-1
         statement: >-
-          A similar fare cut would increase off-peak journeys on the other lines.
+          Restoring the old fares would reduce off-peak journeys on the coastal line.
         answer: probably_true
         explanation: >-
-          It has not been tried there, so this is not certain. The strong response on the coastal line,
-          and the usual effect of lower prices, make it likely.
+          It has not been tried, so this is not certain. The strong response of this line's passengers to
+          the fare cut makes it likely.
       - id: inference-10-2
         statement: >-
           Off-peak journeys on the coastal line would have risen just as much without the fare cut.

@@ -69,12 +69,12 @@
   actions:
     - id: a
       text: >-
-        Send the project lead a list of the ways in which the new system is worse.
+        Send the project lead a note of what you found confusing in the new system.
       reason: >-
         Feedback can be useful, but yours rests on one try and does not prepare you.
     - id: b
       text: >-
-        Plan to track your work in a spreadsheet of your own after the changeover.
+        Skip the training, and track your work in a private spreadsheet instead.
       reason: >-
         Your work would be invisible to the team, which defeats the shared system.
     - id: c
@@ -142,7 +142,7 @@
         You have made a fair attempt, and a focused question uses little of their time.
     - id: c
       text: >-
-        Move on to other work, and explain the error when you are asked for the task.
+        Move on to other work, and say nothing until you are asked why the task is late.
       reason: >-
         The deadline is missed and nobody has had a chance to help.
     - id: d
@@ -241,9 +241,9 @@
         You hand back the planning that she has no time for, and nothing gets done.
     - id: d
       text: >-
-        Choose the approach that seems best to you, and present the results in three weeks.
+        Choose the approach that seems best to you, and update her at the halfway point.
       reason: >-
-        This shows independence, but you pass up a check that she has offered.
+        This shows independence, but half of the time is gone before she can correct your direction.
   most_effective: a
   least_effective: c
   explanation: >-

@@ -278,7 +278,7 @@
         It is reported eventually, but stays exposed for days.
     - id: d
       text: >-
-        Close the file, and message the department to warn them that it can be viewed there.
+        Close the file, and send the whole department a link to it so that they are all aware.
       reason: >-
         However well meant, this directs everyone to their colleagues' private details.
   most_effective: b

@@ -233,7 +233,7 @@
         You use the time, but lose three days in which to deal with a delay.
     - id: b
       text: >-
-        Tell the client that the findings will be late because another team is behind.
+        Tell the client, without checking, that the other team has made the findings late.
       reason: >-
         You alarm the client and blame colleagues on the strength of a rumour.
     - id: c

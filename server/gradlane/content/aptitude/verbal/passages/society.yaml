@@ -3,13 +3,13 @@
   text: >-
     The Aldous Museum abolished its £9 admission charge in 2019, after receiving a donation that will
     cover the lost income for ten years. Annual visits have since risen from 200,000 to 340,000. Surveys
-    suggest that much of the increase comes from existing visitors returning more often, and the proportion
-    of visits made by people from low-income households has not changed. Spending in the shop and café
-    has risen in total but fallen per visit. The museum still charges for temporary exhibitions, except
-    on the first Sunday of each month; children are admitted to them free at all times. Its director argues
-    that price was never the only barrier, and wants to spend more on work with schools. The trustees
-    have not decided what to do when the donation runs out, although they have ruled out selling items
-    from the collection.
+    suggest that much of the increase comes from existing visitors returning more often. The proportion of
+    visits made by people from low-income households has not changed. Spending in the shop and café has
+    risen in total but fallen per visit. The museum still charges for temporary exhibitions, except on the
+    first Sunday of each month; children are admitted to them free at all times. Its director argues that
+    price was never the only barrier, and wants to spend more on work with schools. The trustees have not
+    decided what to do when the donation runs out, although they have ruled out selling items from the
+    collection.
   items:
     - id: verbal-25-1
       topic: fact_and_opinion
