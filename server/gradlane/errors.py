@@ -36,6 +36,7 @@ class ErrorCode(StrEnum):
     SERVICE_UNAVAILABLE = auto()
     TASK_EXPIRED = auto()
     TRANSCRIPTION_UNAVAILABLE = auto()
+    TEST_NOT_FINISHED = auto()
     UNAUTHORIZED = auto()
     UNSUPPORTED_MEDIA_TYPE = auto()
     WRONG_PASSWORD = auto()

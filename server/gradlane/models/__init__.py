@@ -1,6 +1,7 @@
 """Importing this package registers every table on `Base.metadata`."""
 
 from gradlane.models.accounts import AuthSession, LinkToken, PendingEmail, Profile, User
+from gradlane.models.aptitude import AptitudeTest, SeenQuestions
 from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
 from gradlane.models.cv import CvDocument, CvScan, Fix
@@ -13,6 +14,7 @@ from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
     "AnswerRetry",
+    "AptitudeTest",
     "AuthSession",
     "Base",
     "CvDocument",
@@ -32,6 +34,7 @@ __all__ = [
     "Role",
     "RoleAdvert",
     "RoleListing",
+    "SeenQuestions",
     "Sponsor",
     "SponsorRegister",
     "SponsorWord",

@@ -21,5 +21,6 @@ def export_records(user: User) -> dict[str, list[dict[str, object]]]:
 
 
 def export_rows(table: Table, user: User) -> list[dict[str, object]]:
-    rows = db.session.execute(select(table).where(table.columns.user_id == user.id)).mappings()
+    columns = [column for column in table.columns if column.info.get("is_exported", True)]
+    rows = db.session.execute(select(*columns).where(table.columns.user_id == user.id)).mappings()
     return [{to_camel(name): value for name, value in row.items()} for row in rows]
