@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from itertools import islice
+from itertools import compress, count, islice
 from typing import Generic, NamedTuple, TypeVar
 
 ValueT = TypeVar("ValueT")
@@ -56,17 +56,20 @@ class PhraseIndex(Generic[ValueT]):
             if len(tokens) not in lengths:
                 lengths.append(len(tokens))
 
+    def match_at(self, lowercase_tokens: Sequence[str], start: int) -> PhraseMatch[ValueT] | None:
+        """Return the longest phrase that begins at index `start`."""
+        for length in self._lengths_by_first_token.get(lowercase_tokens[start], ()):
+            phrase = tuple(lowercase_tokens[start : start + length])
+            if phrase in self._values:
+                return PhraseMatch(start, start + len(phrase), self._values[phrase])
+        return None
+
     def find_matches(self, lowercase_tokens: Sequence[str]) -> list[PhraseMatch[ValueT]]:
         """Return the longest phrase at each index, except phrases that lie inside an earlier match."""
-        tokens = tuple(lowercase_tokens)
-        lengths_by_first_token = self._lengths_by_first_token
         matches: list[PhraseMatch[ValueT]] = []
-        previous_end = 0
-        for start in [index for index, token in enumerate(tokens) if token in lengths_by_first_token]:
-            for length in lengths_by_first_token[tokens[start]]:
-                end = start + length
-                if previous_end < end <= len(tokens) and (phrase := tokens[start:end]) in self._values:
-                    matches.append(PhraseMatch(start, end, self._values[phrase]))
-                    previous_end = end
-                    break
+        is_first_token = map(self._lengths_by_first_token.__contains__, lowercase_tokens)
+        for start in compress(count(), is_first_token):
+            match = self.match_at(lowercase_tokens, start)
+            if match and (not matches or match.end > matches[-1].end):
+                matches.append(match)
         return matches

@@ -23,9 +23,9 @@ BLUEPRINTS = [
     health_blueprint,
     interviews_blueprint,
     plans_blueprint,
-    roles_blueprint,
-    sponsors_blueprint,
     reviews_blueprint,
     role_suggestions_blueprint,
+    roles_blueprint,
+    sponsors_blueprint,
     usage_blueprint,
 ]

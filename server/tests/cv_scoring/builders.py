@@ -1,4 +1,4 @@
-"""Builds parsed CVs from text: "# name" starts a section and "- " starts a bullet."""
+"""Builds parsed CVs from text, in which "# name" starts a section and "- " starts a bullet."""
 
 import re
 from dataclasses import replace
@@ -19,8 +19,8 @@ TARGET_ROLE = "graduate data analyst"
 FLAWLESS_SECTIONS = {
     "contact": "Sam Reed\nLeeds | 07700 900111 | sam.reed@example.com | linkedin.com/in/samreed",
     "summary": (
-        "Statistics graduate whose SQL and Python reporting saved a retailer six hours a week during a summer "
-        "internship. Seeking a data analyst role in the public sector."
+        "Statistics graduate whose SQL and Python reporting saved a retailer six hours a week during a "
+        "summer internship. Seeking a data analyst role in the public sector."
     ),
     "experience": """Data Intern, Fenwick Foods\tJun 2025 – Sep 2025
 - Analysed data on 40,000 orders in SQL, which cut refunds by 8%

@@ -2,7 +2,7 @@
 
 import re
 
-from gradlane.analysis.phrase_index import PhraseMatch, get_character_span
+from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, split_lowercase_tokens
 from gradlane.analysis.writing.lexicon import OpeningKind, Verb, WeakOpening, load_lexicon
 from gradlane.analysis.writing.statements import Statement, parse_statement, split_sentences
 
@@ -64,12 +64,11 @@ def rewrite_as_action(sentence: Statement) -> str:
 
 def correct_wording(text: str) -> str:
     """Replace the misspelt, informal and vague phrases of `text`."""
-    statement = parse_statement(text)
     corrected_text = ""
     offset = 0
-    for match in statement.phrases:
-        start, end = get_character_span(text, match.start, match.end)
-        if match.value.replacement is not None and start >= offset:
+    for match in load_lexicon().phrases.find_matches(split_lowercase_tokens(text)):
+        if match.value.replacement is not None:
+            start, end = get_character_span(text, match.start, match.end)
             corrected_text += text[offset:start] + match.value.replacement
             offset = end
     corrected_text = " ".join((corrected_text + text[offset:]).split())

@@ -2,8 +2,9 @@
 
 import re
 import textwrap
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import compress, count
 
 from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, split_lowercase_tokens
 from gradlane.analysis.writing.lexicon import Lexicon, Phrase, PhraseKind, WeakOpening, load_lexicon
@@ -13,8 +14,6 @@ SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[a-z0-9)%]{2}[.!?])\s+(?=[A-Z])")
 
 # A shorter line names a skill without showing it in use.
 MIN_EVIDENCE_WORD_COUNT = 4
-# The longest weak opening, "involved in helping out with", has five tokens.
-MAX_OPENING_TOKEN_COUNT = 5
 # A shorter line can lack function words and still be a sentence: "Built three Python tools".
 MIN_KEYWORD_LIST_WORD_COUNT = 8
 # A line with an action or a figure gets more benefit of the doubt.
@@ -29,7 +28,8 @@ MAX_SENTENCE_LENGTH = 500
 CLAUSE_OPENERS = frozenset({"that", "which", "whom", ";", ",", "from"})
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen: a CV makes dozens of these, and frozen dataclasses are several times slower to build.
+@dataclass(slots=True)
 class Statement:
     text: str
     tokens: Sequence[str]
@@ -58,7 +58,7 @@ class Statement:
         return bool(self.tokens) and self.tokens[0] in ("i", "my")
 
     def find_phrases(self, kind: PhraseKind) -> list[PhraseMatch[Phrase]]:
-        return [match for match in self.phrases if match.value.kind is kind]
+        return [match for match in self.phrases if match.value.kind is kind] if self.phrases else []
 
     def get_text(self, start: int, end: int) -> str:
         """Return `tokens[start:end]` as the user wrote them."""
@@ -77,7 +77,7 @@ def parse_statement(text: str) -> Statement:
     has_quantity = _has_quantity(tokens, lexicon)
     is_keyword_list = _is_keyword_list(tokens, word_count, has_action_verb or has_quantity, lexicon)
     has_quantity = has_quantity and not is_keyword_list
-    has_cliche = any(match.value.kind is PhraseKind.CLICHE for match in phrases)
+    has_cliche = bool(phrases) and any(match.value.kind is PhraseKind.CLICHE for match in phrases)
     # Without a plain action or a figure, "improve" or "which" is as likely to be a boast, a wish or an aside.
     can_state_outcome = has_quantity or (has_action_verb and not has_cliche and not is_keyword_list)
     return Statement(
@@ -109,9 +109,8 @@ def split_sentences(text: str) -> list[str]:
 
 def _find_opening(tokens: Sequence[str], lexicon: Lexicon) -> tuple[int, PhraseMatch[WeakOpening] | None]:
     for index, token in enumerate(tokens):
-        matches = lexicon.weak_openings.find_matches(tokens[index : index + MAX_OPENING_TOKEN_COUNT])
-        if matches and matches[0].start == 0:
-            return index, PhraseMatch(index, index + matches[0].end, matches[0].value)
+        if weak_opening := lexicon.weak_openings.match_at(tokens, index):
+            return index, weak_opening
         if token not in lexicon.wording.opening_fillers:
             return index, None
     return 0, None
@@ -128,42 +127,35 @@ def _is_action_verb(tokens: Sequence[str], lexicon: Lexicon) -> bool:
 def _is_keyword_list(tokens: Sequence[str], word_count: int, has_fact: bool, lexicon: Lexicon) -> bool:
     if word_count < (MIN_FACTUAL_KEYWORD_LIST_WORD_COUNT if has_fact else MIN_KEYWORD_LIST_WORD_COUNT):
         return False
-    function_words = lexicon.wording.function_words
-    function_word_count = sum(token in function_words for token in tokens)
+    function_word_count = sum(map(lexicon.wording.function_words.__contains__, tokens))
     return function_word_count <= word_count * MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE
 
 
+def _find_indexes(tokens: Sequence[str], words: frozenset[str]) -> Iterator[int]:
+    return compress(count(), map(words.__contains__, tokens))
+
+
 def _has_quantity(tokens: Sequence[str], lexicon: Lexicon) -> bool:
-    wording = lexicon.wording
-    return (
-        not wording.number_words.isdisjoint(tokens)
-        or any(
-            tokens[index - 1] not in wording.number_labels
-            and not YEAR_PATTERN.fullmatch(token)
-            # The colon marks a degree class or a time, as in "2:1".
-            and ":" not in tokens[max(index - 1, 0) : index + 2]
-            for index, token in enumerate(tokens)
-            if token[0].isdigit()
-        )
-    )
+    if not lexicon.wording.number_words.isdisjoint(tokens):
+        return True
+    # Digits sort before letters, so a comparison finds the numbers without a method call for each token.
+    for index in [index for index, token in enumerate(tokens) if "0" <= token < ":"]:
+        is_label = index > 0 and tokens[index - 1] in lexicon.wording.number_labels
+        is_degree_class = ":" in tokens[max(index - 1, 0) : index + 2] and tokens[index] in ("1", "2")
+        if not (is_label or is_degree_class or YEAR_PATTERN.fullmatch(tokens[index])):
+            return True
+    return False
 
 
 def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], lexicon: Lexicon) -> bool:
-    # "To improve sales" is an aim. It is a result only with a figure.
-    if any(
-        index == 0
-        or tokens[index - 1] != "to"
-        or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
-        for index, token in enumerate(tokens)
-        if token in lexicon.outcome_verb_forms
-    ):
-        return True
-    if any(match.value.kind is PhraseKind.OUTCOME for match in phrases):
-        return True
-    return any(
-        _starts_result_clause(token, tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
-        for index, token in enumerate(tokens[:-1])
-        if token in CLAUSE_OPENERS
+    for index in _find_indexes(tokens, lexicon.outcome_verb_forms):
+        # "To improve sales" is an aim. It is a result only with a figure.
+        is_aim = index > 0 and tokens[index - 1] == "to"
+        if not is_aim or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
+            return True
+    return any(match.value.kind is PhraseKind.OUTCOME for match in phrases) or any(
+        _starts_result_clause(tokens[index], tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
+        for index in _find_indexes(tokens[:-1], CLAUSE_OPENERS)
     )
 
 

@@ -27,7 +27,12 @@ def check_phrases(
     check_id: str, kind: PhraseKind, statements: Sequence[Statement], rewrite: Callable[[str], str]
 ) -> Finding | None:
     """Report the phrases of `kind`. `rewrite` receives the sentence that holds the first of them."""
-    matches = [(statement, match) for statement in statements for match in statement.find_phrases(kind)]
+    matches = [
+        (statement, match)
+        for statement in statements
+        for match in statement.phrases
+        if match.value.kind is kind
+    ]
     if not matches:
         return None
     statement, match = matches[0]

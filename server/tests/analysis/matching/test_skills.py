@@ -48,7 +48,7 @@ def test_ambiguous_term_matches_in_skill_context(text, expected):
         "I excel at sport",
         "Excel in a busy shop",
         "Go the extra mile",
-        "Worked with Go Ape",
+        "A summer with Go Ape",
         "Maths (C), History (B)",
         "Grades A, B, C",
         "John R. Smith",

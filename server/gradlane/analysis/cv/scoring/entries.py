@@ -12,6 +12,9 @@ from gradlane.analysis.writing.statements import YEAR_PATTERN, Statement, parse_
 MONTH = r"(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?"
 NAMED_MONTH_DATE_PATTERN = re.compile(rf"\b{MONTH} ['’]?(?:\d\d){{1,2}}\b", re.IGNORECASE)
 NUMERIC_MONTH_DATE_PATTERN = re.compile(r"\b(?:0?[1-9]|1[0-2])/(?:\d\d){1,2}\b")
+DATE_PATTERNS = (YEAR_PATTERN, NUMERIC_MONTH_DATE_PATTERN, NAMED_MONTH_DATE_PATTERN)
+# Every date has two digits together, which is far quicker to look for than the dates themselves.
+TWO_DIGITS_PATTERN = re.compile(r"[0-9]{2}")
 ONGOING_WORDS = frozenset({"present", "current", "now", "ongoing", "date"})
 # Sorts after every real year.
 ONGOING_YEAR = 9999
@@ -41,10 +44,10 @@ def parse_entries(lines: Sequence[CvLine]) -> list[Entry]:
         statement = parse_statement(line.text)
         if not statement.tokens or line.text.endswith(":"):
             continue
-        is_dated = has_date(line.text)
-        if _is_description(line, statement, is_dated):
+        if _is_description(line, statement):
             entries[-1].bullets.append(statement)
             continue
+        is_dated = has_date(line.text)
         if entries[-1].bullets or (is_dated and entries[-1].date_line):
             entries.append(Entry())
         entries[-1].title_lines.append(statement)
@@ -54,8 +57,9 @@ def parse_entries(lines: Sequence[CvLine]) -> list[Entry]:
 
 
 def has_date(text: str) -> bool:
-    patterns = (YEAR_PATTERN, NAMED_MONTH_DATE_PATTERN, NUMERIC_MONTH_DATE_PATTERN)
-    return any(pattern.search(text) for pattern in patterns)
+    return TWO_DIGITS_PATTERN.search(text) is not None and any(
+        pattern.search(text) for pattern in DATE_PATTERNS
+    )
 
 
 def format_title(text: str) -> str:
@@ -101,7 +105,7 @@ def _parse_years(line: Statement) -> list[int]:
     return [*years, ONGOING_YEAR] if years and not ONGOING_WORDS.isdisjoint(line.tokens) else years
 
 
-def _is_description(line: CvLine, statement: Statement, is_dated: bool) -> bool:
+def _is_description(line: CvLine, statement: Statement) -> bool:
     """Tell a point from a title without relying on bullet glyphs, which many CVs lack."""
     is_sentence = (
         statement.is_first_person
@@ -109,12 +113,12 @@ def _is_description(line: CvLine, statement: Statement, is_dated: bool) -> bool:
         or load_lexicon().is_past_tense(statement.opening_word)
     )
     if line.is_bullet:
-        return is_sentence or not (is_dated and _is_title_case(line.text))
+        return is_sentence or not (has_date(line.text) and _is_title_case(line.text))
     if "\t" in line.text or _is_title_case(line.text):
         return False
     if statement.word_count > MAX_TITLE_WORD_COUNT:
         return True
-    if is_dated or line.is_bold:
+    if line.is_bold or has_date(line.text):
         return is_sentence and statement.word_count >= MIN_DESCRIPTION_WORD_COUNT
     is_participle = statement.opening_word.endswith("ing") and statement.word_count > 2
     return is_sentence or is_participle or statement.word_count >= MIN_DESCRIPTION_WORD_COUNT
