@@ -31,7 +31,11 @@ class CvFacts:
 
 
 def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
-    summary = " ".join(line.text for line in get_lines(cv.sections.get(SectionName.SUMMARY)))
+    summary = [
+        sentence
+        for line in get_lines(cv.sections.get(SectionName.SUMMARY))
+        for sentence in split_sentences(line.text)
+    ]
     entries = parse_entries(get_lines(cv.sections.get(SectionName.EXPERIENCE)))
     projects = parse_entries(get_lines(cv.other_sections.get(OtherSectionName.PROJECTS)))
     education = parse_education(get_lines(cv.sections.get(SectionName.EDUCATION)))
@@ -44,7 +48,7 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
     study_skills = _find_skills_in(line for line in education.lines if not is_narrative(line))
     listed_skills = _find_skills_in(skill_lines)
     other_texts = [
-        summary,
+        *summary,
         *(bullet.text for bullet in all_bullets if not bullet.is_evidence),
         *(line.text for entry in entries + projects for line in entry.title_lines),
         *(
@@ -65,7 +69,7 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
             bullets=bullets,
             description=describe_graduate(education),
         ),
-        summary_sentences=[parse_statement(sentence) for sentence in split_sentences(summary)],
+        summary_sentences=[parse_statement(sentence) for sentence in summary],
         experience_entries=entries,
         project_bullets=project_bullets,
         education=education,
