@@ -4,13 +4,12 @@ import type { CvFix } from '@/api/cv';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { HighlightedText } from '@/components/ui/HighlightedText';
-import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { spacing, type Tone } from '@/constants/theme';
 import { useSetFixDone } from '@/queries/cv';
 
+import { FixAdvice } from './FixAdvice';
 import { SECTION_TITLES } from './sections';
 
 const MIN_HIGH_IMPACT = 8;
@@ -19,31 +18,6 @@ const MIN_MEDIUM_IMPACT = 5;
 function getImpactTone(impact: number): Tone {
   if (impact >= MIN_HIGH_IMPACT) return 'pink';
   return impact >= MIN_MEDIUM_IMPACT ? 'gold' : 'blue';
-}
-
-function FixAdvice({ fix }: { fix: CvFix }) {
-  return (
-    <>
-      {fix.quote && (
-        <Card variant="inset">
-          <HighlightedText text={fix.quote} phrase={fix.highlight ?? ''} />
-        </Card>
-      )}
-      <Text variant="small" tone="muted">
-        {fix.reason}
-      </Text>
-      {fix.skills.length > 0 && (
-        <Row gap="sm" isWrapping>
-          {fix.skills.map((skill) => (
-            <Badge key={skill} label={skill} tone="blue" />
-          ))}
-        </Row>
-      )}
-      <IconLine icon="sparkles" tone="accent">
-        <HighlightedText text={`Try: ${fix.rewrite}`} />
-      </IconLine>
-    </>
-  );
 }
 
 export function FixCard({ fix, isHighlighted }: { fix: CvFix; isHighlighted?: boolean }) {

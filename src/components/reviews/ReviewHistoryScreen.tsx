@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { ProfileReview } from '@/api/reviews';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { PagedListScreen } from '@/components/ui/PagedListScreen';
+import { ScoreRing } from '@/components/ui/ScoreRing';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { sizes } from '@/constants/theme';
+import { useReviews } from '@/queries/reviews';
+import { formatDate } from '@/utils/format';
+import { getScoreBand } from '@/utils/score';
+
+type ReviewHistoryScreenProps = { title: string; toolbar: ReactNode; onStartReview: () => void };
+
+function ReviewRow({ review }: { review: ProfileReview }) {
+  const title = review.headline || 'No headline';
+  const date = formatDate(review.createdAt);
+  const score = `${review.total} out of 100`;
+  return (
+    <ListRow
+      title={title}
+      subtitle={date}
+      label={`${title}, ${date}, ${score}`}
+      leading={
+        <ScoreRing
+          label={score}
+          fraction={review.total / 100}
+          valueText={String(review.total)}
+          tone={getScoreBand(review.total).tone}
+          size={sizes.iconDisc}
+        />
+      }
+      onPress={() => router.push(`/profile-review/${review.id}`)}
+    />
+  );
+}
+
+export function ReviewHistoryScreen({ onStartReview, ...screen }: ReviewHistoryScreenProps) {
+  return (
+    <PagedListScreen
+      {...screen}
+      exit="back"
+      query={useReviews()}
+      skeleton={<Skeleton shapes={['row', 'row', 'row']} />}
+      empty={
+        <EmptyState
+          icon="person"
+          tone="blue"
+          title="No reviews yet"
+          message="Each scorecard is kept here, so you can see your profile improve."
+        >
+          <Button label="Paste my profile" onPress={onStartReview} />
+        </EmptyState>
+      }
+      list={{ keyExtractor: ({ id }) => id, renderItem: ({ item }) => <ReviewRow review={item} /> }}
+    />
+  );
+}
