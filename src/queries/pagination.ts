@@ -1,13 +1,17 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryFunctionContext } from '@tanstack/react-query';
 
 type Page<Item> = { items: Item[]; nextCursor: string | null };
+
+type PageContext = Pick<QueryFunctionContext, 'client' | 'signal'> & { pageParam?: string };
 
 const initialPageParam: string | undefined = undefined;
 
 /** Options for `useInfiniteQuery` over a `{items, nextCursor}` list. Its `data` becomes the flat items. */
-export function buildPagedOptions<Item>(fetchPage: (cursor?: string) => Promise<Page<Item>>) {
+export function buildPagedOptions<Item>(
+  fetchPage: (cursor: string | undefined, context: PageContext) => Promise<Page<Item>>,
+) {
   return {
-    queryFn: ({ pageParam }: { pageParam?: string }) => fetchPage(pageParam),
+    queryFn: (context: PageContext) => fetchPage(context.pageParam, context),
     initialPageParam,
     getNextPageParam: (page: Page<Item>) => page.nextCursor ?? undefined,
     select: flattenPages<Item>,

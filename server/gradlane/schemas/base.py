@@ -1,6 +1,6 @@
 """Base classes and shared types for request and response schemas. JSON keys are camelCase."""
 
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 
 from pydantic import BaseModel, ConfigDict, Field, field_validator
 from pydantic.alias_generators import to_camel
@@ -41,9 +41,14 @@ class ResponseSchema(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+        """APIFlask asks for validation mode. `json_schema_mode_override` fails on a model nested twice."""
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class PageQuery(RequestSchema):

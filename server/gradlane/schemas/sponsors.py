@@ -8,6 +8,7 @@ from gradlane.analysis.matching.sponsor_standing import SponsorStanding, Sponsor
 from gradlane.analysis.sponsors.organisations import SponsorRating
 from gradlane.models import Sponsor
 from gradlane.schemas.base import PageQuery, PageResponse, RequestSchema, ResponseSchema
+from gradlane.schemas.roles import RoleResponse
 
 # The longest registered name has 140 characters.
 MAX_NAME_LENGTH = 300
@@ -22,6 +23,11 @@ class SponsorSearchQuery(PageQuery):
 
 class SponsorCheckQuery(RequestSchema):
     company: str = Field(min_length=1, max_length=MAX_NAME_LENGTH)
+
+
+class SponsorDetailQuery(RequestSchema):
+    name: str
+    town: str = ""
 
 
 class SponsorResponse(ResponseSchema):
@@ -52,7 +58,17 @@ class SponsorResponse(ResponseSchema):
         )
 
 
-class SponsorPageResponse(PageResponse[SponsorResponse]):
+class SponsorResultResponse(SponsorResponse):
+    open_role_count: int
+
+
+class SponsorDetailResponse(SponsorResultResponse):
+    website_url: str | None
+    hiring_locations: list[str]
+    roles: list[RoleResponse] = Field(description="The open roles that best match the user")
+
+
+class SponsorPageResponse(PageResponse[SponsorResultResponse]):
     register_date: date | None
 
 

@@ -21,7 +21,7 @@ from gradlane.analysis.sponsors.search_terms import (
     generate_typo_variants,
     remove_incomplete_suffix,
 )
-from gradlane.errors import InvalidRequestError
+from gradlane.errors import InvalidRequestError, NotFoundError
 from gradlane.extensions import db
 from gradlane.models import Sponsor, SponsorWord
 from gradlane.schemas.sponsors import SponsorSearchQuery
@@ -52,6 +52,16 @@ def search_sponsors(query: SponsorSearchQuery) -> Page[Sponsor]:
     end = offset + query.limit
     sponsors = find_sponsors(split_company_name(query.q) or split_words(query.q), end + 1, statement)
     return Page(sponsors[offset:end], encode_cursor([end]) if len(sponsors) > end else None)
+
+
+def get_sponsor(name: str, town: str) -> Sponsor:
+    """A name and a town identify an organisation across editions, and in the app's offline copy."""
+    search_key = build_search_key(split_company_name(name))
+    statement = select(Sponsor).where(Sponsor.search_key == search_key, Sponsor.name == name)
+    for sponsor in db.session.scalars(statement):
+        if any(town == sponsor_town for sponsor_town, _ in sponsor.locations):
+            return sponsor
+    raise NotFoundError
 
 
 def find_sponsors(words: Sequence[str], limit: int, statement: Select[Sponsor]) -> list[Sponsor]:

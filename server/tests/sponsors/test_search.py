@@ -82,6 +82,7 @@ def test_result_combines_organisation_rows(client):
                 "routes": ["Skilled Worker", "Creative Worker"],
                 "typeRating": "A rating",
                 "standing": "licensed",
+                "openRoleCount": 0,
             }
         ],
         "nextCursor": None,

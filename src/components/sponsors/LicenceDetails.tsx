@@ -1,0 +1,50 @@
+import type { Sponsor } from '@/api/sponsors';
+import { Card } from '@/components/ui/Card';
+import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
+import { IconLine } from '@/components/ui/IconLine';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useRegisterInfo } from '@/queries/sponsorRegister';
+import { formatDate } from '@/utils/format';
+
+import { formatSponsorLocation, STANDING_EXPLANATIONS } from './labels';
+import { RatingBadge, RouteBadges } from './LicenceBadges';
+
+export function LicenceDetails({ sponsor }: { sponsor: Sponsor }) {
+  const register = useRegisterInfo();
+  const canSponsor = sponsor.standing === 'licensed';
+  return (
+    <>
+      <Row>
+        <CompanyAvatar name={sponsor.name} />
+        <Column gap="none" isFlexible>
+          <Text variant="heading" role="heading">
+            {sponsor.name}
+          </Text>
+          <Text variant="small" tone="muted">
+            {formatSponsorLocation(sponsor)}
+          </Text>
+        </Column>
+      </Row>
+      <Card>
+        <Row gap="sm" justify="space-between" isWrapping>
+          <Text variant="label" role="heading" aria-level={2}>
+            Sponsor licence
+          </Text>
+          <RatingBadge sponsor={sponsor} />
+        </Row>
+        <IconLine icon={canSponsor ? 'checkmark-circle' : 'warning'} tone={canSponsor ? 'green' : 'gold'}>
+          {STANDING_EXPLANATIONS[sponsor.standing]}
+        </IconLine>
+        <Row gap="sm" isWrapping>
+          <RouteBadges routes={sponsor.routes} />
+        </Row>
+        {register && (
+          <Text variant="caption" tone="muted">
+            Home Office register of {formatDate(register.publishedOn)}. Open Government Licence v3.0.
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
