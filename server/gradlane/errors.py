@@ -24,6 +24,7 @@ class ErrorCode(StrEnum):
     INVALID_LINK = auto()
     INVALID_RECEIPT = auto()
     INVALID_REQUEST = auto()
+    INVALID_TRANSITION = auto()
     LIMIT_REACHED = auto()
     NOTHING_HEARD = auto()
     NOT_FOUND = auto()

@@ -1,6 +1,7 @@
 """Importing this package registers every table on `Base.metadata`."""
 
 from gradlane.models.accounts import AuthSession, LinkToken, PendingEmail, Profile, User
+from gradlane.models.applications import Application, ApplicationChange, InterviewRound
 from gradlane.models.aptitude import AptitudeTest, SeenQuestions
 from gradlane.models.base import Base
 from gradlane.models.billing import Purchase
@@ -14,6 +15,8 @@ from gradlane.models.usage import IdempotencyKey, MonthlyUsage
 
 __all__ = [
     "AnswerRetry",
+    "Application",
+    "ApplicationChange",
     "AptitudeTest",
     "AuthSession",
     "Base",
@@ -21,6 +24,7 @@ __all__ = [
     "CvScan",
     "Fix",
     "IdempotencyKey",
+    "InterviewRound",
     "InterviewSession",
     "InterviewTurn",
     "LinkToken",

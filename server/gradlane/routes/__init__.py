@@ -1,6 +1,7 @@
 """The blueprints that `create_app` registers."""
 
 from gradlane.routes.accounts import blueprint as accounts_blueprint
+from gradlane.routes.applications import blueprint as applications_blueprint
 from gradlane.routes.aptitude import blueprint as aptitude_blueprint
 from gradlane.routes.auth import blueprint as auth_blueprint
 from gradlane.routes.billing import blueprint as billing_blueprint
@@ -17,6 +18,7 @@ from gradlane.routes.usage import blueprint as usage_blueprint
 BLUEPRINTS = [
     accounts_blueprint,
     aptitude_blueprint,
+    applications_blueprint,
     auth_blueprint,
     billing_blueprint,
     cv_blueprint,
