@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { buildAccountKey } from '@/utils/accountStorage';
 
 import { getSession, useSessionStore } from './session';
-import { showToast } from './toast';
+import { showStorageErrorToast } from './toast';
 
 type AccountStoreOptions<Data> = {
   /** The storage key's suffix. It ends with a format version, such as `review-draft:v1`. */
@@ -55,8 +55,8 @@ export function createAccountStore<Data>({ name, schema, initialData }: AccountS
     }
     const data = update(useStore.getState().data);
     useStore.setState({ data });
-    AsyncStorage.setItem(buildAccountKey(currentUserId, name), JSON.stringify(data)).catch(() =>
-      showToast({ kind: 'error', message: "We couldn't save that on this device. Free up some storage." }),
+    AsyncStorage.setItem(buildAccountKey(currentUserId, name), JSON.stringify(data)).catch(
+      showStorageErrorToast,
     );
   }
 

@@ -15,3 +15,7 @@ export function showToast(toast: Toast): void {
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+export function showStorageErrorToast(): void {
+  showToast({ kind: 'error', message: "We couldn't save that on this device. Free up some storage." });
+}

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { TrackerProvider } from '@/components/tracker/TrackerProvider';
 import { useDailyReminderSchedule } from '@/hooks/useDailyReminderSchedule';
 import { usePaywallOnLimit } from '@/hooks/usePaywallOnLimit';
 import { useUnfinishedPurchases } from '@/queries/billing';
@@ -17,9 +18,11 @@ export default function AppLayout() {
   useDailyReminderSchedule();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-    </Stack>
+    <TrackerProvider>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </TrackerProvider>
   );
 }

@@ -3,7 +3,7 @@ import { Formik } from 'formik';
 import { goalSchema } from '@/components/goal/goalForm';
 import { GoalOptions } from '@/components/goal/GoalOptions';
 import { TargetRoleField } from '@/components/goal/TargetRoleField';
-import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useSaveProfile } from '@/queries/profile';
 import { useUser } from '@/stores/session';
@@ -20,13 +20,18 @@ export default function GoalScreen() {
       validationSchema={goalSchema}
       onSubmit={(values) => saveProfile.mutate(values)}
     >
-      <SettingsFormScreen title="Your goal" successMessage="Your goal is saved." mutation={saveProfile}>
+      <FormScreen
+        title="Your goal"
+        successMessage="Your goal is saved."
+        isSaving={saveProfile.isPending}
+        isSaved={saveProfile.isSuccess}
+      >
         <TargetRoleField returnKeyType="done" />
         <SectionHeading title="Visa route" />
         <GoalOptions name="visaRoute" />
         <SectionHeading title="Minutes a day" />
         <GoalOptions name="dailyMinutes" />
-      </SettingsFormScreen>
+      </FormScreen>
     </Formik>
   );
 }

@@ -5,6 +5,7 @@ import { DeleteAccountButton, SignOutButton } from '@/components/settings/Accoun
 import { DailyReminderRow } from '@/components/settings/DailyReminderRow';
 import { ConfirmEmailRow, DownloadDataRow, ManageSubscriptionRow } from '@/components/settings/SettingsRows';
 import { UsageCard } from '@/components/settings/UsageCard';
+import { DeadlineRemindersRow } from '@/components/tracker/DeadlineRemindersRow';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -38,6 +39,7 @@ export default function SettingsScreen() {
         onPress={() => router.push('/settings/skills')}
       />
       {ARE_REMINDERS_SUPPORTED && <DailyReminderRow />}
+      <DeadlineRemindersRow />
       <ListRow
         leading={<IconDisc icon="key" tone="blue" />}
         title="Change password"

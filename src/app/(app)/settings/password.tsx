@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { object } from 'yup';
 
 import { currentPasswordSchema, newPasswordSchema, PASSWORD_HINT } from '@/components/auth/validation';
-import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { useChangePassword } from '@/queries/auth';
@@ -20,10 +20,11 @@ export default function PasswordScreen() {
 
   return (
     <FormikProvider value={form}>
-      <SettingsFormScreen
+      <FormScreen
         title="Change password"
         successMessage="Password changed. Your other devices are signed out."
-        mutation={passwordChange}
+        isSaving={passwordChange.isPending}
+        isSaved={passwordChange.isSuccess}
       >
         <ErrorBanner error={passwordChange.error} />
         <PasswordField
@@ -43,7 +44,7 @@ export default function PasswordScreen() {
           returnKeyType="go"
           onSubmitEditing={form.submitForm}
         />
-      </SettingsFormScreen>
+      </FormScreen>
     </FormikProvider>
   );
 }

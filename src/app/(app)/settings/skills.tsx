@@ -1,6 +1,6 @@
 import { Formik } from 'formik';
 
-import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
+import { FormScreen } from '@/components/ui/FormScreen';
 import { mergeSkills, SkillsEditor, skillsSchema } from '@/components/settings/SkillsEditor';
 import { useSaveProfile } from '@/queries/profile';
 import { useUser } from '@/stores/session';
@@ -19,9 +19,14 @@ export default function SkillsScreen() {
         saveProfile.mutate({ targetRole, visaRoute, dailyMinutes, skills: mergeSkills(values) })
       }
     >
-      <SettingsFormScreen title="Your skills" successMessage="Your skills are saved." mutation={saveProfile}>
+      <FormScreen
+        title="Your skills"
+        successMessage="Your skills are saved."
+        isSaving={saveProfile.isPending}
+        isSaved={saveProfile.isSuccess}
+      >
         <SkillsEditor />
-      </SettingsFormScreen>
+      </FormScreen>
     </Formik>
   );
 }

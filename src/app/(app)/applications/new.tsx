@@ -1,0 +1,5 @@
+import { ApplicationForm } from '@/components/tracker/ApplicationForm';
+
+export default function NewApplicationScreen() {
+  return <ApplicationForm />;
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { Badge } from '@/components/ui/Badge';
+import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import type { TrackedApplication } from '@/utils/tracker/application';
+import { listUpcomingEvents } from '@/utils/tracker/selectors';
+import { capitalizeFirstLetter, formatRelativeDay } from '@/utils/format';
+
+import { formatEventTime } from './labels';
+
+export function ApplicationRow({ application }: { application: TrackedApplication }) {
+  const { id, title, company, updatedAt, isPending } = application;
+  const [nextEvent] = listUpcomingEvents([application], new Date());
+  const subtitle = nextEvent ? company : `${company} · ${formatRelativeDay(updatedAt)}`;
+  const labelParts = [
+    title,
+    subtitle,
+    nextEvent && `${nextEvent.title}: ${formatEventTime(nextEvent)}`,
+    isPending && 'waiting to sync',
+  ];
+
+  return (
+    <ListRow
+      leading={<CompanyAvatar name={company} />}
+      title={title}
+      subtitle={subtitle}
+      label={labelParts.filter(Boolean).join(', ')}
+      trailing={
+        nextEvent || isPending ? (
+          <Column gap="xs" align="flex-end" style={{ maxWidth: '42%' }}>
+            {nextEvent && (
+              <Badge
+                icon={nextEvent.kind === 'round' ? 'calendar' : 'hourglass'}
+                tone={nextEvent.kind === 'round' ? 'gold' : 'pink'}
+                label={capitalizeFirstLetter(formatRelativeDay(nextEvent.isoDate))}
+              />
+            )}
+            {isPending && <Icon name="cloud-upload-outline" tone="gold" size={22} />}
+          </Column>
+        ) : undefined
+      }
+      onPress={() => router.push(`/applications/${id}`)}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { useTrackerSync, useTrackerSyncTriggers } from '@/queries/applications';
+import { useAreDeadlineRemindersOn } from '@/stores/deadlineReminders';
+import { getSession } from '@/stores/session';
+import { createTrackerClient, TrackerContext, useApplications, useTrackerState } from '@/stores/tracker';
+import { buildReminders } from '@/utils/tracker/reminders';
+import { replaceReminders } from '@/utils/reminders';
+
+function TrackerEffects() {
+  useTrackerSyncTriggers();
+
+  const applications = useApplications();
+  const isLoaded = useTrackerState((state) => state.isLoaded);
+  const areRemindersOn = useAreDeadlineRemindersOn();
+  // Each sync also reschedules, which follows a change of time zone.
+  const { dataUpdatedAt: lastSyncTime } = useTrackerSync();
+  useEffect(() => {
+    if (isLoaded)
+      void replaceReminders('deadlines', areRemindersOn ? buildReminders(applications, new Date()) : []);
+  }, [applications, areRemindersOn, isLoaded, lastSyncTime]);
+
+  return null;
+}
+
+/** Provides the signed-in user's tracker, and keeps it and its reminders current. */
+export function TrackerProvider({ children }: { children: ReactNode }) {
+  const [tracker] = useState(() => createTrackerClient(getSession()?.user.id ?? ''));
+  return (
+    <TrackerContext value={tracker}>
+      <TrackerEffects />
+      {children}
+    </TrackerContext>
+  );
+}
