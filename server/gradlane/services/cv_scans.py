@@ -35,7 +35,7 @@ def set_profile_skills(user: User, skills: list[str]) -> None:
 
 
 def delete_scan(user: User, scan_id: UUID) -> None:
-    """Delete the scan with its text. Profile skills that came from it revert to the latest remaining scan's."""
+    """Delete the scan with its text. Profile skills that came from it revert to the latest scan's."""
     scan = get_owned_record(CvScan, scan_id, user)
     db.session.execute(delete(CvDocument).where(CvDocument.id == scan.cv_id))
     if user.profile and user.profile.skills == scan.skills[:MAX_SKILL_COUNT]:

@@ -68,7 +68,7 @@ READ_ERRORS = {
     ReadFailure.TOO_MUCH_TEXT: (
         422,
         ErrorCode.CV_TOO_LONG,
-        f"That file has more than {MAX_CHARACTER_COUNT:,} characters. Upload just your CV; two pages is usual.",
+        f"That file has more than {MAX_CHARACTER_COUNT:,} characters of text. Upload just your CV.",
     ),
     ReadFailure.TOO_COMPLEX: (
         422,

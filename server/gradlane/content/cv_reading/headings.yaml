@@ -9,7 +9,7 @@ subjects:
     [about me, about myself, objective, objectives, statement, career goal, career goals, career aim, career aims,
      career aspirations, bio, biography, introduction, intro, who i am, who am i, research interests,
      research interest, summary of qualifications, qualifications summary, qualification summary,
-     qualifications profile, highlights of qualifications, a bit about me, a little about me, in brief]
+     qualifications profile, highlights of qualifications, a bit about me, a little about me, in brief, hello]
   experience:
     [experience, experiences, employment, employments, work history, career history, job history,
      professional history, professional background, career background, career to date, work summary, positions,
@@ -26,14 +26,14 @@ subjects:
      course work, modules, where i studied, academic training, academic formation]
   skills:
     [skill, skills, skillset, skillsets, skill set, competencies, competences, competence, competency, expertise,
-     strengths, abilities, capabilities, proficiencies, proficiency, technologies, tech stack, technology stack,
-     stack, toolbox, toolkit, tools, programming languages, computer languages, computer literacy, it literacy,
+     strengths, abilities, capabilities, proficiencies, proficiency, tech stack, technology stack,
+     toolbox, toolkit, computer literacy, it literacy,
      attributes, qualities, specialities, specialties, specialisms, specialisations, specializations, techniques,
      what i know, technical summary, technical profile, technical background, knowledge, know how]
   projects: [project, projects, portfolio, open source, hackathons, dissertation, thesis, project work, case studies]
   awards:
     [award, awards, achievement, achievements, accomplishments, honours, honors, prizes, scholarships, grants,
-     fellowships, funding, recognition, distinctions, most proud of, competitions]
+     fellowships, funding, recognition, distinctions, most proud of, career highlights, competitions]
   certifications:
     [certification, certifications, certificate, certificates, licences, licenses, licensure, training, trainings,
      courses, accreditations, credentials, professional development, cpd, registration, registrations,
@@ -48,16 +48,20 @@ subjects:
   miscellaneous:
     [memberships, membership, affiliations, associations, declaration, miscellaneous, misc, availability,
      driving licence, committees, additional information, additional info, other information, further information,
-     additional details, philosophy, right to work]
+     additional details, philosophy, right to work, desired employment, desired position]
+
+# Each of these heads the skills section, or one category within it.
+skill_categories:
+  [technologies, tools, stack, frameworks, libraries, platforms, databases, programming languages, computer languages,
+   operating systems, laboratory techniques]
 
 # These decide the section only when there is no subject: "Skills summary" is skills.
 fallback_subjects:
   contact: [details, info, information, address, profiles]
-  summary: [summary, profile, about, overview, synopsis]
+  summary: [summary, profile, about, overview, synopsis, highlights]
   experience: [work, career, leadership, volunteer, teaching, research, roles, responsibility]
   education: [academic, university]
-  skills: [technical, software, programming, computing, technology, it, frameworks]
-  awards: [highlights]
+  skills: [technical, software, programming, computing, technology, it]
   interests: [activities, extracurricular, extracurriculars, societies, involvement, sports]
   miscellaneous: [additional, other, others, service, outreach]
 
@@ -68,7 +72,7 @@ modifiers:
    marketing, finance, financial, design, creative, sales, retail, management, managerial, customer, voluntary,
    community, campus, school, college, student, graduate, undergraduate, postgraduate, part time, full time, paid,
    unpaid, summer, freelance, international, transferable, soft, hard, interpersonal, communication,
-   organisational, organizational, analytical, digital, computer, tech, ict, data, coding, development, developer,
+   organisational, organizational, analytical, digital, computer, tech, ict, data, coding, development,
    general, special, specialist, area, areas, history, background, record, held, timeline, journey, side, notable,
    featured, significant, major, foreign, spoken, journal, conference, peer reviewed, invited, extra curricular,
    co curricular, continuing, scholastic, employability, scientific, editorial, functional, brief, short, domain,

@@ -5,7 +5,8 @@ sign_offs:
   [yours sincerely, yours faithfully, yours truly, sincerely, kind regards, best regards, warm regards, regards,
    best wishes, respectfully, many thanks]
 
-document_titles: [curriculum vitae, curriculum vitæ, cv, resume, résumé]
+# Found beside a name, and not part of it.
+document_title_words: [curriculum, vitae, vitæ, cv, resume, résumé, name, full, of]
 
 # Written by an employer, not by a candidate.
 advert_phrases:
@@ -24,7 +25,17 @@ connectives:
 
 # Parts of font names.
 bold_font_markers: [bold, black, heavy, demi, cmbx, sfbx, sfsx, cmssbx, -medi, -bd]
-icon_font_markers: [awesome, icon, marvosym, dingbat, wingding, webding, glyphs, emoji, materialsymbols]
+icon_font_markers: [awesome, icons, icomoon, octicon, glyphicon, marvosym, webding, emoji, materialsymbols, phosphor]
+bullet_font_markers: [wingding, dingbat]
+
+# For a ligature glyph with no character. The first stem that fits decides; otherwise it is "fi".
+ligature_stems:
+  ffi: [offic, effici, effica, suffici, diffic, traffic, affili, staffing, griffi]
+  ffl: [offline, offload, raffle]
+  ff: [effect, effort, staff, offer, differ, afford, affair, affect, buff, coffee, cardiff, sheffield, offs, tariff,
+       scaffold, suffer, handoff, kickoff]
+  fl: [flow, fluen, fluid, flex, flask, flect, flict, flag, flight, floor, fleet, flat, flutter, flas, flood, leaflet,
+       flake, flix, flyer]
 
 # Typesetters that break words at syllables. Other programs break only at a hyphen that the author typed.
 hyphenating_producers: [tex, typst, dvipdf]

@@ -1,7 +1,7 @@
 """The format-independent text model that extraction hands to section detection."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass, field, replace
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, field
 from typing import NamedTuple
 
 from gradlane.analysis.cv.document import FormatRisk, OtherSectionName, SectionName
@@ -37,7 +37,7 @@ class Heading(NamedTuple):
     content: str = ""
 
 
-@dataclass(slots=True)
+@dataclass(slots=True, eq=False)
 class TextBlock:
     """A run of text, later a logical line. Coordinates are in points; `baseline` grows downwards."""
 
@@ -72,6 +72,11 @@ def calculate_gray_level(red: int, green: int, blue: int) -> int:
     return (299 * red + 587 * green + 114 * blue) // 1000
 
 
+def exclude_blocks(blocks: list[TextBlock], excluded: Collection[TextBlock]) -> list[TextBlock]:
+    excluded_set = set(excluded)
+    return [block for block in blocks if block not in excluded_set] if excluded else blocks
+
+
 def join_cells(cells: Sequence[TextBlock]) -> list[TextBlock]:
     """Join the cells of one row with tabs. A heading or a bullet starts a line of its own."""
     lines: list[TextBlock] = []
@@ -79,15 +84,12 @@ def join_cells(cells: Sequence[TextBlock]) -> list[TextBlock]:
         if not lines or cell.is_bullet or cell.is_section_start or lines[-1].is_section_start:
             lines.append(cell)
             continue
-        previous = lines[-1]
-        heading = previous.heading
-        lines[-1] = replace(
-            previous,
-            text=f"{previous.text}\t{cell.text}",
-            style=previous.style._replace(is_bold=True) if cell.style.is_bold else previous.style,
-            right=cell.right,
-            heading=heading and heading._replace(content=f"{heading.content}\t{cell.text}".lstrip()),
-        )
+        line = lines[-1]
+        line.text, line.right = f"{line.text}\t{cell.text}", cell.right
+        if cell.style.is_bold:
+            line.style = line.style._replace(is_bold=True)
+        if line.heading:
+            line.heading = line.heading._replace(content=f"{line.heading.content}\t{cell.text}".lstrip())
     return lines
 
 

@@ -19,6 +19,7 @@ ALIGNMENT_TOLERANCE = 2
 MIN_SIDEBAR_BLOCK_COUNT = 3
 MAX_SIDEBAR_DATE_SHARE = 0.2
 MAX_SIDEBAR_ALIGNED_SHARE = 0.5
+MAX_CONTENT_LABEL_SHARE = 0.7
 MIN_MAIN_COLUMN_CHARACTER_COUNT = 300
 # Newspaper columns are equally wide, give or take a ragged margin.
 MIN_FLOWING_WIDTH_RATIO = 0.8
@@ -35,6 +36,12 @@ class ColumnSplit(NamedTuple):
 
 def has_heading(blocks: list[TextBlock]) -> bool:
     return any(block.is_section_start for block in blocks)
+
+
+def has_content(blocks: list[TextBlock]) -> bool:
+    """Return False for a column that holds little but headings and dates: it labels the text beside it."""
+    label_count = sum(block.heading is not None or is_date_cell(block.text) for block in blocks)
+    return label_count <= len(blocks) * MAX_CONTENT_LABEL_SHARE
 
 
 def count_characters(blocks: list[TextBlock]) -> int:
@@ -61,7 +68,8 @@ def are_independent(left: list[TextBlock], right: list[TextBlock]) -> bool:
         return False
     has_left_heading, has_right_heading = has_heading(left), has_heading(right)
     if has_left_heading and has_right_heading:
-        return left[0].baseline <= right[-1].baseline and right[0].baseline <= left[-1].baseline
+        is_side_by_side = left[0].baseline <= right[-1].baseline and right[0].baseline <= left[-1].baseline
+        return is_side_by_side and has_content(left) and has_content(right)
     return is_unheaded_sidebar(right, left) if has_left_heading else is_unheaded_sidebar(left, right)
 
 

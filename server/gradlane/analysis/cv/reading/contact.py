@@ -1,7 +1,8 @@
 """Finds the candidate's name and contact details."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import zip_longest
 from urllib.parse import unquote
 
 import phonenumbers
@@ -9,11 +10,18 @@ import phonenumbers
 from gradlane.analysis.cv.document import Contact
 from gradlane.analysis.cv.reading.blocks import TextBlock
 from gradlane.analysis.cv.reading.phrases import load_phrases
-from gradlane.analysis.cv.reading.text import YEAR_PATTERN, find_email
+from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, find_email
 
 # A number without a country code is read as British, then as North American.
 PHONE_REGIONS = ("GB", "US")
-PHONE_PATTERN = re.compile(r"(?<![\w/.=-])(?P<prefix>\(?\+ ?|\()?\d(?:[ ().–-]{0,3}\d){8,14}(?![\w/@])")
+PHONE_PATTERN = re.compile(
+    r"""(?<![\w/=-])
+    \(? (?:\+\ ?)?                  # bracket and international prefix
+    \d (?:[\ ().–‐-]{0,3}\d){8,16}   # digits with separators
+    (?![\w/@])""",
+    re.VERBOSE,
+)
+MIN_PHONE_DIGIT_COUNT = 9
 LINK_PATTERN = re.compile(
     r"""(?:https?://|www\.)\S+
     | (?P<bare_domain>[\w-]+(?:\.[\w-]+)*\.(?:com|org|net|io|dev|me|uk|co|ai))(?P<path>/\S*)?""",
@@ -26,13 +34,21 @@ MAX_LINK_COUNT = 10
 
 
 def is_phone_number(candidate: str) -> bool:
-    if len(YEAR_PATTERN.findall(candidate)) > 1:
+    if sum(map(str.isdigit, candidate)) < MIN_PHONE_DIGIT_COUNT:
+        return False
+    if DATE_RANGE_PATTERN.search(candidate) and not candidate.startswith(("+", "0", "(")):
         return False
     return any(phonenumbers.is_possible_number_string(candidate, region) for region in PHONE_REGIONS)
 
 
 def find_phone(text: str) -> str | None:
-    candidates = (match.group() for match in PHONE_PATTERN.finditer(text))
+    """A postcode or a house number beside a phone number can be matched with it, so try without each end."""
+    matches = PHONE_PATTERN.findall(text)
+    candidates = (
+        candidate
+        for match in matches
+        for candidate in (match, match.rpartition(" ")[0], match.partition(" ")[2])
+    )
     return next(filter(is_phone_number, candidates), None)
 
 
@@ -71,11 +87,28 @@ def find_contact(contact_text: str, other_lines: Sequence[str], link_targets: Se
     return Contact(email, phone, tuple(dict.fromkeys(written_links + web_targets))[:MAX_LINK_COUNT])
 
 
+def list_name_candidates(lines: Sequence[TextBlock]) -> Iterator[str]:
+    """Yield pieces of `lines`, largest first. A name may be split over two lines or by a wide space."""
+    ordered_lines = sorted(lines, key=lambda line: -line.style.size)
+    for line, next_line in zip_longest(ordered_lines, ordered_lines[1:]):
+        text = line.text
+        if (
+            text.isalpha()
+            and next_line
+            and next_line.text.isalpha()
+            and next_line.style.size == line.style.size
+        ):
+            text = f"{text} {next_line.text}"
+        elif " " not in text:
+            text = text.replace("\t", " ")
+        yield from NAME_SEPARATOR_PATTERN.split(text)[:2]
+
+
 def find_name(lines: Sequence[TextBlock]) -> str | None:
     """Return the largest text that is shaped like a name; the first wins a tie."""
-    document_titles = load_phrases().document_titles
-    for line in sorted(lines, key=lambda line: -line.style.size):
-        for part in NAME_SEPARATOR_PATTERN.split(line.text)[:2]:
-            if NAME_PATTERN.fullmatch(part) and part.lower() not in document_titles and part != "Name":
-                return part
+    title_words = load_phrases().document_title_words
+    for candidate in list_name_candidates(lines):
+        name = " ".join(word for word in candidate.split() if word.lower() not in title_words)
+        if NAME_PATTERN.fullmatch(name):
+            return name
     return None

@@ -8,6 +8,9 @@ from collections import defaultdict
 from functools import cache
 from typing import NamedTuple
 
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
 from gradlane.analysis.cv.document import SectionName
 from gradlane.analysis.cv.reading.blocks import SectionKind
 from gradlane.content.loader import ContentModel, load_content
@@ -17,10 +20,13 @@ CONJUNCTION_PATTERN = re.compile(r"[&/,+|]")
 NON_LETTER_PATTERN = re.compile(r"[^a-z]+")
 # The length of the shortest term.
 INDEX_PREFIX_LENGTH = 2
+# One typing error is forgiven for each this many letters.
+MIN_MISSPELT_LENGTH = 6
 
 
 class HeadingVocabulary(ContentModel):
     subjects: dict[SectionKind, tuple[str, ...]]
+    skill_categories: tuple[str, ...]
     fallback_subjects: dict[SectionKind, tuple[str, ...]]
     modifiers: tuple[str, ...]
 
@@ -29,6 +35,7 @@ class Term(NamedTuple):
     letters: str
     kind: SectionKind | None = None
     is_fallback: bool = False
+    is_category: bool = False
 
 
 def extract_letters(text: str) -> str:
@@ -42,6 +49,10 @@ def load_terms() -> dict[str, Term]:
     for subjects, is_fallback in ((vocabulary.fallback_subjects, True), (vocabulary.subjects, False)):
         for kind, phrases in subjects.items():
             terms += [Term(extract_letters(phrase), kind, is_fallback) for phrase in phrases]
+    terms += [
+        Term(extract_letters(phrase), SectionName.SKILLS, is_category=True)
+        for phrase in vocabulary.skill_categories
+    ]
     return {term.letters: term for term in terms}
 
 
@@ -80,22 +91,48 @@ def resolve_kinds(terms: list[Term]) -> tuple[SectionKind, ...]:
     return tuple(dict.fromkeys(term.kind for term in subjects if term.kind))
 
 
+def is_job_title(terms: list[Term]) -> bool:
+    """The word "Software" alone heads a list of skills, but "Software engineering" is a tagline."""
+    return any(term.kind is None and term.letters != CONJUNCTION for term in terms) and all(
+        term.kind is None or (term.is_fallback and term.kind is SectionName.SKILLS) for term in terms
+    )
+
+
+def split_terms(text: str) -> list[Term]:
+    return segment_terms(extract_letters(CONJUNCTION_PATTERN.sub(CONJUNCTION, text))) or []
+
+
+def is_skill_category(text: str) -> bool:
+    """Return whether a skills heading names only a category, as "Tools" does and "Key skills" does not."""
+    skill_terms = [term for term in split_terms(text) if term.kind is SectionName.SKILLS]
+    return bool(skill_terms) and all(term.is_category or term.is_fallback for term in skill_terms)
+
+
 def match_heading(text: str) -> tuple[SectionKind, ...]:
     """Return the kinds of a heading made only of vocabulary terms, or an empty tuple."""
-    terms = segment_terms(extract_letters(CONJUNCTION_PATTERN.sub(CONJUNCTION, text)))
-    return resolve_kinds(terms) if terms else ()
+    terms = split_terms(text)
+    return resolve_kinds(terms) if terms and not is_job_title(terms) else ()
+
+
+@cache
+def load_subject_letters() -> tuple[str, ...]:
+    terms = load_terms().values()
+    return tuple(term.letters for term in terms if term.kind and len(term.letters) >= MIN_MISSPELT_LENGTH)
+
+
+def find_subject(word: str) -> Term | None:
+    """Return the term that `word` spells or misspells."""
+    letters = extract_letters(word)
+    if term := load_terms().get(letters):
+        return None if term.is_fallback and term.kind is not SectionName.SUMMARY else term
+    max_distance = len(letters) // MIN_MISSPELT_LENGTH
+    match = process.extractOne(
+        letters, load_subject_letters(), scorer=OSA.distance, score_cutoff=max_distance
+    )
+    return load_terms()[match[0]] if match else None
 
 
 def match_heading_words(text: str) -> tuple[SectionKind, ...]:
     """Return the kinds named in a heading that also has unknown words, as in "Veterinary experience"."""
-    terms = load_terms()
-    words = map(extract_letters, CONJUNCTION_PATTERN.sub(f" {CONJUNCTION} ", text).split())
-    known_terms = [terms[word] for word in words if word in terms and not terms[word].is_fallback]
-    letters = extract_letters(text)
-    suffixes = (letters[index:] for index in range(len(letters)))
-    scored_suffix_terms = (
-        term
-        for term in map(terms.get, suffixes)
-        if term and isinstance(term.kind, SectionName) and not term.is_fallback
-    )
-    return resolve_kinds(known_terms) or resolve_kinds(list(scored_suffix_terms)[:1])
+    words = CONJUNCTION_PATTERN.sub(f" {CONJUNCTION} ", text).split()
+    return resolve_kinds(list(filter(None, map(find_subject, words))))

@@ -1,13 +1,17 @@
 """Decides which blocks are section headings, from their words and from the document's own styles."""
 
 import re
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
-from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock, TextStyle
-from gradlane.analysis.cv.reading.heading_vocabulary import match_heading, match_heading_words
+from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock, TextStyle, exclude_blocks
+from gradlane.analysis.cv.reading.heading_vocabulary import (
+    is_skill_category,
+    match_heading,
+    match_heading_words,
+)
 
 # Long enough for a letter-spaced "Positions of responsibility".
 MAX_HEADING_LENGTH = 64
@@ -16,6 +20,9 @@ MAX_UNKNOWN_HEADING_WORD_COUNT = 6
 SIZE_TOLERANCE_RATIO = 1.06
 # A style is reserved for headings when at least this share of its uses are known headings.
 MIN_KNOWN_HEADING_SHARE = 0.4
+MAX_NAME_INDEX = 12
+# The first name, the surname and the tagline.
+TITLE_BLOCK_COUNT = 3
 
 INLINE_HEADING_PATTERN = re.compile(
     r"""(?P<title> [^:\t]{4,40}? (?=\s*[:\t]|\s[–—|-]\s) | [A-Z][A-Z &]{3,40} (?=\s+[A-Z0-9][^A-Z]) )
@@ -40,11 +47,6 @@ class Candidate(NamedTuple):
     heading: Heading
 
 
-def get_appearance(block: TextBlock, heading: Heading | None) -> Appearance:
-    title = heading.title if heading else block.text
-    return Appearance(block.style, title.isupper(), is_inline=bool(heading and heading.content))
-
-
 def find_body_style(blocks: Sequence[TextBlock]) -> TextStyle:
     character_counts: defaultdict[TextStyle, int] = defaultdict(int)
     for block in blocks:
@@ -61,7 +63,8 @@ def parse_heading(block: TextBlock, body_style: TextStyle) -> Heading | None:
         kinds = match_heading(title)
         if kinds and not NUMBER_PATTERN.search(title):
             return Heading(text.rstrip(": "), kinds)
-    if match := INLINE_HEADING_PATTERN.match(text):
+    may_be_inline = ":" in text or "\t" in text or block.style != body_style or text[:4].isupper()
+    if may_be_inline and (match := INLINE_HEADING_PATTERN.match(text)):
         kinds = match_heading(match["title"])
         return Heading(match["title"].strip(), kinds, content=match["content"]) if kinds else None
     return None
@@ -114,61 +117,88 @@ def is_secondary_heading_group(
     return bool(new_kinds) and not has_repeats and emphasis >= (1 if len(kinds) > 1 else 2)
 
 
-def mark_unknown_headings(
-    blocks: Sequence[TextBlock], appearance: Appearance, known_count: int, body_style: TextStyle
-) -> None:
-    """Mark the short blocks that look exactly like the known headings."""
-    emphasis = calculate_emphasis(appearance, body_style)
-    if appearance.is_inline or emphasis == 0:
+def mark_unknown_heading(block: TextBlock, is_reserved_style: bool) -> None:
+    """Mark a block that looks exactly like the known headings but has words outside the vocabulary."""
+    words = block.text.split()
+    word_count = sum(len(word) > 2 for word in words)
+    if word_count > MAX_UNKNOWN_HEADING_WORD_COUNT or NUMBER_PATTERN.search(block.text):
         return
-    lookalikes = [
-        block
-        for block in blocks
-        if block.style == appearance.style
-        and block.heading is None
-        and block.text.isupper() == appearance.is_uppercase
-    ]
-    is_reserved = emphasis > 1 and known_count >= (known_count + len(lookalikes)) * MIN_KNOWN_HEADING_SHARE
-    for block in lookalikes:
-        word_count = sum(len(word) > 2 for word in block.text.split())
-        if word_count > MAX_UNKNOWN_HEADING_WORD_COUNT or NUMBER_PATTERN.search(block.text):
-            continue
-        kinds = match_heading_words(block.text)
-        if is_reserved and block is not blocks[0] and any(map(str.isalpha, block.text)):
-            block.heading = Heading(block.text, kinds or (OtherSectionName.MISCELLANEOUS,))
-        elif kinds and match_heading(block.text.split()[-1]) and "," not in block.text:
-            block.heading = Heading(block.text, kinds, is_label=kinds[0] is not SectionName.EXPERIENCE)
+    if is_reserved_style and any(map(str.isalpha, block.text)):
+        kinds = match_heading_words(block.text) or (OtherSectionName.MISCELLANEOUS,)
+        block.heading = Heading(block.text, kinds)
+    elif "," not in block.text and (kinds := match_heading_words(words[-1])):
+        block.heading = Heading(block.text, kinds, is_label=True)
+
+
+def find_title_blocks(blocks: Sequence[TextBlock]) -> Sequence[TextBlock]:
+    """Return the blocks down to the tagline under the name, which often borrows the heading style."""
+    leading_blocks = blocks[:MAX_NAME_INDEX]
+    name_index = max(range(len(leading_blocks)), key=lambda index: leading_blocks[index].style.size)
+    return blocks[: name_index + TITLE_BLOCK_COUNT]
+
+
+class HeadingMarker:
+    def __init__(self, blocks: Sequence[TextBlock]) -> None:
+        self._blocks = blocks
+        self._body_style = find_body_style(blocks)
+        self._groups: dict[Appearance, list[Candidate]] = defaultdict(list)
+        for block in blocks:
+            if heading := parse_heading(block, self._body_style):
+                appearance = Appearance(block.style, heading.title.isupper(), bool(heading.content))
+                self._groups[appearance].append(Candidate(block, heading))
+
+    def mark_blocks(self) -> None:
+        if not self._groups:
+            return
+        main = find_main_appearance(self._groups, self._body_style)
+        main_group = self._groups[main]
+        # A lower-case match is usually the end of a sentence, unless the design sets all headings so.
+        is_lowercase_design = all(heading.title.islower() for _, heading in main_group)
+        for appearance, all_candidates in self._groups.items():
+            group = [
+                item for item in all_candidates if is_lowercase_design or not item.heading.title.islower()
+            ]
+            for block, heading in group:
+                block.heading = heading._replace(is_label=True)
+            if is_as_prominent(appearance, main) or is_secondary_heading_group(
+                appearance, group, get_kinds(main_group), self._body_style
+            ):
+                self._mark_heading_style(appearance, group, main_group)
+
+    def _mark_heading_style(
+        self, appearance: Appearance, group: list[Candidate], main_group: list[Candidate]
+    ) -> None:
+        """Promote the labels of one style to headings.
+
+        Where job titles share the style, a recurring title ("Key achievements") and a category beside
+        a skills heading ("Tools") stay labels.
+        """
+        lookalikes = [
+            block
+            for block in self._blocks
+            if block.style == appearance.style
+            and not block.heading
+            and block.text.isupper() == appearance.is_uppercase
+        ]
+        emphasis = calculate_emphasis(appearance, self._body_style)
+        known_share = len(group) / max(len(group) + len(lookalikes), 1)
+        is_reserved_style = emphasis > 1 and known_share >= MIN_KNOWN_HEADING_SHARE
+        titles = [heading.title for _, heading in group]
+        has_skills_heading = not is_reserved_style and any(
+            heading.kinds[0] is SectionName.SKILLS and not is_skill_category(heading.title)
+            for _, heading in main_group + group
+        )
+        for block, heading in group:
+            is_category = has_skills_heading and is_skill_category(heading.title)
+            is_recurring = titles.count(heading.title) > 1 and heading.kinds[0] not in KIND_WEIGHTS
+            if is_reserved_style or not (is_category or is_recurring):
+                block.heading = heading
+        if len(group) > 1 and emphasis > 0 and not appearance.is_inline:
+            for block in exclude_blocks(lookalikes, find_title_blocks(self._blocks)):
+                mark_unknown_heading(block, is_reserved_style)
 
 
 def mark_headings(blocks: Sequence[TextBlock]) -> None:
     """Set `heading` on each block that is a section heading or a label."""
-    if not blocks:
-        return
-    body_style = find_body_style(blocks)
-    groups: dict[Appearance, list[Candidate]] = defaultdict(list)
-    for block in blocks:
-        if heading := parse_heading(block, body_style):
-            groups[get_appearance(block, heading)].append(Candidate(block, heading))
-    if not groups:
-        return
-
-    main = find_main_appearance(groups, body_style)
-    main_kinds = get_kinds(groups[main])
-    title_counts = Counter(candidate.heading.title for group in groups.values() for candidate in group)
-    heading_counts: dict[Appearance, int] = {}
-    for appearance, group in groups.items():
-        is_heading_style = is_as_prominent(appearance, main) or is_secondary_heading_group(
-            appearance, group, main_kinds, body_style
-        )
-        if is_heading_style:
-            heading_counts[appearance] = len(group)
-        is_faint = calculate_emphasis(appearance, body_style) <= 1
-        for block, heading in group:
-            # A title that recurs, such as "Key achievements" under each job, is a label in any faint style.
-            is_recurring = is_faint and title_counts[heading.title] > 1
-            is_lowercase = block.style == body_style and heading.title.islower()
-            is_label = not is_heading_style or is_recurring or is_lowercase
-            block.heading = heading._replace(is_label=True) if is_label else heading
-    for appearance, known_count in heading_counts.items():
-        if known_count > 1:
-            mark_unknown_headings(blocks, appearance, known_count, body_style)
+    if blocks:
+        HeadingMarker(blocks).mark_blocks()

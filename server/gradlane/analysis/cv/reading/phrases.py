@@ -8,12 +8,14 @@ from gradlane.content.loader import ContentModel, load_content
 class Phrases(ContentModel):
     salutations: tuple[str, ...]
     sign_offs: tuple[str, ...]
-    document_titles: frozenset[str]
+    document_title_words: frozenset[str]
     advert_phrases: tuple[str, ...]
     education_terms: tuple[str, ...]
     connectives: frozenset[str]
     bold_font_markers: tuple[str, ...]
     icon_font_markers: tuple[str, ...]
+    bullet_font_markers: tuple[str, ...]
+    ligature_stems: dict[str, tuple[str, ...]]
     hyphenating_producers: tuple[str, ...]
 
 

@@ -11,15 +11,15 @@ from gradlane.analysis.cv.document import (
     ParsedCv,
     SectionName,
 )
-from gradlane.analysis.cv.reading.blocks import ExtractedDocument, SectionKind, TextBlock
-from gradlane.analysis.cv.reading.contact import find_contact, find_name, find_phone, find_written_email
+from gradlane.analysis.cv.reading.blocks import ExtractedDocument, SectionKind
+from gradlane.analysis.cv.reading.contact import find_contact, find_name, find_written_email
 from gradlane.analysis.cv.reading.docx.extractor import extract_docx
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
 from gradlane.analysis.cv.reading.file_type import FileType, detect_file_type
 from gradlane.analysis.cv.reading.pdf.extractor import extract_pdf
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.sections import SectionPart, group_sections
-from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN
+from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, PAGE_NUMBER_PATTERN
 
 # A scanner's watermark or a page number is shorter than this.
 MIN_CHARACTER_COUNT = 40
@@ -55,8 +55,8 @@ def check_is_cv(parts: Mapping[SectionKind, SectionPart], contact: Contact, text
 
 def find_contact_risks(document: ExtractedDocument, contact: Contact, body_text: str) -> set[FormatRisk]:
     margin_text = "\n".join(line.text for line in document.margin_lines)
-    margin_details = filter(None, (find_written_email(margin_text), find_phone(margin_text)))
-    if any(detail not in body_text for detail in margin_details):
+    details = filter(None, (contact.email, contact.phone))
+    if any(detail in margin_text and detail not in body_text for detail in details):
         return {FormatRisk.HEADER_ONLY_CONTACT}
     if contact.email and contact.email not in body_text and find_written_email(body_text) is None:
         return {FormatRisk.LINK_ONLY_EMAIL}
@@ -71,11 +71,16 @@ def build_section(part: SectionPart) -> CvSection:
 def parse_document(document: ExtractedDocument) -> ParsedCv:
     body_text = "\n".join(line.text for line in document.lines)
     check_text_is_readable(body_text)
-    margin_lines: list[TextBlock] = [line for line in document.margin_lines if line.text not in body_text]
+    margin_lines = [
+        line
+        for line in document.margin_lines
+        if line.text not in body_text
+        and (find_written_email(line.text) or not PAGE_NUMBER_PATTERN.search(line.text))
+    ]
 
     parts = group_sections(document.lines)
     contact_part = parts.pop(SectionName.CONTACT, SectionPart(None, (SectionName.CONTACT,)))
-    contact_part.lines[:0] = margin_lines
+    contact_part.lines += margin_lines
     # A referee's details are not the candidate's.
     other_lines = [
         line.text

@@ -7,11 +7,13 @@ from dataclasses import dataclass, field, replace
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
 from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock
 from gradlane.analysis.cv.reading.phrases import load_phrases
-from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, YEAR_PATTERN, find_email
+from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, YEAR_PATTERN, find_email, is_date_cell
 
 # Shorter text under the name is a tagline or an address.
-MIN_SUMMARY_WORD_COUNT = 12
+MIN_SUMMARY_WORD_COUNT = 10
+MIN_SENTENCE_WORD_COUNT = 7
 MIN_SUMMARY_LOWERCASE_SHARE = 0.4
+OPENING_QUOTES = ("“", "‘", '"')
 
 # Sections made of entries, in which "Skills" or "Summary" labels one entry.
 ENTRY_KINDS = frozenset({SectionName.EXPERIENCE, SectionName.EDUCATION, OtherSectionName.PROJECTS})
@@ -62,6 +64,13 @@ def is_label_promoted(heading: Heading, current: SectionPart, is_followed_by_ent
     return kind in ENTRY_KINDS and not heading.content
 
 
+def is_ordinary_line(line: TextBlock, kind: SectionKind, current: SectionPart) -> bool:
+    """Return whether a line that looks like a heading is, in this position, a job title or a category."""
+    if current.kinds[0] is SectionName.SKILLS:
+        return not current.lines and kind in SKILL_CATEGORY_KINDS
+    return kind is current.kinds[0] and kind in ENTRY_KINDS and (not current.lines or is_date_cell(line.text))
+
+
 def split_parts(lines: Sequence[TextBlock]) -> list[SectionPart]:
     """Split `lines` at their headings. The first part is the text above the first heading."""
     unheaded_kinds = find_unheaded_kinds(lines)
@@ -76,8 +85,7 @@ def split_parts(lines: Sequence[TextBlock]) -> list[SectionPart]:
                 heading, current, has_entry_after(lines, index)
             )
         else:
-            is_empty_skills = current.kinds[0] is SectionName.SKILLS and not current.lines
-            is_start = not (is_empty_skills and heading.kinds[0] in SKILL_CATEGORY_KINDS)
+            is_start = not is_ordinary_line(line, heading.kinds[0], current)
         if not is_start:
             current.lines.append(line)
         elif heading.content:
@@ -90,9 +98,12 @@ def split_parts(lines: Sequence[TextBlock]) -> list[SectionPart]:
 
 def is_prose(line: TextBlock) -> bool:
     words = line.text.split()
+    min_word_count = MIN_SENTENCE_WORD_COUNT if line.text.endswith(".") else MIN_SUMMARY_WORD_COUNT
     return (
-        len(words) >= MIN_SUMMARY_WORD_COUNT
-        and sum(word.islower() for word in words) >= len(words) * MIN_SUMMARY_LOWERCASE_SHARE
+        len(words) >= min_word_count
+        and sum(word.isalpha() and word.islower() for word in words)
+        >= len(words) * MIN_SUMMARY_LOWERCASE_SHARE
+        and not line.text.startswith(OPENING_QUOTES)
         and find_email(line.text) is None
     )
 

@@ -13,13 +13,15 @@ NON_TEXT_PATTERN = re.compile(
 )
 
 # Word maps the bullets of the Symbol and Wingdings fonts into the private use area.
-SYMBOL_FONT_BULLETS = "\uf0b7\uf0a7\uf0a8\uf0d8\uf0fc\uf076\uf06c\uf06e\uf0e0\uf02d\uf09f"
+SYMBOL_FONT_BULLETS = "\uf0b7\uf0a7\uf0a8\uf0d8\uf0fc\uf076\uf06c\uf06e\uf02d\uf09f"
 BULLET_GLYPHS = f"•●○◦▪▫■□◆◇♦❖‣⁃∙·⋅▶▸►▹➢➣➤➔➜→⇒✓✔✦★☐⚫⬥∗⋄∘{SYMBOL_FONT_BULLETS}"
 # These characters also occur in ordinary text, so they are bullets only before a space.
 AMBIGUOUS_BULLETS = "-–—*>»›+"
 BULLET_PATTERN = re.compile(
     rf"[{BULLET_GLYPHS}]\s*|[{re.escape(AMBIGUOUS_BULLETS)}](?:\s+|$)|-(?=[A-Z])|o(?:\t|\s+(?=[A-Z])|$)"
 )
+
+TYPED_RULE_PATTERN = re.compile(r" ?(?:_{3,}|-{3,}|\.{4,}) ?")
 
 EMAIL_PATTERN = re.compile(r"(?<![\w.+-])(?P<user>\w[\w.+'-]{0,63})@(?P<domain>(?:[\w-]+\.)+[A-Za-z]{2,})")
 YEAR_PATTERN = re.compile(r"(?<!\d)(?:19|20)(?:\d\d|[Xx]{2}|\d[Xx])(?!\d)")
@@ -28,15 +30,23 @@ DATE_RANGE_PATTERN = re.compile(
     (?: (?P<month>\w+\.?\s|\d\d?[/.])? (?P<end_year>\d\d) | present | current | now | ongoing | date )""",
     re.VERBOSE | re.IGNORECASE,
 )
+PAGE_NUMBER_PATTERN = re.compile(
+    r"""(?P<labelled> \bpage\s\d+ )
+    | (?P<fraction> (?<![\w./])\d\d?\s?(?:of|/)\s?\d\d?$ )
+    | (?P<bare> ^\W*\d\d?\W*$ )""",
+    re.VERBOSE | re.IGNORECASE,
+)
 # "September 2023 – December 2024, London" is about the longest date cell.
 MAX_DATE_CELL_LENGTH = 40
 
 
 def clean_text(text: str) -> str:
-    """Expand ligatures, and remove icons and control characters."""
-    if text.isascii() and text.isprintable():
-        return text.strip()
-    return NON_TEXT_PATTERN.sub("", unicodedata.normalize("NFKC", text)).strip()
+    """Expand ligatures, and remove icons, control characters and typed rules."""
+    if not (text.isascii() and text.isprintable()):
+        text = NON_TEXT_PATTERN.sub("", unicodedata.normalize("NFKC", text))
+    if "___" in text or "---" in text or "...." in text:
+        text = TYPED_RULE_PATTERN.sub("\t", text)
+    return text.strip()
 
 
 def split_bullet(text: str) -> tuple[bool, str]:

@@ -14,7 +14,7 @@ from docx.opc.part import XmlPart
 from lxml.etree import XMLSyntaxError
 
 from gradlane.analysis.cv.document import FormatRisk
-from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, ExtractedDocument, TextBlock
+from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, ExtractedDocument, TextBlock, exclude_blocks
 from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.docx.markup import Element, R, W, get_child_value, parse_number
 from gradlane.analysis.cv.reading.docx.ordering import NodeOrderer
@@ -29,6 +29,7 @@ from gradlane.analysis.cv.reading.text import clean_text
 
 # A DOCX has no pages until it is laid out, so the count is estimated from a full A4 page at 10.5 points.
 LINES_PER_PAGE = 58
+MIN_TYPED_WRAP_LENGTH = 55
 HYPERLINK_FIELD_PATTERN = re.compile(r'HYPERLINK\s+"?(?P<target>[^"\s]+)')
 # What zipfile and python-docx raise for a corrupt archive, a missing part or malformed XML.
 PACKAGE_ERRORS = (
@@ -109,6 +110,28 @@ def find_markup_risks(roots: list[Element]) -> set[FormatRisk]:
     return {risk for risk, is_found in findings.items() if is_found}
 
 
+def is_typed_wrap(previous: TextBlock, line: TextBlock) -> bool:
+    first_word = line.text.partition(" ")[0].rstrip(",.;")
+    return (
+        len(previous.text) >= MIN_TYPED_WRAP_LENGTH
+        and not previous.text.endswith((".", ":"))
+        and not (line.is_bullet or line.heading or previous.heading)
+        and first_word.isalpha()
+        and first_word.islower()
+    )
+
+
+def join_typed_wraps(lines: list[TextBlock]) -> list[TextBlock]:
+    """Join the sentences that their author wrapped by pressing Enter."""
+    joined_lines: list[TextBlock] = []
+    for line in lines:
+        if joined_lines and is_typed_wrap(joined_lines[-1], line):
+            joined_lines[-1].text += f" {line.text}"
+        else:
+            joined_lines.append(line)
+    return joined_lines
+
+
 def estimate_page_count(lines: list[TextBlock]) -> int:
     line_count = sum(math.ceil(len(line.text) / CHARACTERS_PER_LINE) for line in lines)
     return max(math.ceil(line_count / LINES_PER_PAGE), len({line.page_index for line in lines}))
@@ -123,18 +146,17 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     body_nodes, *margin_nodes = (walker.read_container(root, styles.defaults) for root in roots)
 
     blocks = list(iterate_blocks(body_nodes))
-    letter_ids = set(map(id, find_cover_letter(blocks)))
-    mark_headings([block for block in blocks if id(block) not in letter_ids])
+    letter = set(find_cover_letter(blocks))
+    mark_headings(exclude_blocks(blocks, letter))
     orderer = NodeOrderer()
-    cv_nodes = [node for node in body_nodes if id(node) not in letter_ids]
-    lines = orderer.order_body(cv_nodes)
-    if letter_ids and not lines:
+    lines = join_typed_wraps(exclude_blocks(orderer.order_body(body_nodes), letter))
+    if letter and not lines:
         raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
     page_count = estimate_page_count(lines)
     check_page_count(page_count)
 
     margin_lines = {block.text: block for nodes in margin_nodes for block in iterate_blocks(nodes)}
-    letter_risks = {FormatRisk.COVER_LETTER} if letter_ids else set()
+    letter_risks = {FormatRisk.COVER_LETTER} if letter else set()
     return ExtractedDocument(
         lines=lines,
         page_count=page_count,

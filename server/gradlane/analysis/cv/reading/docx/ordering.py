@@ -1,6 +1,7 @@
 """Flattens tables and text boxes into logical lines in reading order."""
 
 from collections.abc import Sequence
+from functools import partial
 from itertools import groupby
 
 from gradlane.analysis.cv.document import FormatRisk
@@ -19,6 +20,10 @@ MAX_LABEL_CELL_LINE_COUNT = 3
 
 def has_cell_heading(rows: Sequence[Sequence[Cell]]) -> bool:
     return any(block.is_section_start for row in rows for cell in row for block in iterate_blocks(cell.nodes))
+
+
+def spans_line(boundary: int, row: Sequence[Cell]) -> bool:
+    return any(cell.start_column < boundary < cell.end_column for cell in row)
 
 
 class NodeOrderer:
@@ -73,10 +78,7 @@ class NodeOrderer:
         """Read by column where both sides of a grid line have headings, otherwise by row."""
         for boundary in sorted({cell.start_column for row in rows for cell in row[1:]}):
             bands = [
-                (is_crossed, list(band))
-                for is_crossed, band in groupby(
-                    rows, lambda row: any(cell.start_column < boundary < cell.end_column for cell in row)
-                )
+                (is_crossed, list(band)) for is_crossed, band in groupby(rows, partial(spans_line, boundary))
             ]
             for index, (is_crossed, band) in enumerate(bands):
                 left = [[cell for cell in row if cell.start_column < boundary] for row in band]

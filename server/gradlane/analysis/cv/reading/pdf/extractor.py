@@ -6,19 +6,20 @@ from functools import partial
 import pypdfium2
 import pypdfium2.raw as pdfium
 
-from gradlane.analysis.cv.document import FormatRisk
-from gradlane.analysis.cv.reading.blocks import ExtractedDocument, TextBlock
+from gradlane.analysis.cv.document import Contact, FormatRisk
+from gradlane.analysis.cv.reading.blocks import ExtractedDocument, TextBlock, exclude_blocks, is_photo_size
 from gradlane.analysis.cv.reading.columns import ColumnOrderer
+from gradlane.analysis.cv.reading.contact import find_contact
 from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
 from gradlane.analysis.cv.reading.headings import mark_headings
 from gradlane.analysis.cv.reading.limits import check_character_count, check_page_count
-from gradlane.analysis.cv.reading.pdf.attachments import has_photo, read_link_targets
-from gradlane.analysis.cv.reading.pdf.characters import CharacterReader
+from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
+from gradlane.analysis.cv.reading.pdf.links import read_link_targets
 from gradlane.analysis.cv.reading.pdf.margins import split_margins
 from gradlane.analysis.cv.reading.pdf.paragraphs import build_lines
 from gradlane.analysis.cv.reading.pdf.rows import merge_runs, merge_wrapped_headings
-from gradlane.analysis.cv.reading.pdf.runs import read_runs
+from gradlane.analysis.cv.reading.pdf.runs import RunReader
 from gradlane.analysis.cv.reading.pdf.visibility import find_hidden_blocks
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.text import clean_text
@@ -29,18 +30,11 @@ PAGE_SPACING = 14
 MIN_HIDDEN_WORD_COUNT = 3
 
 
-def read_page(
-    page: pypdfium2.PdfPage, text_page: pypdfium2.PdfTextPage
-) -> tuple[list[TextBlock], list[TextBlock]]:
-    """Return the page's visible blocks from top to bottom, and its hidden runs."""
-    runs = read_runs(CharacterReader(text_page))
-    # A searchable scan has only unpainted text, laid over the picture of the same words.
-    is_searchable_scan = not any(run.is_painted for run in runs)
-    blocks = [run.block for run in runs if run.is_painted or is_searchable_scan]
-    hidden_blocks = find_hidden_blocks(page, blocks)
-    hidden_ids = set(map(id, hidden_blocks))
-    hidden_blocks += [run.block for run in runs if not run.is_painted and not is_searchable_scan]
-    return merge_runs([block for block in blocks if id(block) not in hidden_ids]), hidden_blocks
+def has_photo(graphics: list[Graphic]) -> bool:
+    pictures = (graphic for graphic in graphics if graphic.gray_level is None)
+    return any(
+        is_photo_size(picture.right - picture.left, picture.top - picture.bottom) for picture in pictures
+    )
 
 
 def stack_pages(pages: list[list[TextBlock]]) -> list[TextBlock]:
@@ -67,15 +61,14 @@ def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[
         with closing(pdf[page_index]) as page, closing(page.get_textpage()) as text_page:
             character_count += text_page.count_chars()
             check_character_count(character_count)
-            blocks, hidden_blocks = read_page(page, text_page)
+            runs = RunReader(text_page).read_runs()
+            graphics = read_graphics(page) if page_index == 0 else []
+            hidden_runs = find_hidden_blocks(page, runs, graphics)
             document.link_targets += read_link_targets(pdf, page)
-            if page_index == 0 and has_photo(page):
-                document.format_risks.add(FormatRisk.PHOTO)
-        for block in blocks:
-            block.page_index = page_index
-            block.text = clean_text(block.text)
-        hidden_words += [word for block in hidden_blocks for word in clean_text(block.text).split()]
-        if blocks:
+        if has_photo(graphics):
+            document.format_risks.add(FormatRisk.PHOTO)
+        hidden_words += [word for run in hidden_runs for word in clean_text(run.text).split()]
+        if blocks := merge_runs(exclude_blocks(runs, hidden_runs), page_index):
             pages.append(blocks)
     if sum(word[0].isalpha() and len(word) > 1 for word in hidden_words) >= MIN_HIDDEN_WORD_COUNT:
         document.hidden_text = " ".join(hidden_words)
@@ -83,12 +76,10 @@ def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[
 
 
 def remove_cover_letter(pages: list[list[TextBlock]], document: ExtractedDocument) -> list[list[TextBlock]]:
-    letter_ids = set(map(id, find_cover_letter([block for page in pages for block in page])))
-    if not letter_ids:
+    letter = find_cover_letter([block for page in pages for block in page])
+    if not letter:
         return pages
-    cv_pages = list(
-        filter(None, ([block for block in page if id(block) not in letter_ids] for page in pages))
-    )
+    cv_pages = list(filter(None, (exclude_blocks(page, letter) for page in pages)))
     if not cv_pages:
         raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
     document.format_risks.add(FormatRisk.COVER_LETTER)
@@ -102,7 +93,8 @@ def read_document(pdf: pypdfium2.PdfDocument) -> ExtractedDocument:
     pages = read_pages(pdf, document)
     if not pages:
         return document
-    pages, document.margin_lines = split_margins(remove_cover_letter(pages, document))
+    pages, footer = split_margins(remove_cover_letter(pages, document))
+    document.margin_lines = [block for block in footer if find_contact(block.text, (), ()) != Contact()]
     blocks = merge_wrapped_headings(stack_pages(pages)) if pages else []
     mark_headings(blocks)
     orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated(pdf)))

@@ -1,57 +1,64 @@
 """Removes page numbers and repeated page headers and footers."""
 
-import re
-
-from gradlane.analysis.cv.reading.blocks import TextBlock
+from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
 from gradlane.analysis.cv.reading.heading_vocabulary import extract_letters, match_heading
+from gradlane.analysis.cv.reading.text import PAGE_NUMBER_PATTERN
 
 # Headers and footers lie within this many points of the page's first or last baseline.
 MARGIN_DEPTH = 26
 POSITION_TOLERANCE = 3
-PAGE_NUMBER_PATTERN = re.compile(
-    r"(?:^|(?<=[\s|–—-]))(?P<labelled>page \d+(?: ?(?:of|/) ?\d+)?|\d{1,2} ?(?:of|/) ?\d{1,2})$|^(?P<bare>\W*\d{1,2}\W*)$",
-    re.IGNORECASE,
-)
+MIN_RUNNING_TITLE_LENGTH = 6
 
 
-def find_margin_blocks(page: list[TextBlock]) -> list[TextBlock]:
-    top, bottom = page[0].baseline, page[-1].baseline
-    return [block for block in page if not top + MARGIN_DEPTH < block.baseline < bottom - MARGIN_DEPTH]
+def find_header_zone(page: list[TextBlock]) -> list[TextBlock]:
+    limit = page[0].baseline + MARGIN_DEPTH
+    return [block for block in page if block.baseline < limit]
 
 
-def find_footer_row(page: list[TextBlock]) -> list[TextBlock]:
+def find_footer_zone(page: list[TextBlock]) -> list[TextBlock]:
+    limit = page[-1].baseline - MARGIN_DEPTH
+    return [block for block in page if block.baseline > limit]
+
+
+def find_page_number_row(page: list[TextBlock]) -> list[TextBlock]:
     """Return the last row if it holds a page number and stands apart from the body."""
     row = [block for block in page if page[-1].baseline - block.baseline < POSITION_TOLERANCE]
     is_isolated = len(row) < len(page) and page[-1].baseline - page[-len(row) - 1].baseline > MARGIN_DEPTH / 2
     return row if is_isolated and any(PAGE_NUMBER_PATTERN.search(block.text) for block in row) else []
 
 
-def split_margins(pages: list[list[TextBlock]]) -> tuple[list[list[TextBlock]], list[TextBlock]]:
-    """Return the pages without headers and footers, and the first page's removed blocks.
+def find_repeats(blocks: list[TextBlock]) -> list[TextBlock]:
+    """Return the blocks whose words appear at the same height on another page."""
+    groups: dict[tuple[str, int], list[TextBlock]] = {}
+    for block in blocks:
+        if not block.is_bullet and (letters := extract_letters(block.text)):
+            groups.setdefault((letters, round(block.baseline / POSITION_TOLERANCE)), []).append(block)
+    return [
+        block
+        for group in groups.values()
+        if group[0].page_index != group[-1].page_index and not match_heading(group[0].text)
+        for block in group
+    ]
 
-    A header that repeats from the top of the first page stays there, since it holds the name.
-    """
-    removed_ids = {id(block) for page in pages for block in find_footer_row(page)}
-    first_blocks: dict[str, TextBlock] = {}
-    title_letters = extract_letters(max(pages[0], key=lambda block: block.style.size).text)
-    for page_index, page in enumerate(pages if len(pages) > 1 else ()):
-        for block in find_margin_blocks(page):
-            letters = extract_letters(block.text)
-            first = first_blocks.setdefault(letters, block)
-            is_top = block.baseline - page[0].baseline < MARGIN_DEPTH
-            is_repeat = first.page_index != block.page_index and (
-                abs(first.baseline - block.baseline) < POSITION_TOLERANCE
-            )
-            is_running_title = (
-                page_index > 0 and is_top and len(title_letters) > 5 and title_letters in letters
-            )
-            if block.is_bullet or match_heading(block.text):
-                continue
-            if is_repeat and letters:
-                removed_ids.add(id(block))
-                if not is_top or first.page_index != pages[0][0].page_index:
-                    removed_ids.add(id(first))
-            elif is_running_title or (is_top and page_index > 0 and PAGE_NUMBER_PATTERN.search(block.text)):
-                removed_ids.add(id(block))
-    kept_pages = [[block for block in page if id(block) not in removed_ids] for page in pages]
-    return [page for page in kept_pages if page], [block for block in pages[0] if id(block) in removed_ids]
+
+def find_running_headers(pages: list[list[TextBlock]]) -> list[TextBlock]:
+    """Return the headers of later pages. The first page's header stays, since it holds the name."""
+    title = extract_letters(max(pages[0], key=lambda block: block.style.size).text)
+    first_zone, *later_zones = map(find_header_zone, pages)
+    later_blocks = [block for zone in later_zones for block in zone]
+    return exclude_blocks(find_repeats(first_zone + later_blocks), first_zone) + [
+        block
+        for block in later_blocks
+        if PAGE_NUMBER_PATTERN.search(block.text)
+        or (len(title) >= MIN_RUNNING_TITLE_LENGTH and title in extract_letters(block.text))
+    ]
+
+
+def split_margins(pages: list[list[TextBlock]]) -> tuple[list[list[TextBlock]], list[TextBlock]]:
+    """Return the pages without their headers and footers, and the first page's footer."""
+    removed = {block for page in pages for block in find_page_number_row(page)}
+    if len(pages) > 1:
+        removed.update(find_repeats([block for page in pages for block in find_footer_zone(page)]))
+        removed.update(find_running_headers(pages))
+    body_pages = filter(None, (exclude_blocks(page, removed) for page in pages))
+    return list(body_pages), [block for block in pages[0] if block in removed]

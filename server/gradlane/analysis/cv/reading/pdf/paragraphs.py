@@ -1,11 +1,12 @@
 """Builds one column's logical lines: joins wrapped text, then the cells of each row."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, join_cells
 from gradlane.analysis.cv.reading.pdf.rows import group_rows
 from gradlane.analysis.cv.reading.phrases import load_phrases
-from gradlane.analysis.cv.reading.text import is_date_cell
+from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, is_date_cell
 
 # Distances are in ems: multiples of the font size.
 MAX_LEADING_EM = 2.0
@@ -13,21 +14,23 @@ ALIGNMENT_TOLERANCE_EM = 0.4
 MAX_HANGING_INDENT_EM = 2.5
 MIN_LIST_INDENT_EM = 0.6
 MAX_LIST_INDENT_EM = 4.5
-CHARACTER_WIDTH_EM = 0.55
+# In points. Browsers round each baseline to a pixel, which is 0.75 points.
+LEADING_TOLERANCE = 0.8
 SIZE_TOLERANCE = 0.6
 # A shorter line that reaches the margin is more often a list item than wrapped prose.
 MIN_WRAPPED_WORD_COUNT = 5
 MIN_LIST_ITEM_WORD_COUNT = 3
+# A row has no more cells than this that can wrap.
+MAX_OPEN_PARAGRAPH_COUNT = 4
 
 
 @dataclass(slots=True)
 class Paragraph:
-    """`line` accumulates the text; the other fields describe its last physical line."""
+    """`line` accumulates the text; `last` and `last_text` are its latest physical line."""
 
     line: TextBlock
     last: TextBlock
     last_text: str
-    has_row_neighbour: bool
 
 
 def is_aligned(paragraph: Paragraph, block: TextBlock) -> bool:
@@ -42,95 +45,128 @@ def is_aligned(paragraph: Paragraph, block: TextBlock) -> bool:
     return not last.is_bullet and (is_centred or abs(block.right - last.right) < tolerance / 2)
 
 
-def is_wrapped(paragraph: Paragraph, block: TextBlock, right_margin: float) -> bool:
-    """Decide from the words and the line length whether `block` continues `paragraph`."""
-    words = paragraph.last_text.split()
-    if paragraph.last_text.endswith((",", "-", "–")) or (
-        len(words) > 1 and words[-1] in load_phrases().connectives
-    ):
-        return True
-    first_word = block.text.partition(" ")[0]
-    if "@" in first_word or "@" in words[-1] or first_word.endswith(":"):
-        return False
-    if paragraph.line.is_bullet and block.style.is_bold <= paragraph.last.style.is_bold:
-        return first_word.islower() or not is_date_cell(block.text) or len(block.text.split()) < 3
-    next_word_width = (len(first_word) + 2) * block.style.size * CHARACTER_WIDTH_EM
-    is_full = paragraph.last.right + next_word_width > right_margin
-    if first_word[0].islower():
-        return first_word.strip(".,;").replace("-", "").isalpha() and (is_full or len(words) > 2)
-    return (
-        is_full
-        and len(words) >= MIN_WRAPPED_WORD_COUNT
-        and not paragraph.has_row_neighbour
-        and block.style.is_bold == paragraph.last.style.is_bold
-        and not first_word.endswith("ed")
-        and not is_date_cell(block.text)
-        and ": " not in block.text
-    )
-
-
-def find_continued_paragraph(
-    paragraphs: list[Paragraph], block: TextBlock, right_margin: float
-) -> Paragraph | None:
-    if block.is_bullet or block.is_section_start or (block.heading and not block.text[0].islower()):
-        return None
-    for paragraph in reversed(paragraphs[-4:]):
+def find_paragraph_above(paragraphs: list[Paragraph], block: TextBlock) -> Paragraph | None:
+    """Return the paragraph whose last line is directly above `block` and is set in the same way."""
+    for paragraph in paragraphs[: -MAX_OPEN_PARAGRAPH_COUNT - 1 : -1]:
         last = paragraph.last
         if last.left < block.right and block.left < last.right:
-            is_continuation = (
+            is_adjacent = (
                 0 < block.baseline - last.baseline < block.style.size * MAX_LEADING_EM
                 and abs(block.style.size - last.style.size) < SIZE_TOLERANCE
-                and not (last.heading and not last.heading.content and not last.text[0].islower())
-                and is_aligned(paragraph, block)
-                and is_wrapped(paragraph, block, right_margin)
+                and (last.heading is None or last.heading.content != "")
             )
-            return paragraph if is_continuation else None
+            return paragraph if is_adjacent and is_aligned(paragraph, block) else None
     return None
 
 
-def append_text(paragraph: Paragraph, block: TextBlock, is_hyphenated: bool) -> None:
-    line = paragraph.line
-    if line.text.endswith("-") and line.text[-2:-1].isalpha():
-        is_syllable_break = is_hyphenated and block.text[0].islower()
-        line.text = (line.text[:-1] if is_syllable_break else line.text) + block.text
-    else:
-        line.text = f"{line.text} {block.text}"
-    if line.heading and line.heading.content:
-        line.heading = line.heading._replace(content=f"{line.heading.content} {block.text}")
-    paragraph.last, paragraph.last_text, paragraph.has_row_neighbour = block, block.text, False
+class LineJoiner:
+    """Decides which physical lines of one column continue the line above."""
+
+    def __init__(self, blocks: list[TextBlock], is_hyphenated: bool) -> None:
+        self._is_hyphenated = is_hyphenated
+        self._connectives = load_phrases().connectives
+        self._right_margins: dict[int, float] = {}
+        for block in blocks:
+            edge = round(block.left)
+            self._right_margins[edge] = max(self._right_margins.get(edge, block.right), block.right)
+        self._column_margin = max(self._right_margins.values())
+        # The line spacing inside a paragraph for each font size, learnt from wraps that are certain.
+        self._leadings: dict[float, float] = {}
+
+    def _is_full(self, paragraph: Paragraph, block: TextBlock, first_word: str) -> bool:
+        """Return whether the first word of `block` would not have fitted on the line above."""
+        last = paragraph.last
+        margin = self._right_margins[round(last.left)] if paragraph.line.is_bullet else self._column_margin
+        character_width = (block.right - block.left) / len(block.text)
+        return last.right + (len(first_word) + 2) * character_width > margin
+
+    def is_wrapped(self, paragraph: Paragraph, block: TextBlock) -> bool:
+        last, words = paragraph.last, paragraph.last_text.split()
+        first_word = block.text.partition(" ")[0]
+        if paragraph.last_text.endswith((",", "-", "–")) or (
+            len(words) > 1 and words[-1] in self._connectives
+        ):
+            return True
+        if "@" in first_word or "@" in words[-1] or first_word.endswith(":"):
+            return False
+        leading = block.baseline - last.baseline
+        if first_word[0].islower() and first_word.strip(".,;)").replace("-", "").isalpha():
+            is_continued = len(words) > 2 or self._is_full(paragraph, block, first_word)
+            if is_continued and last.page_index == block.page_index:
+                self._leadings[block.style.size] = leading
+            return is_continued
+        if leading > self._leadings.get(block.style.size, leading) + LEADING_TOLERANCE or not self._is_full(
+            paragraph, block, first_word
+        ):
+            return False
+        if paragraph.line.is_bullet:
+            return not (is_date_cell(block.text) and first_word[0].isupper() and block.style != last.style)
+        return (
+            len(words) >= MIN_WRAPPED_WORD_COUNT
+            and block.style.is_bold == last.style.is_bold
+            and not first_word.endswith("ed")
+            and ": " not in block.text
+            and not (is_date_cell(block.text) or is_date_cell(paragraph.last_text))
+        )
+
+    def append_block(self, paragraph: Paragraph, block: TextBlock) -> None:
+        line = paragraph.line
+        if line.text.endswith("-") and line.text[-2:-1].isalpha():
+            is_syllable_break = self._is_hyphenated and block.text[0].islower()
+            line.text = (line.text[:-1] if is_syllable_break else line.text) + block.text
+        else:
+            line.text = f"{line.text} {block.text}"
+        if line.heading and line.heading.content:
+            line.heading = line.heading._replace(content=f"{line.heading.content} {block.text}")
+        paragraph.last, paragraph.last_text = block, block.text
+
+
+def join_wrapped_rows(blocks: list[TextBlock], is_hyphenated: bool) -> list[list[TextBlock]]:
+    joiner = LineJoiner(blocks, is_hyphenated)
+    paragraphs: list[Paragraph] = []
+    rows = []
+    for row in group_rows(blocks):
+        cells = []
+        for block in row:
+            paragraph = None if block.is_bullet or block.heading else find_paragraph_above(paragraphs, block)
+            if paragraph and joiner.is_wrapped(paragraph, block):
+                joiner.append_block(paragraph, block)
+            else:
+                paragraphs.append(Paragraph(block, block, block.text))
+                cells.append(block)
+        if cells:
+            rows.append(cells)
+    return rows
 
 
 def mark_indented_bullets(rows: list[list[TextBlock]]) -> None:
     """Mark the list items whose bullet is a drawn shape, which leaves only an indent in the text."""
-    parent_lefts: list[float] = []
+    parent_row: list[TextBlock] = []
     for row in rows:
         block = row[0]
         if block.is_section_start:
-            parent_lefts = [cell.left for cell in row[1:]]
-            continue
-        if block.is_bullet:
-            continue
-        min_indent, max_indent = (block.style.size * em for em in (MIN_LIST_INDENT_EM, MAX_LIST_INDENT_EM))
-        if len(row) > 1 or not any(min_indent < block.left - left < max_indent for left in parent_lefts):
-            parent_lefts = [cell.left for cell in row]
-        elif block.text.count(" ") >= MIN_LIST_ITEM_WORD_COUNT - 1 and not is_date_cell(block.text):
-            block.is_bullet = True
+            parent_row = row[1:]
+        elif not block.is_bullet:
+            indents = ((block.left - cell.left) / block.style.size for cell in parent_row)
+            if not any(MIN_LIST_INDENT_EM < indent < MAX_LIST_INDENT_EM for indent in indents):
+                parent_row = row
+            elif len(row) == 1 and block.text.count(" ") >= MIN_LIST_ITEM_WORD_COUNT - 1:
+                block.is_bullet = not is_date_cell(block.text)
+
+
+def move_dates_to_titles(rows: list[list[TextBlock]]) -> None:
+    """Dates in a side column can sit level with an entry's first bullet; they belong to its title."""
+    for previous_row, row in pairwise(rows):
+        if len(row) > 1 and not previous_row[-1].is_bullet and not previous_row[-1].is_section_start:
+            dates = [cell for cell in row if is_date_cell(cell.text) and DATE_RANGE_PATTERN.search(cell.text)]
+            if dates and not dates[0].is_bullet and any(cell.is_bullet for cell in row):
+                row.remove(dates[0])
+                previous_row.append(dates[0])
 
 
 def build_lines(blocks: list[TextBlock], is_hyphenated: bool) -> list[TextBlock]:
-    right_margin = max(block.right for block in blocks)
-    paragraphs: list[Paragraph] = []
-    rows: list[list[TextBlock]] = []
-    for row in group_rows(blocks):
-        cells = []
-        for block in row:
-            if paragraph := find_continued_paragraph(paragraphs, block, right_margin):
-                append_text(paragraph, block, is_hyphenated)
-            else:
-                paragraphs.append(Paragraph(block, block, block.text, has_row_neighbour=len(row) > 1))
-                cells.append(block)
-        if cells:
-            rows.append(cells)
+    rows = join_wrapped_rows(blocks, is_hyphenated)
     first_section_index = next((index for index, row in enumerate(rows) if row[0].is_section_start), 0)
     mark_indented_bullets(rows[first_section_index:])
-    return [line for row in rows for line in join_cells(row)]
+    move_dates_to_titles(rows)
+    return [line for row in rows for line in (join_cells(row) if len(row) > 1 else row)]

@@ -2,11 +2,11 @@
 
 from operator import attrgetter
 
-from gradlane.analysis.cv.reading.blocks import TextBlock
+from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
 from gradlane.analysis.cv.reading.heading_vocabulary import match_heading
 from gradlane.analysis.cv.reading.headings import find_body_style
-from gradlane.analysis.cv.reading.pdf.runs import BASELINE_TOLERANCE_EM, MAX_WORD_GAP_EM, MIN_WORD_GAP_EM
-from gradlane.analysis.cv.reading.text import split_bullet
+from gradlane.analysis.cv.reading.pdf.words import BASELINE_TOLERANCE_EM, MAX_WORD_GAP_EM, MIN_WORD_GAP_EM
+from gradlane.analysis.cv.reading.text import clean_text, split_bullet
 
 MAX_BULLET_GAP_EM = 3.5
 MAX_HEADING_LEADING_EM = 1.7
@@ -34,11 +34,11 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
         previous = blocks[-1] if blocks else None
         if previous:
             gap_em = (run.left - previous.right) / min(run.style.size, previous.style.size)
-            if gap_em < 0 and run.text == previous.text:
+            if gap_em < -MAX_WORD_GAP_EM and run.text == previous.text:
                 continue
             if -MAX_WORD_GAP_EM < gap_em <= MAX_WORD_GAP_EM and not bullet:
                 separator = " " if gap_em > MIN_WORD_GAP_EM else ""
-                previous.text += separator + run.text
+                previous.text = clean_text(previous.text + separator + run.text)
                 previous.right = run.right
                 continue
         is_bullet, text = split_bullet(run.text)
@@ -51,8 +51,11 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
     return blocks
 
 
-def merge_runs(runs: list[TextBlock]) -> list[TextBlock]:
-    return [block for row in group_rows(runs) for block in merge_row(row)]
+def merge_runs(runs: list[TextBlock], page_index: int) -> list[TextBlock]:
+    blocks = [block for row in group_rows(runs) for block in merge_row(row)]
+    for block in blocks:
+        block.page_index = page_index
+    return blocks
 
 
 def is_next_heading_piece(first: TextBlock, second: TextBlock) -> bool:
@@ -70,7 +73,7 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
         for block in blocks
         if len(block.text) <= MAX_HEADING_PIECE_LENGTH and (block.style != body_style or block.text.isupper())
     ]
-    merged_ids = set()
+    merged_pieces: set[TextBlock] = set()
     for index in reversed(range(len(pieces))):
         first = pieces[index]
         for second in pieces[index + 1 : index + 4]:
@@ -79,15 +82,15 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
                 and second.baseline - first.baseline < first.style.size * MAX_HEADING_LEADING_EM
                 and second.text.isupper() == first.text.isupper()
                 and second.style.is_bold == first.style.is_bold
-                and id(second) not in merged_ids
+                and second not in merged_pieces
                 and is_next_heading_piece(first, second)
                 and is_wrapped_heading(first.text, second.text)
             ):
                 first.text = f"{first.text.removesuffix('-')} {second.text}"
                 first.left, first.right = min(first.left, second.left), max(first.right, second.right)
-                merged_ids.add(id(second))
+                merged_pieces.add(second)
                 break
-    return [block for block in blocks if id(block) not in merged_ids]
+    return exclude_blocks(blocks, merged_pieces)
 
 
 def is_wrapped_heading(first_text: str, second_text: str) -> bool:

@@ -1,141 +1,108 @@
-"""Splits a page's text into runs: words that share a baseline and have no wide gap between them."""
+"""Turns a page's spans into styled runs, without their icons."""
 
-import re
-from collections.abc import Iterator
-from itertools import groupby, pairwise
-from statistics import median
-from typing import NamedTuple
+from itertools import groupby
 
-from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, TextBlock
-from gradlane.analysis.cv.reading.pdf.characters import ICON_FONT, CharacterReader
-from gradlane.analysis.cv.reading.pdf.visibility import is_near_white
-from gradlane.analysis.cv.reading.text import BULLET_PATTERN
+import pypdfium2
 
-# PDFium reports a hyphen at the end of a line as one of these, and omits the line break.
-LINE_END_HYPHENS = "\x02\ufffe"
-WORD_PATTERN = re.compile(rf"[^\s{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
-SPLIT_WORD_PATTERN = re.compile(r"(?:f[fil]|[ﬀ-ﬄ]) [a-z]| [b-hj-zB-HJ-Z] [a-z]|^[A-Z] [A-Za-z]")
+from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, TextBlock, TextStyle
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader, FontRole
+from gradlane.analysis.cv.reading.pdf.glyphs import restore_glyphs
+from gradlane.analysis.cv.reading.pdf.visibility import UNPAINTED_GRAY_LEVEL, is_faint
+from gradlane.analysis.cv.reading.pdf.words import Span, Word, WordReader
+from gradlane.analysis.cv.reading.text import BULLET_PATTERN, NON_TEXT_PATTERN
 
-# Distances are in ems: multiples of the font size.
-BASELINE_TOLERANCE_EM = 0.45
-MAX_WORD_GAP_EM = 1.0
-MIN_WORD_GAP_EM = 0.13
-# A word's end is queried only when the next word starts later than these widths predict.
-TYPICAL_CHARACTER_WIDTH_EM = 0.47
-TYPICAL_GAP_ALLOWANCE_EM = 0.7
+# Words that average less than this for each character are smaller than the start of their span.
 MIN_CHARACTER_WIDTH_EM = 0.15
 # Colour is sampled on every nth word, and on all words only if the samples differ.
-COLOR_SAMPLE_INTERVAL = 4
-# The mean token length, with its space, below which a run is letter-spaced.
-MAX_LETTER_SPACED_TOKEN_LENGTH = 2.7
+COLOR_SAMPLE_INTERVAL = 6
 
 
-class Word(NamedTuple):
-    text: str
-    start: int
-    end: int
-    left: float
-    y: float
+class RunReader:
+    """A run's baseline is the negated PDF y coordinate, so that it grows downwards."""
 
+    def __init__(self, text_page: pypdfium2.PdfTextPage) -> None:
+        self._characters = CharacterReader(text_page)
+        self._words = WordReader(self._characters)
+        self._text = self._words.text
+        self._runs: list[TextBlock] = []
 
-class Run(NamedTuple):
-    block: TextBlock
-    is_painted: bool
+    def read_runs(self) -> list[TextBlock]:
+        for span in self._words.read_spans():
+            gray_level = self._characters.get_gray_level(span.words[0][0])
+            if len(span.words) == 1 or self._is_uniform(span, gray_level):
+                self._add_runs(span, gray_level)
+                continue
+            for _, words in groupby(span.words, self._may_be_hidden):
+                self._add_words(list(words), span.y)
+        return self._runs
 
+    def _is_uniform(self, span: Span, gray_level: int | None) -> bool:
+        """Return False if hidden words could share this span with visible ones."""
+        words = span.words
+        (previous_start, _, previous_left), (start, _, left) = words[-2:]
+        if left - previous_left < (start - previous_start) * span.size * MIN_CHARACTER_WIDTH_EM:
+            return False
+        for start, _, _ in words[:0:-COLOR_SAMPLE_INTERVAL]:
+            sample = self._characters.get_gray_level(start)
+            if sample != gray_level and is_faint(sample) != is_faint(gray_level):
+                return False
+        return True
 
-def group_words(text: str, characters: CharacterReader) -> Iterator[tuple[list[Word], float]]:
-    """Yield each group of adjacent words with its font size."""
-    words: list[Word] = []
-    size = previous_left = previous_y = 0.0
-    previous_length = previous_end = 0
-    for match in WORD_PATTERN.finditer(text):
-        start, end = match.span()
-        left, y = characters.get_origin(start)
-        advance = left - previous_left
-        if not words or advance <= 0 or abs(y - previous_y) > size * BASELINE_TOLERANCE_EM:
-            is_break = True
-        elif advance > size * (previous_length * TYPICAL_CHARACTER_WIDTH_EM + TYPICAL_GAP_ALLOWANCE_EM):
-            gap = left - characters.get_right(previous_end - 1)
-            is_break = gap > size * MAX_WORD_GAP_EM or size < MIN_VISIBLE_FONT_SIZE
-        else:
-            is_break = False
-        if is_break:
-            if words:
-                yield words, size
-            words, size = [], characters.get_size(start)
-        words.append(Word(match.group(), start, end, left, y))
-        previous_left, previous_y, previous_length, previous_end = left, y, end - start, end
-    if words:
-        yield words, size
+    def _may_be_hidden(self, word: Word) -> bool:
+        characters, start = self._characters, word[0]
+        return (
+            is_faint(characters.get_gray_level(start)) or characters.get_size(start) < MIN_VISIBLE_FONT_SIZE
+        )
 
+    def _add_words(self, words: list[Word], y: float) -> None:
+        if words:
+            start = words[0][0]
+            self._add_runs(
+                Span(words, y, self._characters.get_size(start)), self._characters.get_gray_level(start)
+            )
 
-def join_words(words: list[Word], size: float, characters: CharacterReader) -> str:
-    """Join `words`, leaving out the spaces that letter spacing or kerning put inside a word."""
-    text = " ".join([word.text for word in words])
-    is_letter_spaced = len(words) > 2 and len(text) < len(words) * MAX_LETTER_SPACED_TOKEN_LENGTH
-    if len(words) == 1 or not (is_letter_spaced or SPLIT_WORD_PATTERN.search(text)):
-        return text
-    gaps = [second.left - characters.get_right(first.end - 1) for first, second in pairwise(words)]
-    has_letter_gaps = is_letter_spaced and sum(word.text.isalpha() for word in words) > len(words) / 2
-    min_word_gap = size * MIN_WORD_GAP_EM + (median(gaps) if has_letter_gaps else 0)
-    return words[0].text + "".join(
-        f" {word.text}" if gap > min_word_gap else word.text
-        for gap, word in zip(gaps, words[1:], strict=True)
-    )
+    def _strip_icon(self, word: Word) -> list[Word]:
+        """Return the word without its leading icon glyphs, which map to arbitrary characters."""
+        start, end, _ = word
+        for index in range(start, end):
+            is_text_font = self._characters.get_font(index).role is FontRole.TEXT
+            if is_text_font and not NON_TEXT_PATTERN.match(self._text, index, index + (end - start == 1)):
+                return [word if index == start else (index, end, self._characters.get_origin(index)[0])]
+        return []
 
+    def _add_runs(self, span: Span, gray_level: int | None) -> None:
+        """A leading bullet is a separate run, so that it lends the text neither its style nor its edge."""
+        characters, words = self._characters, span.words
+        start, end, left = words[0]
+        font = characters.get_font(start)
+        is_glyph = end - start == 1 and not self._text[start].isdigit()
+        is_bullet = is_glyph and font.role is not FontRole.ICON
+        if is_bullet and (font.role is FontRole.BULLET or BULLET_PATTERN.match(self._text, start, end + 2)):
+            style = TextStyle(span.size, False, font.name, 0)
+            self._runs.append(TextBlock("•", style, left=left, right=left + span.size / 2, baseline=-span.y))
+            self._add_words(words[1:], span.y)
+            return
+        if font.role is not FontRole.TEXT or (is_glyph and NON_TEXT_PATTERN.match(self._text, start)):
+            self._add_words(self._strip_icon(words[0]) + words[1:], span.y)
+            return
+        if len(words) > 1 and "@" in self._text[start : words[-1][1]]:
+            # A row of contact details has an icon before each item.
+            icon_index = next(
+                (index for index, word in enumerate(words) if self._strip_icon(word) != [word]), 0
+            )
+            if icon_index:
+                self._add_runs(span._replace(words=words[:icon_index]), gray_level)
+                self._add_words(words[icon_index:], span.y)
+                return
 
-def split_by_visibility(words: list[Word], size: float, characters: CharacterReader) -> list[list[Word]]:
-    """Separate words that may be hidden from the visible words on the same line."""
-    if len(words) == 1:
-        return [words]
-
-    def is_faint(word: Word) -> bool:
-        gray_level = characters.get_gray_level(word.start)
-        return gray_level is None or is_near_white(gray_level)
-
-    character_width = (words[-1].left - words[-2].left) / (len(words[-2].text) + 1)
-    has_tiny_ending = character_width < size * MIN_CHARACTER_WIDTH_EM
-    if (
-        not has_tiny_ending
-        and len({is_faint(word) for word in words[::-COLOR_SAMPLE_INTERVAL] + words[:1]}) == 1
-    ):
-        return [words]
-    groups = groupby(
-        words, lambda word: is_faint(word) or characters.get_size(word.start) < MIN_VISIBLE_FONT_SIZE
-    )
-    return [list(group) for _, group in groups]
-
-
-def build_runs(words: list[Word], characters: CharacterReader) -> Iterator[Run]:
-    """Yield the run for `words`. A leading bullet or icon is a separate run, so it lends no style."""
-    first = words[0]
-    if len(words) > 1 and len(first.text) == 1 and BULLET_PATTERN.match(first.text):
-        yield from build_runs(words[:1], characters)
-        yield from build_runs(words[1:], characters)
-        return
-    gray_level = characters.get_gray_level(first.start)
-    style = characters.get_style(first.start, gray_level or 0)
-    if style.font == ICON_FONT and not BULLET_PATTERN.match(first.text):
-        indexes = range(first.start + 1, first.end)
-        start = next((index for index in indexes if characters.get_font(index)[0] != ICON_FONT), None)
-        if start is not None:
-            word = Word(first.text[start - first.start :], start, first.end, *characters.get_origin(start))
-            yield from build_runs([word, *words[1:]], characters)
-        elif len(words) > 1:
-            yield from build_runs(words[1:], characters)
-        return
-    text = join_words(words, style.size, characters)
-    if text[-1] in LINE_END_HYPHENS:
-        text = f"{text[:-1]}-"
-    right = max(characters.get_right(words[-1].end - 1), words[-1].left)
-    block = TextBlock(text, style, left=first.left, right=right, baseline=-first.y)
-    yield Run(block, is_painted=gray_level is not None and not characters.is_unpainted(first.start))
-
-
-def read_runs(characters: CharacterReader) -> list[Run]:
-    """Return the page's runs in content order. A baseline is the negated PDF y coordinate."""
-    runs: list[Run] = []
-    for words, size in group_words(characters.read_text(), characters):
-        for group in split_by_visibility(words, size, characters):
-            runs += build_runs(group, characters)
-    return runs
+        # Chromium draws synthetic bold as outlines, under a transparent copy of the text.
+        is_bold = font.is_bold or gray_level is None
+        if gray_level is None or characters.is_unpainted(start):
+            gray_level = UNPAINTED_GRAY_LEVEL
+        text = restore_glyphs(self._words.join_words(span))
+        right = max(characters.get_right(words[-1][1] - 1), words[-1][2])
+        self._runs.append(
+            TextBlock(
+                text, TextStyle(span.size, is_bold, font.name, gray_level), False, 0, left, right, -span.y
+            )
+        )

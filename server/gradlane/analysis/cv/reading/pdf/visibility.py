@@ -10,46 +10,107 @@ from gradlane.analysis.cv.reading.blocks import (
     WHITE_GRAY_LEVEL,
     TextBlock,
 )
+from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 
-# The background needs only a coarse image: about one pixel for each character.
-BACKGROUND_IMAGE_WIDTH = 150
+# Stands for the colour of text that is transparent or has the invisible rendering mode.
+UNPAINTED_GRAY_LEVEL = WHITE_GRAY_LEVEL + 1
+# About one pixel for each character.
+RENDER_SIZE = 150
+# A graphic that covers more of the page may be a border or a white background picture.
+MAX_PANEL_AREA_SHARE = 0.8
 
 
-def is_near_white(gray_level: int) -> bool:
-    return gray_level > WHITE_GRAY_LEVEL - MIN_VISIBLE_CONTRAST
+def is_faint(gray_level: int | None) -> bool:
+    return gray_level is None or gray_level > WHITE_GRAY_LEVEL - MIN_VISIBLE_CONTRAST
 
 
-def find_white_on_white(page: pypdfium2.PdfPage, blocks: list[TextBlock]) -> list[TextBlock]:
-    """Return the blocks whose background matches them.
+def get_center(block: TextBlock) -> tuple[float, float]:
+    return (block.left + block.right) / 2, block.style.size / 3 - block.baseline
 
-    Rendering accounts for shapes, gradients, images and clipping alike.
+
+def remove_blocks_on_panels(
+    blocks: list[TextBlock], graphics: list[Graphic], page_area: float
+) -> list[TextBlock]:
+    """Return the blocks that lie on no dark shape or picture."""
+    panels = [
+        graphic
+        for graphic in graphics
+        if (graphic.gray_level is None or not is_faint(graphic.gray_level))
+        and (graphic.right - graphic.left) * (graphic.top - graphic.bottom) < page_area * MAX_PANEL_AREA_SHARE
+    ]
+
+    def is_on_panel(x: float, y: float) -> bool:
+        return any(panel.left < x < panel.right and panel.bottom < y < panel.top for panel in panels)
+
+    return [block for block in blocks if not is_on_panel(*get_center(block))]
+
+
+def is_overprinted(block: TextBlock, blocks: list[TextBlock]) -> bool:
+    x, _ = get_center(block)
+    return any(
+        other.left < x < other.right and abs(other.baseline - block.baseline) < other.style.size / 2
+        for other in blocks
+    )
+
+
+class PageImage:
+    def __init__(self, page: pypdfium2.PdfPage) -> None:
+        scale = RENDER_SIZE / max(page.get_size())
+        self._bitmap = page.render(scale=scale, grayscale=True, draw_annots=False, may_draw_forms=False)
+        self._converter = self._bitmap.get_posconv(page)
+        self._pixels = bytes(self._bitmap.buffer)
+
+    def read_gray_levels(self, block: TextBlock) -> list[int]:
+        """Return the pixels along the middle of the block, and one beyond each end."""
+        bitmap, (_, y) = self._bitmap, get_center(block)
+        (first_column, row), (last_column, _) = (
+            self._converter.to_bitmap(x, y) for x in (block.left, block.right)
+        )
+        offset = min(max(row, 0), bitmap.height - 1) * bitmap.stride
+        columns = range(max(first_column - 1, 0), min(last_column + 2, bitmap.width))
+        return [self._pixels[offset + column * bitmap.n_channels] for column in columns] or [WHITE_GRAY_LEVEL]
+
+
+def find_unseen_blocks(
+    page: pypdfium2.PdfPage, faint: list[TextBlock], others: list[TextBlock]
+) -> list[TextBlock]:
+    """Return the faint blocks that leave no mark on the rendered page.
+
+    Unpainted text is visible when it lies over a drawing of the same words, as in a searchable scan.
     """
-    scale = BACKGROUND_IMAGE_WIDTH / max(page.get_size())
-    bitmap = page.render(scale=scale, grayscale=True, draw_annots=False, may_draw_forms=False)
-    converter = bitmap.get_posconv(page)
-    pixels = bytes(bitmap.buffer)
+    image = PageImage(page)
 
-    def get_gray_level(x: float, y: float) -> int:
-        column, row = converter.to_bitmap(x, y)
-        column, row = min(max(column, 0), bitmap.width - 1), min(max(row, 0), bitmap.height - 1)
-        return pixels[row * bitmap.stride + column * bitmap.n_channels]
+    def is_unseen(block: TextBlock) -> bool:
+        gray_levels = image.read_gray_levels(block)
+        if is_overprinted(block, others):
+            return True
+        if block.style.gray_level == UNPAINTED_GRAY_LEVEL:
+            return max(gray_levels) - min(gray_levels) < MIN_VISIBLE_CONTRAST / 2
+        return abs(median(gray_levels) - block.style.gray_level) < MIN_VISIBLE_CONTRAST
 
-    def has_matching_background(block: TextBlock) -> bool:
-        y = block.style.size / 3 - block.baseline
-        samples = [get_gray_level(block.left + (block.right - block.left) * step / 4, y) for step in range(5)]
-        return abs(median(samples) - block.style.gray_level) < MIN_VISIBLE_CONTRAST
-
-    return [block for block in blocks if has_matching_background(block)]
+    return list(filter(is_unseen, faint))
 
 
-def find_hidden_blocks(page: pypdfium2.PdfPage, blocks: list[TextBlock]) -> list[TextBlock]:
-    """Return the blocks that are tiny, off the page, or white on a white background."""
+def find_hidden_blocks(
+    page: pypdfium2.PdfPage, blocks: list[TextBlock], graphics: list[Graphic]
+) -> list[TextBlock]:
+    """Return the blocks that are tiny, off the page, unpainted, or white on a white background."""
     left, bottom, right, top = page.get_bbox()
-    hidden_blocks, white_blocks = [], []
+    hidden, unpainted, white, others = [], [], [], []
     for block in blocks:
         is_on_page = block.right > left and block.left < right and bottom <= -block.baseline <= top
         if not is_on_page or block.style.size < MIN_VISIBLE_FONT_SIZE:
-            hidden_blocks.append(block)
-        elif is_near_white(block.style.gray_level):
-            white_blocks.append(block)
-    return hidden_blocks + find_white_on_white(page, white_blocks) if white_blocks else hidden_blocks
+            hidden.append(block)
+        elif block.style.gray_level == UNPAINTED_GRAY_LEVEL:
+            unpainted.append(block)
+        elif is_faint(block.style.gray_level):
+            white.append(block)
+        else:
+            others.append(block)
+    # Each step is slower than the last, and sees only the blocks that are still unexplained.
+    page_area = (right - left) * (top - bottom)
+    if white:
+        white = remove_blocks_on_panels(white, graphics, page_area)
+    if white:
+        white = remove_blocks_on_panels(white, read_graphics(page, is_exhaustive=True), page_area)
+    return hidden + find_unseen_blocks(page, white + unpainted, others) if white or unpainted else hidden

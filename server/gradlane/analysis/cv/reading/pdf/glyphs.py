@@ -1,0 +1,42 @@
+"""Restores the characters that a PDF's fonts map wrongly or not at all."""
+
+import re
+
+from gradlane.analysis.cv.reading.phrases import load_phrases
+
+# Dashes and bullets at their TeX font positions, and Calibri's ligatures as Word maps them.
+REPLACEMENTS = str.maketrans(
+    {
+        "\x02": "-",
+        "\ufffe": "-",
+        "\xad": "-",
+        "\x15": "–",
+        "\x16": "—",
+        "\x88": "•",
+        "Ɵ": "ti",
+        "ƞ": "tf",
+        "Ʃ": "tt",
+        "ƫ": "tti",
+    }
+)
+UNMAPPED_LIGATURE_PATTERN = re.compile(r"(?P<head>\b[A-Za-z]*)[\x00\x0b\x0c\x0e\x1b-\x1f](?P<tail>[a-z]*)")
+MOST_COMMON_LIGATURE = "fi"
+
+
+def restore_ligature(match: re.Match[str]) -> str:
+    """Choose the ligature that completes a known stem. Fonts disagree on which code is which."""
+    head, tail = match["head"], match["tail"]
+    if len(head + tail) < 2:
+        return head + tail
+    for ligature, stems in load_phrases().ligature_stems.items():
+        word = head + ligature + tail
+        if any(stem in word.lower() for stem in stems):
+            return word
+    return head + MOST_COMMON_LIGATURE + tail
+
+
+def restore_glyphs(text: str) -> str:
+    if text.isascii() and text.isprintable():
+        return text
+    text = text.translate(REPLACEMENTS)
+    return text if text.isprintable() else UNMAPPED_LIGATURE_PATTERN.sub(restore_ligature, text)
