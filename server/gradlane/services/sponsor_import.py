@@ -2,6 +2,7 @@
 
 import hashlib
 from collections.abc import Iterable, Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
@@ -71,7 +72,11 @@ def replace_register(edition: RegisterEdition, published_on: date, *, force: boo
     organisations = list(assign_names(edition.organisations, load_employer_brands()))
     _replace_sponsors(organisations)
     _replace_words(organisations)
-    snapshot = encode_snapshot(organisations, published_on)
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        # The snapshot is encoded while this thread waits for PostgreSQL.
+        pending_snapshot = executor.submit(encode_snapshot, organisations, published_on)
+        _prepare_search_indexes()
+    snapshot = pending_snapshot.result()
     register = SponsorRegister(
         published_on=published_on,
         imported_at=get_now(),
@@ -86,9 +91,6 @@ def replace_register(edition: RegisterEdition, published_on: date, *, force: boo
     db.session.execute(delete(SponsorRegister))
     db.session.add(register)
     db.session.flush()
-    # Searches must be fast from the commit on, not from autovacuum's next visit.
-    db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
-    db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))
     refresh_sponsor_standings()
     db.session.commit()
     return register
@@ -159,6 +161,12 @@ def _replace_words(organisations: Sequence[NamedOrganisation]) -> None:
     _copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(words - stored_words)))
     obsolete_words = literal(list(stored_words - words), ARRAY(Text))
     db.session.execute(delete(SponsorWord).where(SponsorWord.word == any_(obsolete_words)))
+
+
+def _prepare_search_indexes() -> None:
+    # Searches must be fast from the commit on, not from autovacuum's next visit.
+    db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
+    db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))
 
 
 def _copy_rows(table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]) -> None:

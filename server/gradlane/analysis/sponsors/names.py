@@ -32,15 +32,20 @@ def assign_names(
     for organisation in organisations:
         registered_key = organisation.registered_key
         own_brand_keys = brand_keys.get(organisation.legal_name, ())
-        name_parts = split_trading_names(organisation.name)
-        trading_keys = filter(None, map(normalize_company_name, name_parts)) if len(name_parts) > 1 else ()
-        keeps_registered_key = registered_key and registered_key not in all_brand_keys
-        yield NamedOrganisation(
-            organisation,
-            search_names=tuple(dict.fromkeys([registered_key, *trading_keys, *own_brand_keys])),
-            company_keys=(registered_key, *own_brand_keys) if keeps_registered_key else own_brand_keys,
-            is_large_employer=bool(own_brand_keys),
+        other_keys = (*_get_trading_keys(organisation), *own_brand_keys)
+        search_names = (
+            tuple(dict.fromkeys([registered_key, *other_keys])) if other_keys else (registered_key,)
         )
+        keeps_registered_key = registered_key and registered_key not in all_brand_keys
+        company_keys = (registered_key, *own_brand_keys) if keeps_registered_key else own_brand_keys
+        yield NamedOrganisation(organisation, search_names, company_keys, bool(own_brand_keys))
+
+
+def _get_trading_keys(organisation: Organisation) -> list[str]:
+    # Every form of "trading as" starts a word with "t"; this spares most names the slower pattern.
+    if " t" not in organisation.legal_name:
+        return []
+    return [key for part in split_trading_names(organisation.name) if (key := normalize_company_name(part))]
 
 
 def _get_brand_keys(
