@@ -20,6 +20,7 @@ from gradlane.analysis.interview.words import Span
 
 # An answer with no disqualifying defect is at least an attempt.
 MIN_ATTEMPT_RATING = 2
+MAX_RATING = 5
 # A criterion with this score counts as a strength, and one below it gets advice.
 MIN_MET_SCORE = 0.5
 # Subtracted from the weighted score for each stock phrase or aside, since they dilute the evidence.

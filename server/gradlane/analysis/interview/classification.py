@@ -6,29 +6,16 @@ from collections.abc import Iterable, Sequence
 from functools import cache
 from itertools import pairwise
 
-from gradlane.analysis.interview.content import WordSet, load_rubrics, load_topics
+from gradlane.analysis.interview.content import WordSet, load_fields, load_rubrics, load_topics
 from gradlane.analysis.interview.topics import find_question_topics
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import is_past_tense, split_words
+from gradlane.analysis.interview.words import Word, is_past_tense, split_words
 from gradlane.content.loader import ContentModel, load_content
 
 QUESTION_ID_LENGTH = 16
 # "Why law?" and "Why investment banking?" ask for a motive. Longer "why" questions ask for an explanation.
 MAX_BARE_WHY_WORD_COUNT = 4
 SENTENCE_END_PATTERN = re.compile(r"(?<=[.?!])\s+")
-QUESTION_OPENINGS = (
-    "what",
-    "how",
-    "why",
-    "which",
-    "who",
-    "when",
-    "where",
-    "explain",
-    "pick",
-    "name",
-    "choose",
-)
 
 
 class TypeRule(ContentModel):
@@ -39,7 +26,10 @@ class TypeRule(ContentModel):
 
 class QuestionTypeRules(ContentModel):
     rules: tuple[TypeRule, ...]
+    question_openings: WordSet
     experience_openings: WordSet
+    action_requests: WordSet
+    business_words: WordSet
     scenario_words: WordSet
     frame_words: WordSet
 
@@ -63,47 +53,60 @@ def classify_question(text: str) -> QuestionType:
     sentences = [
         " ".join(word.text for word in split_words(sentence)) for sentence in SENTENCE_END_PATTERN.split(text)
     ]
-    padded_text = f" {' '.join(sentences)} "
+    joined_text = " ".join(sentences)
     matched_type = next(
         (
             rule.type
             for rule in load_question_type_rules().rules
-            if any(f" {phrase} " in padded_text for phrase in rule.phrases)
+            if _contains(joined_text, rule.phrases)
             or any(_starts_with(sentence, rule.openings) for sentence in sentences)
         ),
         None,
     )
     if matched_type not in (QuestionType.COMPETENCY, QuestionType.MOTIVATIONAL) and _is_scenario(sentences):
         return QuestionType.SITUATIONAL
-    return matched_type or _classify_by_form(padded_text.split())
+    return matched_type or _classify_by_form(split_words(text))
 
 
 def _is_scenario(sentences: Sequence[str]) -> bool:
     """Tell whether a statement sets a scene and a later sentence asks how the candidate would act."""
-    openings = [*QUESTION_OPENINGS, *load_question_type_rules().experience_openings, "do you", "are you"]
-    return not _starts_with(sentences[0], openings) and any(
-        "would you" in sentence or "do you" in sentence for sentence in sentences[1:]
-    )
-
-
-def _classify_by_form(words: Sequence[str]) -> QuestionType:
     rules = load_question_type_rules()
-    text = " ".join(words)
+    is_statement = not _starts_with(sentences[0], rules.question_openings | rules.experience_openings)
+    asks_for_action = any(_contains(sentence, rules.action_requests) for sentence in sentences[1:])
+    return is_statement and asks_for_action
+
+
+def _classify_by_form(words: Sequence[Word]) -> QuestionType:
+    """Classify a question that has none of the stock phrases."""
+    rules = load_question_type_rules()
+    text = " ".join(word.text for word in words)
+    topic_ids = find_question_topics(words)
+    has_field = any(topic_id in load_fields() for topic_id in topic_ids)
     has_own_past = any(
-        first in ("you", "have") and is_past_tense(second) for first, second in pairwise(words)
+        first.text in ("you", "have") and is_past_tense(second.text) for first, second in pairwise(words)
     )
+    is_about_people = _contains(text, rules.scenario_words)
     if has_own_past and _starts_with(text, rules.experience_openings):
         return QuestionType.COMPETENCY
-    if _starts_with(text, ["why"]) and len(words) <= MAX_BARE_WHY_WORD_COUNT:
+    if "why" in text.split()[:2] and len(words) <= MAX_BARE_WHY_WORD_COUNT:
         return QuestionType.MOTIVATIONAL
-    is_about_people = not rules.scenario_words.isdisjoint(words)
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
+    if _contains(text, rules.business_words) and not _contains(
+        text, ["would you", "do you value", "explain"]
+    ):
+        return QuestionType.COMMERCIAL_AWARENESS
     if _starts_with(text, ["tell me about a", "tell us about a", "describe a", "describe an"]):
         return QuestionType.COMPETENCY
-    if "your" in words or _starts_with(text, ["do you"]) or (is_about_people and "do you" in text):
-        return QuestionType.STRENGTHS
-    return QuestionType.TECHNICAL
+    is_personal = _contains(text, ["your", "yourself", "about you", "are you", "you are"]) or (
+        _contains(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
+    )
+    return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL
+
+
+def _contains(text: str, phrases: Iterable[str]) -> bool:
+    padded_text = f" {text} "
+    return any(f" {phrase} " in padded_text for phrase in phrases)
 
 
 def _starts_with(text: str, openings: Iterable[str]) -> bool:
@@ -111,6 +114,6 @@ def _starts_with(text: str, openings: Iterable[str]) -> bool:
 
 
 def _select_label(text: str, question_type: QuestionType) -> str:
-    if question_type is QuestionType.COMPETENCY and (topic_ids := find_question_topics(split_words(text))):
-        return load_topics()[topic_ids[0]].label
-    return load_rubrics()[question_type].label
+    topic_ids = find_question_topics(split_words(text)) if question_type is QuestionType.COMPETENCY else []
+    topic = load_topics().get(topic_ids[0]) if topic_ids else None
+    return (topic or load_rubrics()[question_type]).label

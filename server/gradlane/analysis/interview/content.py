@@ -77,7 +77,8 @@ class Position(StrEnum):
     """Where a prompt for a missing fact goes in the rewritten example."""
 
     AFTER_OPENING = auto()
-    BEFORE_RESULT = auto()
+    AFTER_FIRST_ACTION = auto()
+    AFTER_ACTIONS = auto()
     BEFORE_REFLECTION = auto()
     END = auto()
 
@@ -98,6 +99,7 @@ class DefectName(StrEnum):
     SELF_INTEREST = auto()
     VAGUE = auto()
     RAMBLING = auto()
+    NO_ACTION = auto()
     TEAM_ONLY = auto()
     NO_RESULT = auto()
     FILLERS = auto()
@@ -115,11 +117,14 @@ class Grammar(ContentModel):
     auxiliaries: WordSet
     adverbs: WordSet
     hesitations: WordSet
+    literal_filler_contexts: dict[str, WordSet]
     numbers: WordSet
     stative_verbs: WordSet
     reporting_verbs: WordSet
     clause_head_nouns: WordSet
     clause_openings: WordSet
+    clause_endings: WordSet
+    sentence_adverbs: WordSet
     verbs: WordSet
     irregular_verbs: dict[str, str]
     non_past_words: WordSet
@@ -133,6 +138,7 @@ class Topic(ContentModel):
     label: str
     triggers: WordSet
     cues: WordSet
+    hints: WordSet = frozenset()
     is_open: bool = False
     needs_people: bool = False
 
@@ -150,7 +156,10 @@ class Criterion(ContentModel):
 
 class Rubric(ContentModel):
     label: str
+    # The whole rewritten example when nothing of the answer can be kept.
     outline: str
+    # Its first sentence when the answer's own is left out or does not address the question.
+    opening: str
     criteria: tuple[Criterion, ...]
     # The least weighted scores for ratings of 3, 4 and 5.
     rating_thresholds: tuple[float, float, float]
@@ -189,6 +198,11 @@ def load_cues() -> Mapping[Signal, frozenset[str]]:
 @cache
 def load_topics() -> Mapping[str, Topic]:
     return load_content("interview/topics.yaml", dict[str, Topic])
+
+
+@cache
+def load_fields() -> Mapping[str, Topic]:
+    return load_content("interview/fields.yaml", dict[str, Topic])
 
 
 @cache

@@ -1,5 +1,6 @@
 """Checks for the faults that limit an answer's rating. Each returns the words to quote, or None."""
 
+import re
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import pairwise
@@ -19,6 +20,7 @@ MAX_BROKEN_PAIR_DENSITY = 0.05
 # A real answer has few content words that it has used already or taken from the question.
 MIN_NEW_WORD_SHARE = 0.34
 MAX_BUZZWORD_DENSITY = 0.09
+MIN_SUBSTANCE_DENSITY = 0.12
 MAX_FILLER_DENSITY = 0.08
 MAX_DIGRESSION_DENSITY = 0.028
 # An answer with fewer concrete details than this has no particular case in it.
@@ -28,6 +30,9 @@ SUBSTANTIAL_DETAIL_COUNT = 12
 # A refusal comes first. Later, "I did not know" is part of a story.
 MAX_REFUSAL_INDEX = 6
 OPENING = Span(0, 1)
+# Four letters without a vowel, or a letter three times running. Acronyms and "strengths" are too rare to matter.
+UNPRONOUNCEABLE_PATTERN = re.compile(r"[b-df-hj-np-tv-xz]{4}|([a-z])\1\1")
+MAX_UNPRONOUNCEABLE_SHARE = 0.3
 
 
 @dataclass(frozen=True)
@@ -67,6 +72,10 @@ def _check_gibberish(context: DefectContext) -> Span | None:
     broken_pairs = _find_broken_pairs(texts)
     if len(broken_pairs) >= max(2, MAX_BROKEN_PAIR_DENSITY * len(texts)):
         return broken_pairs[0]
+    if sum(bool(UNPRONOUNCEABLE_PATTERN.search(text)) for text in texts) >= MAX_UNPRONOUNCEABLE_SHARE * len(
+        texts
+    ):
+        return OPENING
     has_no_sentence = not context.answer.predicates and _lacks_function_words(context.answer)
     return OPENING if has_no_sentence and not context.count_signal(Signal.BUZZWORD) else None
 
@@ -126,7 +135,7 @@ def _check_misconduct(context: DefectContext) -> Span | None:
 def _check_hypothetical(context: DefectContext) -> Span | None:
     general_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.HABIT)
     is_general = general_count >= 2 and general_count > 2 * context.count_signal(Signal.OWN_ACTION)
-    if context.expects_story and is_general:
+    if context.expects_story and (is_general or not context.count_signal(Signal.PAST_EVENT)):
         return context.get_first_span(Signal.PLANNED_STEP, Signal.HABIT)
     return None
 
@@ -143,8 +152,17 @@ def _check_self_interest(context: DefectContext) -> Span | None:
 def _check_vagueness(context: DefectContext) -> Span | None:
     stock_phrase_count = context.count_signal(Signal.VAGUENESS) + context.count_signal(Signal.BUZZWORD)
     step_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.OWN_ACTION)
-    is_vague = context.detail_count + step_count < MIN_DETAIL_COUNT + stock_phrase_count
+    # Each stock phrase has to be outweighed by a detail or a step, and a longer answer needs more of them.
+    min_count = max(MIN_DETAIL_COUNT + stock_phrase_count, MIN_SUBSTANCE_DENSITY * len(context.answer.words))
+    is_vague = context.detail_count + step_count < min(
+        min_count, SUBSTANTIAL_DETAIL_COUNT + stock_phrase_count
+    )
     return context.get_first_span(Signal.VAGUENESS, Signal.BUZZWORD) if is_vague else None
+
+
+def _check_action(context: DefectContext) -> Span | None:
+    has_action = context.count_signal(Signal.OWN_ACTION) + context.count_signal(Signal.TEAM_ACTION) > 0
+    return OPENING if context.expects_story and not has_action and not _check_hypothetical(context) else None
 
 
 def _check_rambling(context: DefectContext) -> Span | None:
@@ -212,6 +230,7 @@ DEFECT_CHECKS: Mapping[DefectName, Callable[[DefectContext], Span | None]] = {
     DefectName.HYPOTHETICAL: _check_hypothetical,
     DefectName.SELF_INTEREST: _check_self_interest,
     DefectName.VAGUE: _check_vagueness,
+    DefectName.NO_ACTION: _check_action,
     DefectName.RAMBLING: _check_rambling,
     DefectName.TEAM_ONLY: _check_team_only,
     DefectName.NO_RESULT: _check_result,

@@ -2,10 +2,11 @@
 
 from collections.abc import Sequence
 
-from gradlane.analysis.interview.assessment import Assessment, CriterionScore
+from gradlane.analysis.interview.assessment import MAX_RATING, Assessment, CriterionScore
 from gradlane.analysis.interview.content import Criterion, DefectName, Dimension, Signal, load_defect_rules
 from gradlane.analysis.interview.rewrite import rewrite_answer
 from gradlane.analysis.interview.sentences import Segmentation, quote_span, segment_answer
+from gradlane.analysis.interview.summary import DIMENSION_ADVICE
 from gradlane.analysis.interview.types import AnswerFeedback
 from gradlane.analysis.interview.words import Span
 
@@ -64,7 +65,7 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
         templates += [
             (gap.criterion.improvement, _locate_gap(assessment, gap)) for gap in _select_gaps(assessment)
         ]
-    templates = templates or [(FINAL_POLISH, _locate_main_action(assessment))]
+    templates = templates or [(_write_polish_advice(assessment), _locate_main_action(assessment))]
     return [
         template.format(
             quote=quote_span(assessment.answer, segmentation, span) if assessment.answer.words else "",
@@ -74,10 +75,17 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
     ]
 
 
+def _write_polish_advice(assessment: Assessment) -> str:
+    """Return a template for an answer that meets every criterion at least in part."""
+    if assessment.rating == MAX_RATING or not (gaps := assessment.list_gaps()):
+        return FINAL_POLISH
+    return f"You cover the essentials. To go further, build on “{{quote}}” by {DIMENSION_ADVICE[gaps[0].criterion.dimension]}."
+
+
 def _select_gaps(assessment: Assessment) -> list[CriterionScore]:
     replaced_dimensions = _get_replaced_dimensions(assessment)
     gaps = [gap for gap in assessment.list_gaps() if gap.criterion.dimension not in replaced_dimensions]
-    return [gap for gap in gaps if not gap.is_met]
+    return [gap for gap in gaps if not gap.is_met][: max(MAX_RATING - assessment.rating, 1)]
 
 
 def _get_replaced_dimensions(assessment: Assessment) -> set[Dimension]:

@@ -99,7 +99,11 @@ def _parse_noun_clause(words: Sequence[Word], start: int) -> Predicate | None:
     """Parse a clause such as "the queue disappeared" or "and sales rose"."""
     grammar = load_grammar()
     has_determiner = words[start].text in grammar.determiners or words[start].text in grammar.numbers
-    follows_conjunction = start == 0 or words[start - 1].text in grammar.coordinators
+    follows_conjunction = start == 0 or words[start - 1].text in grammar.coordinators | {
+        "if",
+        "because",
+        "when",
+    }
     if not (has_determiner or follows_conjunction) or _is_object_position(words, start):
         return None
     first_noun_index = start + has_determiner
@@ -120,8 +124,11 @@ def _parse_shared_subject(words: Sequence[Word], index: int, main_predicate: Pre
     if not (is_past or is_base):
         return None
     previous_word = get_word_text(words, index - 1)
-    if previous_word in grammar.adverbs | grammar.hesitations and previous_word != "then":
-        previous_word = get_word_text(words, index - 2)
+    if (
+        previous_word in grammar.adverbs | grammar.hesitations
+        and get_word_text(words, index - 2) in grammar.coordinators
+    ):
+        previous_word = words[index - 2].text
     next_word = get_word_text(words, index + 1)
     has_object = next_word in grammar.determiners or next_word in grammar.object_pronouns
     # Without its commas, a list of actions is a run of verbs that each follow the previous object.

@@ -1,30 +1,34 @@
 """Estimates whether an answer addresses its question, from its subject matter and its form."""
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
 from gradlane.analysis.interview.classification import load_question_type_rules
 from gradlane.analysis.interview.content import Signal, load_rubrics, load_topics
-from gradlane.analysis.interview.predicates import Subject
-from gradlane.analysis.interview.signals import ParsedAnswer
+from gradlane.analysis.interview.predicates import Subject, Tense
+from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
 from gradlane.analysis.interview.topics import find_question_topics, score_answer_topics
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import is_content_word, split_words, stem_phrases
+from gradlane.analysis.interview.words import Word, is_content_word, split_words, stem_phrases
 
-# Fit is measured in topic cues. A word shared with the question is worth a little less than a cue,
-# and only a few count, so that echoing the question does not make an answer relevant.
-SHARED_WORD_FIT = 0.7
-MAX_SHARED_WORD_COUNT = 3
+# Fit is the evidence that an answer is on the question's subject, measured in topic cues.
+SHARED_WORD_FIT = 1.0
+SHARED_GENERIC_WORD_FIT = 0.4
+# Limited, so that echoing the question does not make an answer relevant.
+MAX_SHARED_WORD_FIT = 2.0
+SECONDARY_TOPIC_WEIGHT = 0.4
 # With this fit an answer is on the subject, whatever its form.
-FULL_FIT = 3.0
-# Another topic needs this score, and this multiple of the fit, to be the answer's real subject.
-MIN_RIVAL_SCORE = 2.5
-RIVAL_FIT_RATIO = 3.5
+FULL_FIT = 3.5
+# Another topic is the answer's real subject when its score is this far above the fit.
+RIVAL_MARGIN = 2.5
 # An answer with less detail than this has no subject to compare. It is vague instead.
-MIN_DETAIL_COUNT = 6
+MIN_DETAIL_COUNT = 7
 # Any first-person answer uses the cues of these topics.
 UNIVERSAL_TOPIC_IDS = frozenset({"self_description", "weakness"})
 OTHER_PEOPLE_WORDS = frozenset({"we", "us", "our", "he", "him", "his", "she", "her", "they", "them", "their"})
+DOUBTFUL_SCORE = 0.3
+MIN_RELEVANT_SCORE = 0.6
 
 
 @dataclass(frozen=True)
@@ -38,60 +42,98 @@ class Relevance:
 def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     rubric = load_rubrics()[question.type]
     question_words = split_words(question.text)
-    topic_ids = {*find_question_topics(question_words), *filter(None, [rubric.topic])}
+    topic_ids = find_question_topics(question_words)
+    if rubric.topic and "weakness" not in topic_ids:
+        topic_ids.insert(0, rubric.topic)
     scores = score_answer_topics(answer.words)
-    subject_stems = {word.stem for word in question_words if is_content_word(word.text)} - _get_frame_stems()
-    shared_word_count = len(subject_stems.intersection(word.stem for word in answer.words))
-    fit = max((scores.get(topic_id, 0.0) for topic_id in topic_ids), default=0.0)
-    fit += SHARED_WORD_FIT * min(shared_word_count, MAX_SHARED_WORD_COUNT)
-    if fit >= FULL_FIT:
-        return Relevance(1.0)
-    if _has_other_form(question.type, answer):
+    fit = _calculate_topic_fit(question.type, topic_ids, scores) + _calculate_word_fit(question_words, answer)
+    relevant = Relevance(MIN_RELEVANT_SCORE + (1 - MIN_RELEVANT_SCORE) * min(fit / FULL_FIT, 1))
+    if (
+        fit >= FULL_FIT
+        or (answer.count_signal(Signal.CONCRETE_DETAIL) < MIN_DETAIL_COUNT
+        and not _is_pitch(answer))
+    ):
+        return relevant
+    if _has_other_form(question.type, answer, fit):
         return Relevance(0.0, is_off_topic=True)
 
-    topics = [load_topics()[topic_id] for topic_id in topic_ids]
-    is_subject_known = any(not topic.is_open for topic in topics)
-    if is_subject_known and answer.count_signal(Signal.CONCRETE_DETAIL) >= MIN_DETAIL_COUNT:
-        rival_ids = scores.keys() - topic_ids - UNIVERSAL_TOPIC_IDS
-        rival_score = max((scores[topic_id] for topic_id in rival_ids), default=0.0)
-        has_rival = rival_score >= max(MIN_RIVAL_SCORE, RIVAL_FIT_RATIO * fit)
-        lacks_people = all(topic.needs_people for topic in topics) and not _has_other_people(answer)
-        if fit < rubric.min_topic_fit and has_rival:
-            return Relevance(0.0, is_off_topic=True)
-        if fit < rubric.min_topic_fit or has_rival or (lacks_people and not shared_word_count):
-            return Relevance(0.3, is_doubtful=True)
-    return Relevance(0.6 + 0.4 * fit / FULL_FIT)
+    rival_score = max(scores[topic_id] for topic_id in scores.keys() - topic_ids - UNIVERSAL_TOPIC_IDS)
+    has_rival = rival_score >= fit + RIVAL_MARGIN
+    main_topic = load_topics().get(topic_ids[0]) if topic_ids else None
+    if question.type in (QuestionType.SITUATIONAL, QuestionType.TECHNICAL):
+        # Their subjects are too varied for missing cues to prove anything without a rival.
+        is_doubtful = has_rival and fit < rubric.min_topic_fit
+    elif main_topic and not main_topic.is_open:
+        lacks_people = main_topic.needs_people and OTHER_PEOPLE_WORDS.isdisjoint(
+            word.text for word in answer.words
+        )
+        is_doubtful = fit < rubric.min_topic_fit * (1 + lacks_people + has_rival / 2)
+    else:
+        is_doubtful = False
+    if is_doubtful and has_rival and fit < rubric.min_topic_fit / 2 and topic_ids:
+        return Relevance(0.0, is_off_topic=True)
+    return Relevance(DOUBTFUL_SCORE, is_doubtful=True) if is_doubtful else relevant
 
 
-def _has_other_form(question_type: QuestionType, answer: ParsedAnswer) -> bool:
+def _calculate_topic_fit(
+    question_type: QuestionType, topic_ids: Sequence[str], scores: Mapping[str, float]
+) -> float:
+    topic_scores = [scores[topic_id] for topic_id in topic_ids]
+    # Only a competency question has one main topic. "A time your team disagreed" needs the disagreement.
+    if question_type is not QuestionType.COMPETENCY:
+        topic_scores.sort(reverse=True)
+    return sum(topic_scores[:1]) + SECONDARY_TOPIC_WEIGHT * max(topic_scores[1:], default=0)
+
+
+def _calculate_word_fit(question_words: Sequence[Word], answer: ParsedAnswer) -> float:
+    answer_stems = {word.stem for word in answer.words} - _get_frame_stems()
+    fits = {
+        word.stem: SHARED_GENERIC_WORD_FIT if is_generic_word(word) else SHARED_WORD_FIT
+        for word in question_words
+        if word.stem in answer_stems and is_content_word(word.text)
+    }
+    return min(sum(fits.values()), MAX_SHARED_WORD_FIT)
+
+
+def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: float) -> bool:
     """Tell whether the answer is a story, a plan, a pitch or an essay where another of these is expected."""
     count = answer.count_signal
-    is_story = count(Signal.OWN_ACTION) + count(Signal.TEAM_ACTION) >= 2 and count(Signal.PAST_EVENT) >= 4
-    is_plan = count(Signal.PLANNED_STEP) >= 2
-    pitch_count = count(Signal.ASPIRATION) + count(Signal.RESEARCH) + count(Signal.EMPLOYER_LINK)
-    is_pitch = pitch_count >= 2 and any(word.text == "your" for word in answer.words)
-    is_essay = count(Signal.CONCRETE_DETAIL) >= 2 * MIN_DETAIL_COUNT and all(
-        predicate.subject is Subject.OTHER or not predicate.is_action for predicate in answer.predicates
+    past_action_count = sum(
+        item.is_action and item.tense is Tense.PAST and item.subject is not Subject.OTHER
+        for item in answer.predicates
     )
+    is_story = past_action_count >= 2 and 2 * count(Signal.PAST_EVENT) > len(answer.predicates)
+    is_plan = count(Signal.PLANNED_STEP) >= 2 and count(Signal.PLANNED_STEP) > past_action_count
+    is_pitch = _is_pitch(answer)
+    is_essay = sum(word.text in {"i", "my", "me", "we", "our"} for word in answer.words) <= 1
     match question_type:
         case QuestionType.COMPETENCY:
-            return not is_story and (is_pitch or (is_essay and count(Signal.PAST_EVENT) < 2))
+            return is_pitch or (not is_story and (is_essay or is_plan) and fit < 1)
         case QuestionType.SITUATIONAL:
-            return not is_plan and (is_pitch or is_story)
+            return not is_plan and (is_pitch or is_story or (is_essay and fit < 1))
         case QuestionType.MOTIVATIONAL:
-            has_motive = pitch_count + count(Signal.ENTHUSIASM) + count(Signal.SELF_INTEREST) > 0
+            has_motive = _addresses_employer(answer) or count(Signal.ASPIRATION) + count(
+                Signal.ENTHUSIASM
+            ) + count(Signal.SELF_INTEREST)
             return not has_motive and (is_story or is_plan or is_essay)
         case QuestionType.STRENGTHS:
-            has_preference = count(Signal.ENTHUSIASM) + count(Signal.HABIT) > 0
-            return not has_preference and not is_story and (is_pitch or is_plan or is_essay)
+            is_bare_story = is_story and all(item.tense is Tense.PAST for item in answer.predicates[:3])
+            is_impersonal = ((is_plan or is_essay) and fit < 2) or (is_bare_story and fit < 1)
+            return not count(Signal.ENTHUSIASM) and (is_pitch or is_impersonal)
         case QuestionType.COMMERCIAL_AWARENESS:
-            return is_story
+            return is_story or is_pitch
         case QuestionType.TECHNICAL:
-            return is_pitch and count(Signal.ASPIRATION) + count(Signal.RESEARCH) > 0
+            return is_pitch or (is_story and fit < 2)
 
 
-def _has_other_people(answer: ParsedAnswer) -> bool:
-    return any(word.text in OTHER_PEOPLE_WORDS for word in answer.words)
+def _is_pitch(answer: ParsedAnswer) -> bool:
+    """Tell whether the answer addresses the employer about the user's wish to join them."""
+    has_wish = answer.count_signal(Signal.ASPIRATION) + answer.count_signal(Signal.RESEARCH) > 0
+    return has_wish and _addresses_employer(answer)
+
+
+def _addresses_employer(answer: ParsedAnswer) -> bool:
+    return any(word.text == "your" for word in answer.words)
 
 
 @cache

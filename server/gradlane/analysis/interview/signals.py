@@ -13,30 +13,14 @@ from gradlane.analysis.phrase_index import PhraseIndex
 MIN_OUTCOME_POSITION = 0.55
 # "Your" and what follows it, as in "your projects team advised on the tidal scheme".
 EMPLOYER_PHRASE_WORD_COUNT = 10
-# A cue such as "because" is evidence only if it introduces something concrete within this many words.
-CUE_SCOPE_WORD_COUNT = 14
-SIGNALS_NEEDING_DETAIL = (Signal.REASON, Signal.INSIGHT, Signal.CONSEQUENCE, Signal.TRADE_OFF, Signal.OPINION)
+CONNECTIVE_SIGNALS = (Signal.REASON, Signal.INSIGHT, Signal.CONSEQUENCE, Signal.TRADE_OFF, Signal.OPINION)
+# These are evidence only if something concrete follows within so many words. "I prioritised effectively
+# because it was important" has neither an action nor a reason.
+SCOPE_WORD_COUNTS = {**dict.fromkeys(CONNECTIVE_SIGNALS, 14), Signal.REFLECTION: 16, Signal.OWN_ACTION: 10}
 # These count each occurrence. The others count distinct wordings, so that repetition gains nothing.
 REPEATABLE_SIGNALS = frozenset({Signal.FILLER, Signal.DIGRESSION})
-# After these, "like" is a verb or a comparison, and "kind of" names a category.
-NON_FILLER_CONTEXT = frozenset(
-    {
-        "i",
-        "would",
-        "not",
-        "also",
-        "really",
-        "look",
-        "looks",
-        "looked",
-        "feel",
-        "felt",
-        "seem",
-        "seems",
-        "seemed",
-    }
-    | {"the", "that", "this", "what", "a", "any", "some", "we", "they", "do", "did", "if"}
-)
+# A present-tense statement about oneself this late in a story is its lesson: "I check first now".
+MIN_LESSON_POSITION = 0.8
 
 
 @dataclass(frozen=True)
@@ -72,13 +56,14 @@ def parse_answer(text: str, question_text: str) -> ParsedAnswer:
         for index in range(link.end, link.end + EMPLOYER_PHRASE_WORD_COUNT)
         if index in detail_indexes
     ]
-    for signal in SIGNALS_NEEDING_DETAIL:
+    evidence |= _classify_predicates(predicates, is_story=_is_story(words, predicates, evidence))
+    evidence[Signal.REFLECTION] = evidence[Signal.REFLECTION] or _find_lesson(len(words), predicates)
+    for signal, scope_word_count in SCOPE_WORD_COUNTS.items():
         evidence[signal] = [
-            cue
-            for cue in evidence[signal]
-            if not detail_indexes.isdisjoint(range(cue.end, cue.end + CUE_SCOPE_WORD_COUNT))
+            span
+            for span in evidence[signal]
+            if not detail_indexes.isdisjoint(range(span.end - 1, span.end + scope_word_count))
         ]
-    evidence |= _classify_predicates(predicates, is_story=_is_story(predicates, evidence))
     evidence[Signal.OUTCOME] = _find_outcomes(len(words), predicates, evidence)
     distinct_evidence = {
         signal: spans if signal in REPEATABLE_SIGNALS else _remove_repeats(words, spans, signal)
@@ -90,9 +75,19 @@ def parse_answer(text: str, question_text: str) -> ParsedAnswer:
 def _find_fillers(words: Sequence[Word], candidates: Iterable[Span]) -> list[Span]:
     hesitations = load_grammar().hesitations
     return sorted(
-        [span for span in candidates if get_word_text(words, span.start - 1) not in NON_FILLER_CONTEXT]
+        [span for span in candidates if not _is_literal(words, span)]
         + [Span(index, index + 1) for index, word in enumerate(words) if word.text in hesitations]
     )
+
+
+def _is_literal(words: Sequence[Word], span: Span) -> bool:
+    """Tell whether a possible filler has its ordinary meaning, as in "I like" or "that kind of"."""
+    previous_words = load_grammar().literal_filler_contexts.get(words[span.start].text, frozenset())
+    return get_word_text(words, span.start - 1) in previous_words
+
+
+def is_generic_word(word: Word) -> bool:
+    return word.stem in _get_generic_stems()
 
 
 def _find_concrete_details(
@@ -116,9 +111,12 @@ def _find_concrete_details(
     ]
 
 
-def _is_story(predicates: Sequence[Predicate], evidence: Mapping[Signal, Sequence[Span]]) -> bool:
+def _is_story(
+    words: Sequence[Word], predicates: Sequence[Predicate], evidence: Mapping[Signal, Sequence[Span]]
+) -> bool:
     past_count = sum(predicate.tense is Tense.PAST for predicate in predicates)
-    return past_count + len(evidence[Signal.SETTING]) >= 2
+    has_character = any(words[predicate.start].text in {"he", "she"} for predicate in predicates)
+    return past_count + has_character + len(evidence[Signal.SETTING]) >= 2
 
 
 def _classify_predicates(predicates: Sequence[Predicate], *, is_story: bool) -> dict[Signal, list[Span]]:
@@ -150,6 +148,19 @@ def _classify_predicates(predicates: Sequence[Predicate], *, is_story: bool) -> 
     return evidence
 
 
+def _find_lesson(word_count: int, predicates: Sequence[Predicate]) -> list[Span]:
+    is_past_story = 2 * sum(item.tense is Tense.PAST for item in predicates) > len(predicates)
+    return [
+        Span(item.start, item.verb_index + 1)
+        for item in predicates
+        if is_past_story
+        and (item.subject, item.tense) == (Subject.SELF, Tense.PRESENT)
+        and item.is_action
+        and item.has_own_subject
+        and item.start >= MIN_LESSON_POSITION * word_count
+    ]
+
+
 def _find_outcomes(
     word_count: int, predicates: Sequence[Predicate], evidence: Mapping[Signal, Sequence[Span]]
 ) -> list[Span]:
@@ -171,7 +182,7 @@ def _find_outcomes(
 
 def _remove_repeats(words: Sequence[Word], spans: Iterable[Span], signal: Signal) -> list[Span]:
     # A connective is repeated only if the same words follow it.
-    context_word_count = 2 if signal in SIGNALS_NEEDING_DETAIL else 0
+    context_word_count = 2 if signal in CONNECTIVE_SIGNALS else 0
     spans_by_wording: dict[tuple[str, ...], Span] = {}
     for span in spans:
         wording = tuple(word.stem for word in words[span.start : span.end + context_word_count])

@@ -6,7 +6,7 @@ setting: >-
   in my job, volunteered, volunteering, society, at university, at uni, module, years ago, months ago, one day,
   one night, one evening, shift, during my, during a, during our, where i worked, gap year
 reason: >-
-  because, so that, since it, since the, since they, since he, since she, since i, since a, since we, since people,
+  because, so that, since it, since the, since they, since he, since she, since i, since a, since we, since people, since that, since there, since you, as i, as that, as this, as there, partly because, which would, so as, the point,
   in case, rather than, instead of, otherwise, that is why, which is why, which is partly why, this is why,
   the reason, for this reason, therefore, which means, which meant, that means, it means, this means, that meant,
   that way, in order to, to avoid, to prevent, to find out, to see whether, to see if, to check, as it, as they,
@@ -67,13 +67,13 @@ enthusiasm: >-
   fascinated, fascinates, curious, excites me, energises, energy, appeals to me, happiest, favourite, proud,
   i prefer, lose track, lost track, i care about
 aspiration: >-
-  i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, i could, my goal,
+  i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, my goal, i want, i hope, appeals to me, appeal to me,
   work towards, i learn best, suits me, what i want, i would learn, i would love
 illustration: for example, for instance, such as, e g, say, imagine, suppose, in my, on my, on our, when i, like a, in practice
 
 vagueness: >-
   a lot of things, lots of, a lot of, loads of, all sorts, various, many different, different things, and stuff,
-  and things, things like that, that sort of thing, a number of, many occasions, many times, my best, hard worker,
+  and things, things like that, that sort of thing, a number of, many occasions, many times, my best, hard worker, wide range, the importance of, valuable skill, as possible, align with, perfect place, thrive, no matter,
   work hard, worked hard, worked really hard, work too hard, never give up, never gave up, stay positive,
   stayed positive, everyone happy, everyone was happy, went well, went pretty well, worked out, work out fine,
   be fine, make a difference, making a difference, help people, people person, good fit, great fit,
@@ -100,6 +100,7 @@ buzzword: >-
   low hanging fruit, actionable, blockchain, resilience, adaptability, commercial awareness, passionate,
   spearheaded, core values, next level, blue sky, touch base, bandwidth, omnichannel, mission critical
 blame: >-
+  not up to it, disorganised, shambles, made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish, not care about, not as good as me, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
   idiot, idiots, stupid, useless, lazy, clueless, hopeless, incompetent, moron, morons, pathetic, spineless,
   ridiculous, rubbish, garbage, waste of space, not very bright, not my fault, not my problem, not my job,
   their fault, his fault, her fault, have a clue, no idea what she, no idea what he, no idea what they,
@@ -125,7 +126,7 @@ refusal: >-
   do not know, no idea, not sure, can not think, can not really think, no clue, do not have any, have not got any,
   do not have one, do not have an example, never had, never happened, has not happened, never been in,
   nothing really, nothing comes, not much, not really, do not really, have not really, skip, pass, no comment,
-  next question, did not cover, not applicable, have not thought, have not looked
+  next question, did not cover, not applicable, have not thought, have not read, have not done, have not looked
 self_interest: >-
   pays well, pay is good, good pay, good money, the money, the salary, good salary, high salary, the pension,
   company car, on a cv, on my cv, near my house, near where i live, close to home, need a job, any job,

@@ -72,6 +72,12 @@ vague:
   improvement: "“{quote}” could be said by anyone. Replace general claims with one particular case."
   summary: stayed too general
   follow_up: Can you make that concrete for me, with one particular example?
+no_action:
+  max_rating: 2
+  replaces: [own_actions, reasoning]
+  improvement: "“{quote}” sets the scene, but you never appear in it. Say what you did yourself."
+  summary: described events without your part in them
+  follow_up: What did you do yourself? Take me through your own steps.
 rambling:
   max_rating: 3
   improvement: "You drift at “{quote}”. Decide on your main point first and leave out whatever does not support it."

@@ -1,7 +1,8 @@
 # Words that could appear in anybody's answer. Any other content word counts as a concrete detail.
 # Entries are matched by stem.
 >-
-  ability, able, absolutely, achieve, achievement, across, act, action, activity, adapt, adaptable, admire,
+  ability, able, collaborate, collaboration, delegate, prioritise, priority, performance, available, assess, relevant, role, previous, regularly, satisfied, lesson, align, evolve,
+  absolutely, achieve, achievement, across, act, action, activity, adapt, adaptable, admire,
   advantage, affect, ago, ahead, aim, amazing, ambitious, amount, appeal, apply, appreciate, approach,
   approachable, appropriate, area, aspect, asset, attention, attitude, attract, awful, aware, bad, balance,
   base, basic, become, begin, believe, benefit, best, better, big, bigger, biggest, bit, brilliant, bring,

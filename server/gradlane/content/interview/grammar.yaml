@@ -4,7 +4,7 @@ subject_pronouns: i, we, he, she, they, it, you, nobody, everyone, everybody, so
 object_pronouns: me, us, him, her, them, it, myself, ourselves, himself, herself, themselves, itself, everyone, everything, something, anything, nothing, anyone, one
 prepositions: >-
   of, in, on, at, to, for, with, from, by, about, into, onto, over, under, between, through, during, against,
-  without, within, across, around, among, towards, toward, per, than, as, like, near, behind, beyond, via
+  without, within, across, around, among, towards, toward, per, than, as, like, near, behind, beyond, via, except
 particles: up, down, out, off, back, away, together, here, along
 coordinators: and, but, or, so, then
 subordinators: >-
@@ -19,6 +19,12 @@ adverbs: >-
   maybe, perhaps, carefully, politely, calmly, privately, genuinely, initially, instead, gently, quietly, ever,
   well, yes, yeah, ok, okay, oh, anyway, however, otherwise, afterwards, rather, obviously
 hesitations: um, umm, uh, uhh, er, erm, ah, hmm, mm
+# By the first word of a filler phrase: the preceding words that give it its ordinary meaning.
+literal_filler_contexts:
+  like: i, we, they, you, would, not, also, really, do, did, look, looks, looked, feel, felt, seem, seems, seemed, words, things, something
+  kind: the, that, this, what, a, any, some, every, one, same
+  sort: the, that, this, what, a, any, some, every, one, same
+  you: if, do, did, as, when, where, until, once, let
 numbers: >-
   two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, fifteen, twenty, thirty, forty, fifty,
   sixty, seventy, eighty, ninety, hundred, thousand, million, billion, percent
@@ -34,11 +40,15 @@ reporting_verbs: >-
   suggest, explain, learn, decide, remember, suspect, agree, admit, discover, hear, assume, worry, promise, check,
   confirm, understand, ensure, sure, wish, turn
 # Nouns that are often followed by a clause without "that", as in "the way I work".
-clause_head_nouns: thing, things, way, time, one, ones, part, something, everything, anything, reason, all, moment, place, person, work, job
+clause_head_nouns: thing, things, way, time, one, ones, part, something, everything, anything, reason, moment, place, person
+# Function words that can still be the last word of a clause.
+clause_endings: you, there, people, this, around, through, over, all, both, someone, did
+# Adverbs that open the next clause more often than they close the last.
+sentence_adverbs: usually, hopefully, maybe, perhaps, honestly, obviously, normally, sometimes, even, only
 # Phrases that belong to the clause after them.
 clause_openings: >-
   after that, afterwards, after this, in the end, since then, from this, from that, these days, now, next time,
-  looking back, as a result, for example, for instance, anyway, eventually, finally, first, at first, otherwise,
+  looking back, as a result, for example, for instance, anyway, eventually, finally, at first, otherwise,
   however, hopefully, honestly, luckily, unfortunately, last year, last month, last term, last summer, last week,
   the next day, next day, one day, by the end, in future, maybe, overall, also, apparently, originally
 

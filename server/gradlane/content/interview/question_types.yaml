@@ -1,6 +1,8 @@
 # Phrases that reveal the type of a question. The first rule with a match decides.
 # `openings` match at the start of a sentence and `phrases` anywhere. Contractions are written out.
 rules:
+  - type: commercial_awareness
+    phrases: news story, business story, in the news, been following, have you read, you have read
   - type: competency
     phrases: >-
       a time, an occasion, one occasion, an instance, an example of when, an example of how you, an example where,
@@ -19,17 +21,18 @@ rules:
       motivates you, motivated you, excites you about, interests you about, interests you most, looking for in,
       know about our company, know about our organisation, know about our firm, know about us, our values,
       this career, successful career, choice of career, career you want, you bring to, right time for you,
-      like to have achieved, do you want to, part of this job, good fit, right person, suitable for, your motivation
+      like to have achieved, do you want to, part of this job, good fit, right person, you would be a good, you would be suited, you would make a good, suited to, do you want from, why are you leaving, got you into, got you interested, why did you pick, why choose, sparked your, want to be, interested in working, want out of,
+      suitable for, your motivation
   - type: situational
     phrases: >-
       what would you do, what do you do if, what will you do, how would you respond, how would you react,
-      how would you handle, how would you cope, how do you respond, what would you say to, what next,
-      your response, your next step, your first step
-    openings: imagine, suppose, say you, picture, you are, you have been, you notice, you discover, you realise, you find, you see
+      how would you handle, how would you cope, how do you respond, what would you say to, how would you deal with a, how would you deal with an, how would you deal with someone, your next step, your first step
+    openings: what if, imagine, suppose, say you, picture, you are, you have been, you notice, you discover, you realise, you find, you see
   - type: strengths
     phrases: >-
       strength, strengths, weakness, weaknesses, best at, good at, bad at, describe you, describe yourself,
-      say about you, friends say, colleagues say, you energy, energises, energise, drains, drain you, do you enjoy,
+      say about you, say you, say you are, say is your, to work on, like to work with, best thing about you, deal with pressure, deal with stress, under pressure, look after yourself, switch off, unwind,
+      friends say, colleagues say, you energy, energises, energise, drains, drain you, do you enjoy,
       did you enjoy, do you like, do you love, do you prefer, do you dislike, would you rather, good day, bad day,
       track of time, spare time, free time, outside work, hobbies, for development, development area, put off,
       to do list, you find easy, you find difficult, you find hard, you find most, comes naturally, naturally,
@@ -56,6 +59,12 @@ rules:
 
 # "Tell me about a project you led" asks for an experience: one of these openings, then "you" and a past tense.
 experience_openings: tell, describe, talk, walk, take, share, give, outline, think, what is the, what was, can you, could you
+question_openings: what, how, why, which, who, when, where, explain, pick, name, choose, do you, are you
+# After a statement, these make the statement a scenario.
+action_requests: would you, do you, will you, your plan, your approach, your response, what now, what next, your move, you do
+business_words: >-
+  business, company, market, revenue, profit, profitable, cost, costs, price, prices, investment, economic, supermarket,
+  supermarkets, banks, hospitals, schools, charities, universities, consumers, shops, our, challenge, demand, funding
 # Words in a "how would you" question that make it a workplace scenario instead of a test of knowledge.
 scenario_words: colleague, colleagues, teammate, manager, boss, supervisor, client, customer, team, someone, deadline, deadlines, if, angry, upset, who, coworker, stakeholder
 # Words that frame a question and say nothing of its subject.

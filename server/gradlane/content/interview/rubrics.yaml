@@ -5,8 +5,9 @@
 # signal that has any. `prompt` is added to the rewritten example, at `position`, when the criterion is not met.
 competency:
   label: Your experience
+  opening: "This happened when [where you were, and how it fits the question]."
   rating_thresholds: [0.3, 0.6, 0.8]
-  min_topic_fit: 0.9
+  min_topic_fit: 1.3
   outline: >-
     When I was [where you were and what your role was], [what happened that fits the question]. I [the first
     thing you did yourself], because [your reason]. I then [your next step]. As a result, [what changed].
@@ -26,7 +27,7 @@ competency:
       strength: "You said what you did yourself: “{quote}”."
       improvement: "After “{quote}”, take the interviewer through two or three steps that you took yourself."
       prompt: "My own part was to [two or three steps you took yourself]."
-      position: before_result
+      position: after_actions
       follow_up: What did you do yourself? Take me through your own steps.
     - dimension: outcome
       weight: 0.22
@@ -40,9 +41,9 @@ competency:
       weight: 0.18
       signals: {reason: 2, insight: 3}
       strength: "You let the interviewer hear your thinking: “{quote}”."
-      improvement: "You say “{quote}”, but not why. Give the reason you chose that over the alternatives."
+      improvement: "You say “{quote}”. Add why you chose that over the alternatives."
       prompt: "I took that approach because [your reason, and the option you ruled out]."
-      position: before_result
+      position: after_actions
       follow_up: Why did you choose that approach? What else did you consider?
     - dimension: reflection
       weight: 0.16
@@ -54,6 +55,7 @@ competency:
 
 motivational:
   label: Motivation
+  opening: "What draws me to this work is [the part of it that interests you most]."
   rating_thresholds: [0.25, 0.58, 0.8]
   min_topic_fit: 1.2
   topic: motivation
@@ -102,6 +104,7 @@ motivational:
 
 strengths:
   label: Strengths
+  opening: "For me, it is [your honest answer, in a few words]."
   rating_thresholds: [0.2, 0.55, 0.8]
   min_topic_fit: 0.6
   topic: self_description
@@ -115,7 +118,7 @@ strengths:
       strength: "You showed it in action: “{quote}”."
       improvement: "You say “{quote}”. Prove it with one recent occasion and what you did."
       prompt: "For example, when [a recent occasion], I [what you did]."
-      position: before_result
+      position: after_actions
       follow_up: Can you give me a recent example of that? What did you do?
     - dimension: specifics
       weight: 0.33
@@ -142,8 +145,9 @@ strengths:
 
 situational:
   label: Judgement
+  opening: "My priority would be [what matters most in this situation]."
   rating_thresholds: [0.22, 0.58, 0.78]
-  min_topic_fit: 0.3
+  min_topic_fit: 0.7
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
@@ -155,23 +159,23 @@ situational:
       strength: "You committed to clear steps: “{quote}”."
       improvement: "“{quote}” is only a start. Set out what you would do first, next and last."
       prompt: "I would then [your next step, and who you would tell]."
-      position: end
+      position: after_actions
       follow_up: What would you do next, and who would you tell?
     - dimension: reasoning
       weight: 0.27
       signals: {reason: 3}
       strength: "You gave the reason behind your choice: “{quote}”."
-      improvement: "You say “{quote}”, but not why. Name what is at risk, and for whom."
-      prompt: "That comes first because [what is at risk, and for whom]."
-      position: after_opening
+      improvement: "You say “{quote}”. Add your reason: what is at risk, and for whom?"
+      prompt: "That matters because [what is at risk, and for whom]."
+      position: after_first_action
       follow_up: Why would you handle it that way? What is at risk?
     - dimension: specifics
       weight: 0.28
       signals: {concrete_detail: 22}
       strength: "Your plan is practical: “{quote}”."
       improvement: "Make “{quote}” concrete: what exactly would you check, and what would you say?"
-      prompt: "In particular, I would check [the facts you would need]."
-      position: after_opening
+      prompt: "I would also check [the facts you would need]."
+      position: after_first_action
     - dimension: outcome
       weight: 0.15
       signals: {contingency: 1}
@@ -190,6 +194,7 @@ situational:
 
 commercial_awareness:
   label: Commercial awareness
+  opening: "I would pick [one named company, event or trend]."
   rating_thresholds: [0.14, 0.45, 0.75]
   min_topic_fit: 1.2
   topic: business
@@ -233,6 +238,7 @@ commercial_awareness:
 
 technical:
   label: Role knowledge
+  opening: "In short, [the answer in one plain sentence]."
   rating_thresholds: [0.17, 0.45, 0.68]
   min_topic_fit: 0.5
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.

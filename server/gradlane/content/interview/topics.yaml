@@ -1,158 +1,313 @@
-# What a question is about (`triggers`) and what an answer on that subject tends to say (`cues`).
-# Both are matched by stem. A cue counts for less the more topics list it. The first topic that a
-# competency question triggers gives its label. `is_open`: almost any story can fit the topic.
-# `needs_people`: a story with nobody else in it cannot fit.
+# What a question is about (`triggers`), and what an answer on that subject tends to say: `cues` are distinctive
+# and `hints` only suggestive. All are matched by stem. Of the topics that a question triggers, the first is its main one.
+# `is_open`: almost any story can fit the topic. `needs_people`: a story with nobody else in it cannot fit.
 integrity:
   label: Integrity
-  triggers: integrity, ethical, ethic, unethical, right thing, what was right, dishonest, honesty, moral, principle, confidential, in confidence, speak up, stand up, raise a concern, challenge behaviour, break a rule, rule, gift, expenses, courage, fairness, unfair, sensitive
-  cues: honest, dishonest, honestly, wrong, unfair, fair, refuse, decline, report, rule, policy, false, lie, cheat, copy, plagiarism, steal, stolen, truth, admit, own up, uncomfortable, comfortable, confidential, private, privately, concern, raise, speak up, backdate, fake, mislead, legal, illegal, safe, unsafe, risk, escalate, disclose, compliance, permission, consent, bribe, independence, challenge, in charge, overcharge, cover up, object, should not, complaint, discriminate, bully, manager, supervisor, insist, conscience
+  triggers: >-
+    integrity, ethical, ethic, unethical, right thing, what was right, what is right, dishonest, honest,
+    honesty, moral, principles, confidential, in confidence, speak up, stand up, raise a concern, challenge
+    someone, challenge behaviour, break a rule, bend the rules, rules, gift, expenses, unfair, unfairly,
+    sensitive, discretion, your values, cut corners, inappropriate
+  cues: >-
+    honest, honesty, dishonest, unfair, unfairly, refuse, decline, rule, false, falsify, lie, lied, cheat,
+    plagiarism, plagiarise, steal, stolen, theft, truth, admit, own up, uncomfortable, not comfortable,
+    confidential, confidentiality, in confidence, speak up, backdate, fake, mislead, illegal, unsafe,
+    disclose, bribe, independence, overcharge, cover up, discriminate, bully, conscience, ethical, unethical,
+    integrity, right thing, not right, was wrong, not to tell, pass it on, safeguarding, racist, sexist,
+    offensive, nobody would have, could have hidden, could have kept, was mine, my fault, reported,
+    whistleblow, anonymous, against policy, conflict of interest, data protection, locked, turn it down, hand
+    it in, pocket, inflate, exaggerate, made up, skip, sign off, concern, not allowed, inappropriate
+  hints: >-
+    wrong, fair, policy, copy, private, privately, raise, safe, risk, escalate, compliance, permission,
+    consent, challenge, in charge, should not, manager, supervisor, insist, trust, personal, record, told,
+    tell, could not, would not, pressure, awkward, accept, procedure, went back, again
 conflict:
   label: Handling conflict
   needs_people: true
-  triggers: conflict, disagree, disagreement, argument, dispute, difficult person, difficult colleague, someone difficult, difficult conversation, find difficult, difficult team member, tension, tense, confrontation, clash, get on with, get along, fall out, eye to eye, credit, difference of opinion, mediate
-  cues: disagree, disagreement, argue, argument, conflict, tension, clash, compromise, agree, side, view, opinion, listen, privately, private, upset, angry, annoy, frustrate, calm, apologise, rude, shout, fall out, row, mediate, separately, common ground, accuse, blame, refuse, insist, worry, concern, conversation, talk, speak, behaviour, defensive, vote, wanted, awkward, resent, interrupt, coffee, aside, complain, hurt
+  triggers: >-
+    conflict, disagree, disagreement, argument, dispute, difficult person, difficult people, difficult
+    colleague, someone difficult, difficult conversation, find difficult, difficult team member, difficult to
+    work with, hard to work with, tension, tense, confrontation, clash, get on with, get along, fall out, eye
+    to eye, take the credit, difference of opinion, mediate, different opinion, awkward conversation, tough
+    conversation, difficult personality
+  cues: >-
+    disagree, disagreement, argue, argument, conflict, tension, tense, clash, compromise, privately, in
+    private, upset, angry, annoy, frustrate, calm, rude, shout, fall out, row, mediate, separately, common
+    ground, accuse, blame, refuse, insist, defensive, awkward, resent, interrupt, take aside, one to one,
+    point of view, both sides, each side, heated, stubborn, dominate, dismissive, snap, not speaking, stopped
+    speaking, clear the air, confront, fight, squared up, his side, her side, their side, wanted to, talk
+    over, ignore, lazy, friction, at odds, deadlock, object, criticise
+  hints: >-
+    agree, side, view, opinion, listen, apologise, worry, concern, conversation, talk, speak, behaviour, vote,
+    wanted, coffee, complain, hurt, thought, both, asked why, asked what, felt, late, explain, difficult
 customers:
   label: Customer focus
   needs_people: true
   triggers: customer, client, complaint, service, member of the public, guest, service user
-  cues: customer, client, guest, complain, complaint, refund, order, apologise, shop, store, till, table, serve, service, replacement, exchange, booking, patient, resident, passenger, caller, tenant, visitor, lady, man, woman, gentleman, review, tip, angry, upset, voucher, reception, parent, branch, couple, shopper, relative, family, delivery
+  cues: >-
+    customer, client, guest, complain, complaint, refund, replacement, patient, resident, passenger, caller,
+    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, voucher, receipt,
+    came in, head office, her order, his order, their order
+  hints: >-
+    order, apologise, shop, store, till, table, serve, service, exchange, booking, man, woman, review, tip,
+    angry, upset, reception, parent, branch, relative, family, delivery, cafe, restaurant, hotel, bar, phone,
+    thank, manager, member, user
 feedback:
   label: Using feedback
   needs_people: true
-  triggers: feedback, criticism, criticise, critical, critique, appraisal, rejects
-  cues: feedback, criticism, criticise, comment, told me, tell me, said my, said i, said that, review, reviewer, mark, tutor, supervisor, mentor, manager, pointed out, advice, defensive, sting, hurt, painful, draft, observe, suggest, example, improve, rewrite, redo, crit, user
+  triggers: feedback, criticism, criticise, criticised, critique, appraisal
+  cues: >-
+    feedback, criticism, criticise, comment, told me, tell me, said my, said i, said that, say my, say i,
+    reviewer, pointed out, point out, defensive, sting, stung, hurt, painful, crit, appraisal, my review,
+    wrote that, hard to hear, was right, marker, told her, told him
+  hints: >-
+    review, mark, tutor, supervisor, mentor, manager, lecturer, advice, draft, observe, suggest, example,
+    improve, rewrite, redo, user, said, too, honest
 mistakes:
   label: Learning from mistakes
-  triggers: mistake, error, fail, failure, went wrong, go wrong, got wrong, get wrong, went badly, regret, let someone down, messed up, miss a target, wrong
-  cues: mistake, error, wrong, fail, failure, forget, miss, fault, apologise, admit, own up, correct, fix, accidentally, overlook, should have, assume, lose, reject, resit, underestimate, typo, realise, notice, did not, sorry, incorrect, late, redo, mix up, spot, flop, nobody, only, check
+  triggers: >-
+    mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong, something
+    wrong, went badly, regret, let someone down, let down, mess up, miss a target, miss a deadline, were
+    wrong, fell short, not succeed, unsuccessful, not achieve
+  cues: >-
+    mistake, error, wrong, fail, failure, forget, forgotten, miss, my fault, apologise, apology, admit, own
+    up, accidentally, by accident, overlook, should have, assume, reject, resit, underestimate, overestimate,
+    typo, sorry, incorrect, mix up, flop, was mine, my call, felt sick, embarrass, came last, too late,
+    misread, misjudge, had not, not check, messed up, badly, disaster, mortified, short of, blame
+  hints: >-
+    correct, fix, lose, realise, notice, did not, late, redo, spot, nobody, only, check, again, never, told,
+    instead, could not, too
 leadership:
   label: Leadership
   needs_people: true
-  triggers: lead, leader, leadership, delegate, in charge, take charge, motivate someone, motivate people, motivate a team, motivate others, inspire, manage a team, manage people, underperform, motivate
-  cues: lead, leader, captain, president, chair, delegate, assign, allocate, split, divide, team, group, volunteer, committee, member, motivate, encourage, morale, role, meeting, rota, supervise, in charge, brief, check in, everyone, each person, recruit, crew, squad, organise, coordinate, staff, praise
-teamwork:
-  label: Teamwork
-  needs_people: true
-  triggers: team, teamwork, teammate, collaborate, collaboration, group, with others, other people, other professionals, together, colleague, their share, their weight
-  cues: team, teammate, group, we, us, together, colleague, member, share, split, divide, meeting, everyone, each other, partner, role, committee, crew, cover, help, support, staff, pair, handover, them, workload
+  triggers: >-
+    lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team, manage
+    people, manage others, underperform, supervise
+  cues: >-
+    lead a, lead the, lead our, lead my, was leading, i lead, leader, leadership, captain, president, chair,
+    delegate, assign, allocate, split the, divide, motivate, encourage, morale, rota, supervise, in charge,
+    each person, my team, my volunteers, take charge, take over, coordinate, gave each, asked each, rang each,
+    team of, who would, roles, volunteers, head of, directed, coach, stepped up, step in
+  hints: >-
+    team, group, volunteer, committee, member, meeting, brief, check in, everyone, recruit, crew, squad,
+    organise, staff, praise, each, them, people, set up, manager, players
 influence:
   label: Influencing
   needs_people: true
-  triggers: persuade, convince, influence, negotiate, negotiation, change their mind, mind, win over, win support, buy in, sell, pitch, say no, push back, no for an answer, stakeholder
-  cues: persuade, convince, agree, negotiate, propose, proposal, pitch, offer, case, evidence, show, sceptical, reluctant, keen, object, objection, refuse, turn down, trial, pilot, deal, price, discount, compromise, approve, accept, concern, worry, benefit, in return, suggest, present, vote, sponsor, budget, wanted, explain, resist
+  triggers: >-
+    persuade, convince, influence, negotiate, negotiation, change their mind, change someones mind, win over,
+    win support, buy in, sell, pitch, say no, push back, no for an answer, bring round, talk someone
+  cues: >-
+    persuade, convince, agree, negotiate, propose, proposal, pitch, sceptical, reluctant, not keen, objection,
+    refuse, turn down, turned me down, trial, pilot, discount, compromise, approve, in return, resist, came
+    round, won over, talked into, business case, said no, said yes, showed her, showed him, showed them,
+    against it, oppose, doubt, counter, give it a go, signed up, changed her mind, changed his mind
+  hints: >-
+    offer, case, evidence, show, deal, price, accept, concern, worry, benefit, suggest, present, vote,
+    sponsor, budget, wanted, explain, manager, owner, committee, boss, mention, buy, sell, book, cost,
+    decision
 communication:
   label: Communication
   needs_people: true
-  triggers: explain, communicate, communication, presentation, present, audience, bad news, misunderstanding, non expert, non specialist, non technical, public speaking, speak in front, message, plain words, listen
-  cues: explain, present, presentation, audience, slide, talk, speak, jargon, plain, simple, simplify, analogy, diagram, draw, picture, chart, example, understand, question, listen, word, language, summary, summarise, describe, show, tell, rehearse, confuse, message, translate, compare, leaflet, write, follow, nervous, story, news
+  triggers: >-
+    explain, communicate, communication, presentation, present, audience, bad news, difficult news, difficult
+    message, misunderstanding, non expert, non specialist, non technical, public speaking, speak in front,
+    plain words, listen, speech, get across
+  cues: >-
+    explain, explanation, presentation, presented, audience, slide, jargon, plain, simplify, analogy, diagram,
+    drew, understand, rehearse, confuse, translate, leaflet, had to tell, break the news, the news, a talk,
+    speech, simple terms, in person, face to face, misunderstand, summarise, in her own words, in his own
+    words, like a, metaphor, baffled, technical terms, told her, told him, told them
+  hints: >-
+    talk, speak, simple, picture, chart, example, question, listen, word, language, summary, describe, show,
+    tell, message, compare, write, follow, nervous, story, ring, phone, sorry, ask, clear
 support:
   label: Supporting others
   needs_people: true
-  triggers: distress, upset, vulnerable, compassion, empathy, support someone, help someone, care for, mentor, coach, teach someone, trust, rapport, relationship, include, inclusion, inclusive, diversity, diverse, background, culture, struggle, bully, withdrawn, advocate, dignity, relative
-  cues: listen, sit, cry, upset, worry, scare, frighten, anxious, reassure, comfort, calm, trust, help, support, patient, pupil, child, student, boy, girl, lady, man, woman, family, ask, talk, chat, show, teach, confidence, practise, include, invite, welcome, language, culture, alone, quiet, feel, session, mentor, tutor, privately, permission, she, he, them
+  triggers: >-
+    distress, upset, vulnerable, compassion, empathy, kindness, support, help someone, help a, help another,
+    care for, mentor, coach, teach someone, teach a, train someone, train somebody, trust, rapport,
+    relationship, included, inclusion, inclusive, diversity, diverse, background, culture, different from you,
+    struggling, bully, withdrawn, advocate, dignity, relative
+  cues: >-
+    listen, sat with, sat down, sit with, cry, tears, upset, worry, scare, frighten, anxious, nervous,
+    reassure, comfort, trust, helped her, helped him, helped them, help her, help him, support, confidence,
+    included, invite, welcome, culture, alone, lonely, mentor, tutor, privately, struggle, showed her, showed
+    him, show her, show him, taught, teach, new starter, opened up, asked her, asked him, ask her, ask him,
+    behind, overwhelmed, isolated, took her, took him, with her, with him, offered to
+  hints: >-
+    sit, calm, help, patient, pupil, child, student, boy, girl, lady, man, woman, family, talk, chat,
+    practise, language, quiet, feel, session, permission, she, he, friend, together, tea, coffee
+teamwork:
+  label: Teamwork
+  needs_people: true
+  triggers: >-
+    team, teamwork, teammate, collaborate, collaboration, group, with others, other people, other
+    professionals, together, colleague, their share, their weight
+  cues: >-
+    team, teammate, group, together, colleague, each other, partner, committee, crew, of us, we agree, we
+    split, we divide, we meet, we work, we decide, the others, coursemate, classmate
+  hints: >-
+    we, us, our, member, share, split, divide, meeting, everyone, role, cover, help, support, staff, pair,
+    handover, them, workload, with
 planning:
   label: Planning
-  triggers: deadline, prioritise, priority, priorities, plan, organise, juggle, balance, time management, manage your time, several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget, resources, schedule, on time
-  cues: deadline, due, priority, prioritise, plan, planner, schedule, list, timetable, calendar, diary, urgent, first, order, on time, late, early, extension, budget, cost, book, spreadsheet, task, swap, shift, exam, essay, organise, rank, wait, track, milestone, delay, date, drop, finish, hours, ahead, juggle
+  triggers: >-
+    deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
+    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
+    resources, schedule, on time, timescale, short of time, lot on
+  cues: >-
+    deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
+    in time, extension, budget, same week, same day, same fortnight, milestone, juggle, to do list, a list,
+    days before, night before, day before, hours before, hours to, days to, weeks to, organise, rank, could
+    wait, gantt, clash, ahead of, cheapest, timeline, at once, same time, first because, most important, overnight, by friday, by monday,
+    booked
+  hints: >-
+    list, first, went to, other, both, next, order, late, early, cost, spreadsheet, task, swap, shift, exam, essay, wait, track, delay,
+    date, drop, finish, hours, minutes, week, money, submit, then, while
 detail:
   label: Attention to detail
-  triggers: detail, accuracy, accurate, spot, error, check, thorough, quality, notice, safety, risk, hazard
-  cues: check, notice, spot, error, mistake, wrong, match, mismatch, figure, number, record, compare, proofread, correct, discrepancy, reconcile, duplicate, missing, label, checklist, trace, verify, typo, total, accurate, line, safe, risk, hazard, report, inspect, stop, dose, formula, find
+  triggers: >-
+    detail, accuracy, accurate, spot, error, thorough, quality, notice, safety, hazard, high standards
+  cues: >-
+    check, double check, notice, spot, error, mistake, mismatch, not match, proofread, discrepancy, reconcile,
+    duplicate, checklist, verify, typo, accurate, hazard, inspect, line by line, cross check, incorrect,
+    unsafe, add up, wrong, recount, inconsistent, trip, decimal
+  hints: >-
+    match, figure, number, record, compare, correct, missing, label, trace, total, line, safe, risk, report,
+    stop, dose, formula, find, saw, odd, every, each
+improvement:
+  label: Improving things
+  triggers: >-
+    improve, improvement, efficient, efficiency, inefficiency, process, automate, streamline, waste, quicker,
+    better way
+  cues: >-
+    process, system, automate, quicker, quickly, faster, slow, manual, by hand, template, save, waste, reduce,
+    script, checklist, queue, improve, efficient, easier, instead of, macro, reorganise, redesign, bottleneck,
+    used to take, fell from, halved, label, simplify
+  hints: >-
+    spreadsheet, cut, step, trial, minute, hour, notice, change, new, every, each, suggest, move, form, sort,
+    took, time, now
+analysis:
+  label: Analysis
+  triggers: data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers
+  cues: >-
+    data, analyse, analysis, survey, spreadsheet, chart, figures, pattern, compare, sample, model, records,
+    trend, evidence, source, regression, excel, research, responses, dissertation, calculate, tally,
+    dashboard, found that, statistic, dataset, logs, graph, literature
+  hints: >-
+    interview, result, read, percent, count, clean, study, paper, theme, find, number, report, show, test,
+    check, look
+learning:
+  label: Learning
+  triggers: >-
+    learn something, learn a, learn quickly, to learn, taught yourself, teach yourself, new skill, pick up, up
+    to speed, new technology, ask for help, get to grips
+  cues: >-
+    tutorial, course, practise, video, documentation, shadow, taught myself, teach myself, never used, never
+    done, beginner, revise, flashcard, to learn, from scratch, stuck, textbook, manual, no experience,
+    youtube, picked up, the basics, lessons, asked for help, ruled out, get to grips
+  hints: >-
+    learn, read, notes, ask, question, study, understand, help, never, new, online, watch, explain, research,
+    first, small, week, evening
+creativity:
+  label: Creativity
+  triggers: >-
+    creative, creativity, idea, innovative, innovation, original, outside the box, new approach, new way
+  cues: >-
+    idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into, came up
+    with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
+  hints: video, thought, different, new, made, built, competition, story, fun, bored, try, film, wrote
 adaptability:
   label: Adaptability
   is_open: true
-  triggers: adapt, flexible, change, unexpected, last minute, short notice, on your feet, unfamiliar, unclear, ambiguity, ambiguous, uncertainty, comfort zone
-  cues: change, adapt, switch, instead, new, cancel, suddenly, move, adjust, different, replan, rearrange, unexpected, swap, alternative, clarify
-improvement:
-  label: Improving things
-  triggers: improve, improvement, efficient, efficiency, inefficiency, process, automate, streamline, waste, quicker
-  cues: process, system, automate, quicker, faster, slow, manual, by hand, template, spreadsheet, save, waste, reduce, cut, script, checklist, label, step, trial, queue, minute, hour, improve
-analysis:
-  label: Analysis
-  triggers: data, analyse, analysis, analytical, research, evidence, information, numbers
-  cues: data, analyse, survey, spreadsheet, chart, figure, pattern, compare, sample, model, record, trend, evidence, source, interview, result, regression, excel, research, response, dissertation, read, calculate, percent, count, tally, dashboard, clean, found that, study, paper, theme
-learning:
-  label: Learning
-  triggers: learn, taught yourself, new skill, pick up, up to speed, new technology, ask for help, get to grips, understand
-  cues: learn, tutorial, course, practise, read, video, documentation, notes, shadow, ask, question, study, teach, lesson, never used, beginner, revise, flashcard, research, understand, stuck, help, never, new, manual, online, watch, rule out, explain
+  triggers: >-
+    adapt, flexible, change, unexpected, last minute, short notice, on your feet, unfamiliar, unclear,
+    ambiguity, ambiguous, uncertainty, comfort zone, go to plan, go as planned, go according to plan, plans
+    changed
+  cues: >-
+    adapt, switch, instead, cancel, suddenly, adjust, replan, rearrange, unexpected, swap, alternative,
+    clarify, change, pulled out, dropped out, last minute
+  hints: new, move, different
 resilience:
   label: Resilience
   is_open: true
-  triggers: pressure, setback, resilience, resilient, give up, persevere, persistent, obstacle, overcome, stress, stressful, rejection, keep going, determination, bounce back
-  cues: pressure, stress, setback, reject, fail, injury, calm, breathe, again, persist, keep going, panic, overwhelm, recover, cope, break, exercise, sleep
-creativity:
-  label: Creativity
-  triggers: creative, creativity, idea, innovative, innovation, original
-  cues: idea, design, invent, create, suggest, poster, game, theme, prototype, video, sketch, turn it into, came up with, thought, instead, different, new, made, competition, story, clue, fun, twist, unusual, bored
+  triggers: >-
+    pressure, setback, resilience, resilient, give up, persevere, persistent, obstacle, overcome, stress,
+    stressful, rejection, keep going, determination, bounce back, emergency, crisis
+  cues: >-
+    pressure, stress, setback, reject, fail, injury, calm, breathe, persist, keep going, panic, overwhelm,
+    recover, cope
+  hints: again, break, exercise, sleep, list
 decisions:
   label: Decision making
   is_open: true
-  triggers: decision, decide, judgement, choice, weigh
-  cues: decide, decision, choose, option, weigh, risk, either, pick, alternative
+  triggers: decision, decide, judgement, choice, weigh, risk
+  cues: decide, decision, choose, option, weigh, risk, alternative
+  hints: either, pick
 problem_solving:
   label: Problem solving
   is_open: true
-  triggers: problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, fault
-  cues: problem, cause, trace, test, fix, solve, solution, debug, crash, bug, fault, investigate, reproduce, diagnose
+  triggers: >-
+    problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, fault, not work, went wrong
+  cues: >-
+    problem, cause, trace, fix, solve, solution, debug, crash, bug, fault, investigate, reproduce, diagnose
+  hints: test, try, check
 initiative:
   label: Initiative
   is_open: true
-  triggers: initiative, without being asked, beyond, extra mile, out of your way, ownership, responsibility, proactive
-  cues: volunteer, offer, nobody, notice, set up, start, own time, suggest, propose
+  triggers: >-
+    initiative, without being asked, beyond, extra mile, out of your way, ownership, responsibility, proactive
+  cues: volunteered, offered, nobody, set up, own time, without being asked, propose
+  hints: notice, start, suggest
 achievement:
   label: Achievement
   is_open: true
   triggers: achievement, proud, proudest, goal, target, accomplishment, commitment
-  cues: goal, target, train, training, marathon, race, win, award, prize, practise, achieve, personal best, proud, grade, save, fitness, run
-
-# The subjects of the question types that are not about one experience.
+  cues: goal, target, marathon, race, award, prize, achieve, personal best, proud, fitness
+  hints: train, win, practise, grade, save, run
 motivation:
   label: Motivation
   triggers: career, apply, join, attract
-  cues: apply, career, want to, would like, hope, appeal, attract, interest, admire, impress, your, scheme, programme, rotation, graduate, trainee, training, qualification, chartership, join, firm, company, role, job, opportunity, reputation, values, open day, careers fair, culture, contribute, chose, passion, motivate, salary, pay, profession, enjoy, love, like
+  cues: >-
+    apply, career, want to, would like, hope to, appeal, attract, interest, admire, impress, your, scheme,
+    programme, rotation, graduate, trainee, qualify, qualification, chartership, reputation, open day, careers
+    fair, passion, motivate, salary, profession, enjoy, love, i want, suit, inspire, rewarding, fascinate,
+    secondment, right for me
+  hints: >-
+    training, join, firm, company, role, job, opportunity, values, culture, contribute, chose, pay, like,
+    learn, work, you, why, degree, help, always
 weakness:
   label: Self-awareness
-  triggers: weakness, weak, area for development, development area, drain, put off, find difficult, find hard, struggle with, least, to do list, like to improve, need to improve, frustrate, dislike
-  cues: weakness, hard, difficult, struggle, tend to, used to, too, nervous, bad at, not good, avoid, put off, improve, better, practise, working on, trying, now, drain, boring, dull, tire, repetitive, impatient, perfectionist, frustrate, habit, learn, myself, slow, hate, feedback
+  triggers: >-
+    weakness, weak, area for development, development area, drain, put off, find hard, struggle with, enjoy
+    least, to do list, like to improve, need to improve, to work on, frustrate, dislike, bad at, not good at
+  cues: >-
+    weakness, hard, difficult, struggle, tend to, used to, too, nervous, bad at, not good, avoid, put off,
+    improve, working on, trying, drain, boring, dull, tiring, repetitive, impatient, perfectionist, frustrate,
+    habit, hate, procrastinate, dread, shy, not enjoy, not like, annoy, confidence, can be, overthink, not
+    great, not naturally
+  hints: >-
+    better, practise, now, learn, myself, slow, feedback, still, sometimes, so i, started, worry, leave,
+    forget
 self_description:
   label: Strengths
+  is_open: true
   triggers: strength, best at, good at, energy, enjoy, describe you
-  cues: strength, good at, best, enjoy, love, like, prefer, energy, energise, happy, happiest, proud, satisfy, satisfaction, naturally, i am, friends, describe, say, feel, buzz, kick, calm, patient, organise, reliable, curious, listener, the one who, myself, favourite, thrive, suit, skill, usually, always, fun, i find, i keep, i get, i try, honest
+  cues: >-
+    strength, good at, enjoy, love, prefer, energy, energise, happiest, proud, satisfy, satisfaction,
+    naturally, i am, would say, buzz, kick, the one who, favourite, thrive, i like, i find, i keep, i try
+  hints: >-
+    best, like, happy, friends, describe, say, feel, calm, patient, organise, reliable, curious, listener,
+    myself, suit, skill, usually, always, fun, honest, i, me
 business:
   label: Commercial awareness
   triggers: market, industry, sector, competitor, business, economy, revenue, profit, brand
-  cues: market, industry, sector, competitor, rival, business, company, firm, customer, client, consumer, price, cost, revenue, profit, margin, fee, sale, demand, supply, invest, investor, debt, rate, tax, wage, regulation, regulator, government, policy, funding, budget, growth, inflation, brand, product, staff, employer, shortage, cheap, expensive, spend, buy, sell, money, cash, online, ai, risk, carbon, population, public, economy, shop, pay
-
-# Fields of knowledge, which expose an answer to a technical question from another field.
-software:
-  label: Technology
-  triggers: software, code, database, api, algorithm, server, thread, bug, programming, web, network, security, encryption, cloud, sql, git, deployment, unit test, recursion, laptop, password, phishing
-  cues: code, database, server, request, memory, function, test, api, query, table, row, index, key, array, hash, thread, process, log, deploy, user, network, cache, file, program, app, browser, password, attacker, encrypt, commit, branch, class, object, data, system, version, release
-statistics:
-  label: Data
-  triggers: data, statistic, regression, correlation, p value, model, sample, overfitting, median, survey, forecast, dashboard, hypothesis
-  cues: data, sample, mean, median, average, variable, model, outlier, bias, test, significant, random, chance, predict, training, row, column, value, distribution, effect, missing, duplicate, chart, error, pattern, cause, experiment, control, group
-finance:
-  label: Finance
-  triggers: cash, profit, valuation, value a company, balance sheet, depreciation, audit, accrual, tax, bond, equity, debt, revenue, financial, materiality, ebitda, capital, insurance, pension, yield
-  cues: cash, profit, cost, asset, liability, revenue, debt, equity, discount, capital, value, invoice, balance, account, tax, share, interest, price, growth, expense, statement, pay, investor, rate, sale, income, earnings, risk
-clinical:
-  label: Clinical knowledge
-  triggers: patient, infection, sepsis, clinical, medicine, medication, dose, drug, prescription, wound, symptom, consent, ward, diagnosis, blood
-  cues: patient, dose, drug, infection, blood, pressure, temperature, breathing, doctor, nurse, chart, observation, symptom, escalate, hand, glove, hygiene, allergy, pain, ward, assess, consent, airway, treatment, medicine, pharmacy, tablet, record, history, family
-engineering:
-  label: Engineering
-  triggers: concrete, steel, beam, bridge, load, strain, fatigue, circuit, voltage, foundation, material, bending, structure, heat, pump, reactor, wing, site, subcontractor, contractor, drawing, harness
-  cues: load, force, stress, steel, concrete, beam, crack, tension, compression, material, temperature, heat, current, voltage, design, soil, ground, strength, flow, pressure, weight, site, drawing, safety, stop, engineer, foreman, inspect, measure, energy
-law:
-  label: Legal knowledge
-  triggers: contract, law, legal, court, negligence, tort, warranty, liability, privilege, defamation
-  cues: contract, party, court, law, legal, liability, claim, breach, damages, duty, offer, acceptance, promise, buyer, seller, clause, client, evidence, judge, right, loss, agreement
-teaching:
-  label: Teaching
-  triggers: pupil, lesson, class, classroom, child, parent, school, assessment, marking, safeguarding
-  cues: pupil, child, class, lesson, teach, teacher, parent, school, question, answer, mark, whiteboard, behaviour, safeguarding, learn, student, task, misconception, department, quiz, detention
-marketing:
-  label: Marketing
-  triggers: campaign, marketing, advert, social media, seo, post, audience, press, headline
-  cues: campaign, audience, click, conversion, open rate, channel, brand, advert, post, content, sale, engagement, reach, search, email, customer, comment, message, budget, traffic, test, target
+  cues: >-
+    market, industry, sector, competitor, rival, businesses, companies, customer, consumer, price, cost,
+    revenue, profit, margin, fee, sales, demand, supply, invest, investor, debt, interest rate, tax, wage,
+    regulation, regulator, government, funding, growth, inflation, brand, employer, shortage, cheap, cheaper,
+    expensive, ai, carbon, population, economy, nhs, retailer, subscription, advertising, council
+  hints: >-
+    firm, client, rate, policy, budget, product, staff, spend, buy, sell, money, cash, online, risk, public,
+    shop, pay, people, technology, patients, schools, more, less
