@@ -30,6 +30,7 @@ class QuestionTypeRules(ContentModel):
     experience_openings: WordSet
     action_requests: WordSet
     business_words: WordSet
+    personal_phrases: WordSet
     scenario_words: WordSet
     frame_words: WordSet
 
@@ -92,13 +93,13 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
         return QuestionType.MOTIVATIONAL
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
-    if _contains(text, rules.business_words) and not _contains(
-        text, ["would you", "do you value", "explain"]
+    if _contains(text, rules.business_words) and not (
+        has_field or _contains(text, ["would you", "do you value", "explain"])
     ):
         return QuestionType.COMMERCIAL_AWARENESS
     if _starts_with(text, ["tell me about a", "tell us about a", "describe a", "describe an"]):
         return QuestionType.COMPETENCY
-    is_personal = _contains(text, ["your", "yourself", "about you", "are you", "you are"]) or (
+    is_personal = _contains(text, rules.personal_phrases) or (
         _contains(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
     )
     return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL

@@ -15,6 +15,7 @@ from gradlane.analysis.interview.words import Span, Word, is_content_word
 LONG_SENTENCE_WORD_COUNT = 13
 MIN_SENTENCE_WORD_COUNT = 3
 MAX_OPENING_WORD_COUNT = 4
+MAX_FRONTED_PHRASE_WORD_COUNT = 8
 # As in "told the other resident I was coming".
 MAX_LISTENER_WORD_COUNT = 3
 LISTENER_VERB_STEMS = frozenset({"tell", "remind", "assur", "warn", "promis", "teach"})
@@ -51,6 +52,11 @@ def infer_breaks(answer: ParsedAnswer, passage: Span) -> Iterator[ClauseBreak]:
                 yield ClauseBreak(start, is_sentence_start=False)
         has_main_clause = has_main_clause or is_main
         min_index = predicate.verb_index + 1
+    for index in range(passage.start + MIN_SENTENCE_WORD_COUNT, passage.end):
+        previous_word = words[index - 1]
+        follows_noun = is_content_word(previous_word.text) and not is_reporting_verb(previous_word)
+        if words[index].text in {"but", "which", "although", "whereas"} and follows_noun:
+            yield ClauseBreak(index, is_sentence_start=False)
 
 
 def can_end_clause(word: Word) -> bool:
@@ -100,6 +106,12 @@ def _find_clause_start(
     start = predicate.start
     for index in range(max(min_index, start - MAX_OPENING_WORD_COUNT), start):
         if " ".join(word.text for word in words[index:start]) in grammar.clause_openings:
+            start = index
+            break
+    # "And at my job I helped" starts at "and".
+    for index in range(start - 3, max(min_index, start - MAX_FRONTED_PHRASE_WORD_COUNT) - 1, -1):
+        is_preposition = words[index + 1].text in grammar.prepositions | {"after", "before"}
+        if words[index].text in grammar.coordinators and is_preposition and predicate.has_own_subject:
             start = index
             break
     lead_words = grammar.coordinators | FRONTED_SUBORDINATORS | grammar.sentence_adverbs

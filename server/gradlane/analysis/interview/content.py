@@ -30,7 +30,7 @@ class Signal(StrEnum):
     RESULT = auto()
     REFLECTION = auto()
     CONTINGENCY = auto()
-    CONSULTATION = auto()
+    
     FOLLOW_THROUGH = auto()
     TRADE_OFF = auto()
     OPINION = auto()
@@ -158,13 +158,15 @@ class Rubric(ContentModel):
     label: str
     # The whole rewritten example when nothing of the answer can be kept.
     outline: str
-    # Its first sentence when the answer's own is left out or does not address the question.
+    # Its first sentence when the answer's own is left out .
     opening: str
     criteria: tuple[Criterion, ...]
     # The least weighted scores for ratings of 3, 4 and 5.
     rating_thresholds: tuple[float, float, float]
-    # The least evidence, in topic cues, that an answer is on the question's subject.
+    # In topic cues. Below the first an answer's relevance is in doubt, and from the second it is not.
+    # Between them, it is in doubt if the answer has another subject.
     min_topic_fit: float
+    safe_topic_fit: float
     # The topic that every question of this type is about.
     topic: str | None = None
     limitation: str | None = None

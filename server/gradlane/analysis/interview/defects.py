@@ -30,8 +30,11 @@ SUBSTANTIAL_DETAIL_COUNT = 12
 # A refusal comes first. Later, "I did not know" is part of a story.
 MAX_REFUSAL_INDEX = 6
 OPENING = Span(0, 1)
-# Four letters without a vowel, or a letter three times running. Acronyms and "strengths" are too rare to matter.
-UNPRONOUNCEABLE_PATTERN = re.compile(r"[b-df-hj-np-tv-xz]{4}|([a-z])\1\1")
+ARTICLES = frozenset({"the", "a", "an", "my", "our", "your", "their"})
+# Fewer occurrences than this are chance, however short the answer.
+MIN_HABITUAL_COUNT = 3
+# Four letters without a vowel, or a letter three times running. Few real words have either.
+UNPRONOUNCEABLE_PATTERN = re.compile(r"(?:[b-df-hj-np-tv-xz]{4}|([a-z])\1\1)\w*")
 MAX_UNPRONOUNCEABLE_SHARE = 0.3
 
 
@@ -72,9 +75,8 @@ def _check_gibberish(context: DefectContext) -> Span | None:
     broken_pairs = _find_broken_pairs(texts)
     if len(broken_pairs) >= max(2, MAX_BROKEN_PAIR_DENSITY * len(texts)):
         return broken_pairs[0]
-    if sum(bool(UNPRONOUNCEABLE_PATTERN.search(text)) for text in texts) >= MAX_UNPRONOUNCEABLE_SHARE * len(
-        texts
-    ):
+    unpronounceable_count = len(UNPRONOUNCEABLE_PATTERN.findall(" ".join(texts)))
+    if unpronounceable_count >= MAX_UNPRONOUNCEABLE_SHARE * len(texts):
         return OPENING
     has_no_sentence = not context.answer.predicates and _lacks_function_words(context.answer)
     return OPENING if has_no_sentence and not context.count_signal(Signal.BUZZWORD) else None
@@ -98,7 +100,7 @@ def _check_repetition(context: DefectContext) -> Span | None:
 def _check_buzzwords(context: DefectContext) -> Span | None:
     answer = context.answer
     is_dense = answer.calculate_density(Signal.BUZZWORD) >= MAX_BUZZWORD_DENSITY
-    is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= 3
+    is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= MIN_HABITUAL_COUNT
     is_list = _lacks_function_words(answer) and len(answer.predicates) <= 1
     return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list else None
 
@@ -113,7 +115,7 @@ def _check_weak_relevance(context: DefectContext) -> Span | None:
 
 def _check_hostility(context: DefectContext) -> Span | None:
     has_contribution = context.count_signal(Signal.OWN_ACTION) + context.count_signal(Signal.HABIT) > 0
-    is_hostile = context.count_signal(Signal.BLAME) >= 3 and not has_contribution
+    is_hostile = context.count_signal(Signal.BLAME) >= MIN_HABITUAL_COUNT and not has_contribution
     return context.get_first_span(Signal.BLAME) if is_hostile else None
 
 
@@ -162,12 +164,18 @@ def _check_vagueness(context: DefectContext) -> Span | None:
 
 def _check_action(context: DefectContext) -> Span | None:
     has_action = context.count_signal(Signal.OWN_ACTION) + context.count_signal(Signal.TEAM_ACTION) > 0
-    return OPENING if context.expects_story and not has_action and not _check_hypothetical(context) else None
+    return (
+        OPENING
+        if context.expects_story
+        and not has_action
+        and not (_check_hypothetical(context) or _check_vagueness(context))
+        else None
+    )
 
 
 def _check_rambling(context: DefectContext) -> Span | None:
     is_dense = context.answer.calculate_density(Signal.DIGRESSION) >= MAX_DIGRESSION_DENSITY
-    is_rambling = is_dense and context.count_signal(Signal.DIGRESSION) >= 3
+    is_rambling = is_dense and context.count_signal(Signal.DIGRESSION) >= MIN_HABITUAL_COUNT
     return context.get_first_span(Signal.DIGRESSION) if is_rambling else None
 
 
@@ -187,7 +195,7 @@ def _check_fillers(context: DefectContext) -> Span | None:
     is_dense = context.answer.calculate_density(Signal.FILLER) >= MAX_FILLER_DENSITY
     return (
         context.get_first_span(Signal.FILLER)
-        if is_dense and context.count_signal(Signal.FILLER) >= 3
+        if is_dense and context.count_signal(Signal.FILLER) >= MIN_HABITUAL_COUNT
         else None
     )
 
@@ -200,17 +208,17 @@ def _lacks_function_words(answer: ParsedAnswer) -> bool:
 def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:
     """Find adjacent words that no English sentence has, even one with a learner's mistakes."""
     grammar = load_grammar()
-    articles = {"the", "a", "an", "my", "our", "your", "their"}
-    not_after_article = (
-        articles | grammar.prepositions | grammar.coordinators | grammar.auxiliaries | {"i", "because"}
-    )
+    not_after_article = grammar.prepositions.union(ARTICLES, grammar.coordinators, grammar.auxiliaries, {"i", "because"})
+    not_before_of = grammar.prepositions | grammar.coordinators
     return [
         Span(index, index + 2)
         for index, (first, second) in enumerate(pairwise(texts))
+        # A doubled word is a stumble, and "like" is a filler.
         if first != second
+        and second != "like"
         and (
-            (first in articles and second in not_after_article - {"like"})
-            or (first in grammar.prepositions | grammar.coordinators and second == "of")
+            (first in ARTICLES and second in not_after_article)
+            or (second == "of" and first in not_before_of)
             or (first == "of" and second in {"with", "to", "for", "by", "at"})
         )
     ]

@@ -1,6 +1,6 @@
 """Turns an assessment into strengths and improvements that quote the answer."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Iterable, Sequence
 
 from gradlane.analysis.interview.assessment import MAX_RATING, Assessment, CriterionScore
 from gradlane.analysis.interview.content import Criterion, DefectName, Dimension, Signal, load_defect_rules
@@ -12,10 +12,12 @@ from gradlane.analysis.interview.words import Span
 
 # More than this is more than anyone acts on before the next attempt.
 MAX_POINT_COUNT = 3
-# The number of consecutive details that makes a passage worth quoting.
-DETAIL_CLUSTER_SIZE = 4
+# How many items of evidence, close together, make a passage the best one to quote.
+CLUSTER_SIZES = {Signal.CONCRETE_DETAIL: 4, Signal.OWN_ACTION: 2}
 # Praise for the parts of an answer with one of these defects would endorse the wrong thing.
-UNPRAISED_DEFECTS = frozenset({DefectName.BLAME, DefectName.MISCONDUCT, DefectName.VAGUE})
+UNPRAISED_DEFECTS = frozenset(
+    {DefectName.BLAME, DefectName.MISCONDUCT, DefectName.VAGUE, DefectName.WEAK_RELEVANCE}
+)
 FINAL_POLISH = "Nothing important is missing. Practise it aloud, and be ready for a follow-up on “{quote}”."
 
 
@@ -47,39 +49,51 @@ def _list_strengths(assessment: Assessment, segmentation: Segmentation, first_wo
         spans = [
             span for span in _list_evidence(assessment, item.criterion) if span.start >= first_word_index
         ]
-        quotes = (quote_span(assessment.answer, segmentation, span) for span in spans)
-        quote = next(
-            (quote for quote in quotes if not any(quote in used or used in quote for used in strengths)), None
-        )
-        if quote:
+        if quote := _select_quote(assessment, segmentation, spans, strengths):
             strengths[quote] = item.criterion.strength.format(quote=quote)
     return list(strengths.values())[: min(MAX_POINT_COUNT, assessment.rating - 1)]
 
 
 def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> list[str]:
     rules = load_defect_rules()
-    templates = [(rules[name].improvement, span) for name, span in assessment.defects.items()]
+    if not assessment.answer.words:
+        return [rules[DefectName.EMPTY].improvement]
+    points = [(rules[name].improvement, [span]) for name, span in assessment.defects.items()]
     if assessment.is_disqualified:
-        templates = templates[:1]
+        points = points[:1]
     else:
-        templates += [
-            (gap.criterion.improvement, _locate_gap(assessment, gap)) for gap in _select_gaps(assessment)
+        points += [
+            (gap.criterion.improvement, _locate_gap(assessment, gap, segmentation))
+            for gap in _select_gaps(assessment)
         ]
-    templates = templates or [(_write_polish_advice(assessment), _locate_main_action(assessment))]
-    return [
-        template.format(
-            quote=quote_span(assessment.answer, segmentation, span) if assessment.answer.words else "",
-            question=assessment.turn.question.text,
+    points = points or [(_write_polish_advice(assessment), _list_actions(assessment) or [Span(0, 1)])]
+    improvements = []
+    used_quotes: set[str] = set()
+    for template, spans in points[:MAX_POINT_COUNT]:
+        quote = _select_quote(assessment, segmentation, spans, used_quotes) or quote_span(
+            assessment.answer, segmentation, spans[0]
         )
-        for template, span in templates[:MAX_POINT_COUNT]
-    ]
+        used_quotes.add(quote)
+        improvements.append(template.format(quote=quote, question=assessment.turn.question.text))
+    return improvements
+
+
+def _select_quote(
+    assessment: Assessment, segmentation: Segmentation, spans: Iterable[Span], used_quotes: Collection[str]
+) -> str | None:
+    """Quote the first of `spans` that another point has not quoted already."""
+    quotes = (quote_span(assessment.answer, segmentation, span) for span in spans)
+    return next(
+        (quote for quote in quotes if not any(quote in used or used in quote for used in used_quotes)), None
+    )
 
 
 def _write_polish_advice(assessment: Assessment) -> str:
     """Return a template for an answer that meets every criterion at least in part."""
     if assessment.rating == MAX_RATING or not (gaps := assessment.list_gaps()):
         return FINAL_POLISH
-    return f"You cover the essentials. To go further, build on “{{quote}}” by {DIMENSION_ADVICE[gaps[0].criterion.dimension]}."
+    advice = DIMENSION_ADVICE[gaps[0].criterion.dimension]
+    return f"You cover the essentials. To go further, build on “{{quote}}” by {advice}."
 
 
 def _select_gaps(assessment: Assessment) -> list[CriterionScore]:
@@ -93,35 +107,44 @@ def _get_replaced_dimensions(assessment: Assessment) -> set[Dimension]:
 
 
 def _list_evidence(assessment: Assessment, criterion: Criterion) -> list[Span]:
+    """Return the evidence for `criterion`, the most quotable first."""
+    spans: list[Span] = []
     evidence = assessment.answer.evidence
-    return [
-        span
-        for signal in criterion.signals
-        for span in (
-            _sort_by_density(evidence[signal]) if signal is Signal.CONCRETE_DETAIL else evidence[signal]
-        )
-    ]
+    for signal in criterion.signals:
+        if signal is Signal.OUTCOME:
+            spans += sorted(
+                evidence[signal], key=lambda span: (span in evidence[Signal.RESULT], span), reverse=True
+            )
+        else:
+            spans += _sort_by_density(evidence[signal], CLUSTER_SIZES.get(signal, 1))
+    return spans
 
 
-def _sort_by_density(details: Sequence[Span]) -> list[Span]:
-    """Put first the details that begin the tightest clusters."""
-    clusters = zip(details, details[DETAIL_CLUSTER_SIZE - 1 :], strict=False)
-    return [first for first, _ in sorted(clusters, key=lambda pair: pair[1].start - pair[0].start)] or list(
-        details
+def _sort_by_density(spans: Sequence[Span], cluster_size: int) -> list[Span]:
+    """Put first the spans that begin the tightest clusters."""
+    clusters = sorted(
+        zip(spans, spans[cluster_size - 1 :], strict=False), key=lambda pair: pair[1].start - pair[0].start
     )
+    return [first for first, _ in clusters] or list(spans)
 
 
-def _locate_gap(assessment: Assessment, gap: CriterionScore) -> Span:
-    answer = assessment.answer
+def _locate_gap(assessment: Assessment, gap: CriterionScore, segmentation: Segmentation) -> list[Span]:
+    """Return the passages that the advice could refer to, the most apt first."""
+    evidence = assessment.answer.evidence
+    word_count = len(assessment.answer.words)
     if gap.criterion.dimension in (Dimension.OUTCOME, Dimension.REFLECTION):
-        return Span(len(answer.words) - 1, len(answer.words))
+        return [Span(word_count - 1, word_count)]
     if gap.criterion.dimension is Dimension.REASONING:
-        return _locate_main_action(assessment)
-    return min(answer.evidence[Signal.VAGUENESS], default=Span(0, 1))
+        spans = _list_actions(assessment)
+    elif Signal.EMPLOYER_DETAIL in gap.criterion.signals:
+        spans = [*evidence[Signal.EMPLOYER_LINK], *evidence[Signal.ASPIRATION]]
+    else:
+        spans = list(evidence[Signal.VAGUENESS])
+    return spans + [Span(sentence.start, sentence.start + 1) for sentence in segmentation.sentences]
 
 
-def _locate_main_action(assessment: Assessment) -> Span:
-    """Return the middle one of the user's actions, since the first is often background."""
+def _list_actions(assessment: Assessment) -> list[Span]:
+    """Start from the middle one of the user's actions, since the first is often background."""
     evidence = assessment.answer.evidence
     actions = evidence[Signal.OWN_ACTION] or evidence[Signal.PLANNED_STEP] or evidence[Signal.TEAM_ACTION]
-    return actions[(len(actions) - 1) // 2] if actions else Span(0, 1)
+    return list(actions[(len(actions) - 1) // 2 :])

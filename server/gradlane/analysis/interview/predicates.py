@@ -17,7 +17,11 @@ FORMS_OF_BE = frozenset({"am", "is", "are", "was", "were", "be", "been"})
 NEGATIONS = frozenset({"not", "never"})
 # Spoken fillers that separate a subject from its verb, as in "I sort of like changed it".
 VERB_PREFIX_FILLERS = frozenset({"sort", "kind", "of", "like"})
-QUESTION_WORDS = frozenset({"what", "why", "how", "whether", "who", "which", "where"})
+QUESTION_WORDS = frozenset({"what", "why", "how", "whether", "where"})
+CLAUSE_CONJUNCTIONS = frozenset({"and", "but", "or", "so", "then", "if", "because", "when"})
+NON_FINITE_AUXILIARIES = frozenset({"be", "been", "being"})
+# These are always subjects, unlike "it" and "you".
+NOMINATIVE_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
 
 
 class Subject(Enum):
@@ -84,12 +88,14 @@ def get_word_text(words: Sequence[Word], index: int) -> str:
 def _parse_pronoun_clause(words: Sequence[Word], start: int) -> Predicate | None:
     grammar = load_grammar()
     pronoun = words[start].text
-    if pronoun not in grammar.subject_pronouns:
+    if pronoun not in grammar.subject_pronouns or (
+        pronoun == "people" and get_word_text(words, start - 1) in grammar.numbers
+    ):
         return None
     verb_index = _find_verb_index(words, start + 1)
     if verb_index is None:
         return None
-    is_object_too = pronoun not in {"i", "we", "he", "she", "they"}
+    is_object_too = pronoun not in NOMINATIVE_PRONOUNS
     if is_object_too and (not _has_finite_verb(words, start + 1) or _is_object_position(words, start)):
         return None
     return _build_predicate(words, PRONOUN_SUBJECTS.get(pronoun, Subject.OTHER), start, verb_index)
@@ -99,11 +105,7 @@ def _parse_noun_clause(words: Sequence[Word], start: int) -> Predicate | None:
     """Parse a clause such as "the queue disappeared" or "and sales rose"."""
     grammar = load_grammar()
     has_determiner = words[start].text in grammar.determiners or words[start].text in grammar.numbers
-    follows_conjunction = start == 0 or words[start - 1].text in grammar.coordinators | {
-        "if",
-        "because",
-        "when",
-    }
+    follows_conjunction = start == 0 or words[start - 1].text in CLAUSE_CONJUNCTIONS
     if not (has_determiner or follows_conjunction) or _is_object_position(words, start):
         return None
     first_noun_index = start + has_determiner
@@ -120,12 +122,11 @@ def _parse_shared_subject(words: Sequence[Word], index: int, main_predicate: Pre
     grammar = load_grammar()
     word = words[index].text
     is_past = is_past_tense(word) and main_predicate.tense is not Tense.CONDITIONAL
-    is_base = is_base_verb(word) and (main_predicate.tense is not Tense.PAST or not is_past_tense(word))
-    if not (is_past or is_base):
+    if not (is_past or is_base_verb(word)):
         return None
     previous_word = get_word_text(words, index - 1)
     if (
-        previous_word in grammar.adverbs | grammar.hesitations
+        (previous_word in grammar.adverbs or previous_word in grammar.hesitations)
         and get_word_text(words, index - 2) in grammar.coordinators
     ):
         previous_word = words[index - 2].text
@@ -134,6 +135,7 @@ def _parse_shared_subject(words: Sequence[Word], index: int, main_predicate: Pre
     # Without its commas, a list of actions is a run of verbs that each follow the previous object.
     is_list_item = (
         has_object
+        and word not in grammar.auxiliaries
         and is_past == (main_predicate.tense is Tense.PAST)
         and (is_content_word(previous_word) or previous_word in grammar.object_pronouns | grammar.particles)
     )
@@ -185,7 +187,7 @@ def _build_predicate(words: Sequence[Word], subject: Subject, start: int, verb_i
     is_subordinate = start > 0 and (
         words[start - 1].text in grammar.subordinators
         or is_reporting_verb(words[start - 1])
-        or get_word_text(words, start - 2) in QUESTION_WORDS - {"who", "which"}
+        or get_word_text(words, start - 2) in QUESTION_WORDS
     )
     return Predicate(subject, tense, start, verb_index, is_action, is_subordinate)
 
@@ -196,7 +198,7 @@ def _has_finite_verb(words: Sequence[Word], index: int) -> bool:
     if word in grammar.adverbs or word in {"all", "both"}:
         word = get_word_text(words, index + 1)
     return (
-        is_past_tense(word) or word in grammar.modals or word in grammar.auxiliaries - {"be", "been", "being"}
+        is_past_tense(word) or word in grammar.modals or (word in grammar.auxiliaries and word not in NON_FINITE_AUXILIARIES)
     )
 
 

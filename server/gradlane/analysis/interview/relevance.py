@@ -5,10 +5,10 @@ from dataclasses import dataclass
 from functools import cache
 
 from gradlane.analysis.interview.classification import load_question_type_rules
-from gradlane.analysis.interview.content import Signal, load_rubrics, load_topics
+from gradlane.analysis.interview.content import Signal, Topic, load_fields, load_rubrics, load_topics
 from gradlane.analysis.interview.predicates import Subject, Tense
 from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
-from gradlane.analysis.interview.topics import find_question_topics, score_answer_topics
+from gradlane.analysis.interview.topics import find_question_topics, get_topics_and_fields, score_answer_topics
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Word, is_content_word, split_words, stem_phrases
 
@@ -21,13 +21,16 @@ SECONDARY_TOPIC_WEIGHT = 0.4
 # With this fit an answer is on the subject, whatever its form.
 FULL_FIT = 3.5
 # Another topic is the answer's real subject when its score is this far above the fit.
-RIVAL_MARGIN = 2.5
+RIVAL_MARGIN = 2.3
 # An answer with less detail than this has no subject to compare. It is vague instead.
 MIN_DETAIL_COUNT = 7
 # Any first-person answer uses the cues of these topics.
 UNIVERSAL_TOPIC_IDS = frozenset({"self_description", "weakness"})
 OTHER_PEOPLE_WORDS = frozenset({"we", "us", "our", "he", "him", "his", "she", "her", "they", "them", "their"})
-DOUBTFUL_SCORE = 0.3
+# An answer in an unexpected form is off topic below one of these, depending on how unexpected the form is.
+WEAK_FIT = 1.0
+MODERATE_FIT = 2.0
+STORY_OPENING_WORDS = frozenset({"i", "we", "when", "while", "last", "in", "during", "at", "on", "as", "our"})
 MIN_RELEVANT_SCORE = 0.6
 
 
@@ -39,6 +42,10 @@ class Relevance:
     is_doubtful: bool = False
 
 
+OFF_TOPIC = Relevance(0.0, is_off_topic=True)
+DOUBTFUL = Relevance(0.3, is_doubtful=True)
+
+
 def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     rubric = load_rubrics()[question.type]
     question_words = split_words(question.text)
@@ -48,31 +55,43 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     scores = score_answer_topics(answer.words)
     fit = _calculate_topic_fit(question.type, topic_ids, scores) + _calculate_word_fit(question_words, answer)
     relevant = Relevance(MIN_RELEVANT_SCORE + (1 - MIN_RELEVANT_SCORE) * min(fit / FULL_FIT, 1))
-    if (
-        fit >= FULL_FIT
-        or (answer.count_signal(Signal.CONCRETE_DETAIL) < MIN_DETAIL_COUNT
-        and not _is_pitch(answer))
-    ):
+    has_subject = answer.count_signal(Signal.CONCRETE_DETAIL) >= MIN_DETAIL_COUNT or _is_pitch(answer)
+    if fit >= FULL_FIT or not has_subject:
         return relevant
     if _has_other_form(question.type, answer, fit):
-        return Relevance(0.0, is_off_topic=True)
+        return OFF_TOPIC
+    main_topic = _get_main_topic(question.type, topic_ids)
+    if main_topic is None or fit >= rubric.safe_topic_fit:
+        return relevant
 
-    rival_score = max(scores[topic_id] for topic_id in scores.keys() - topic_ids - UNIVERSAL_TOPIC_IDS)
-    has_rival = rival_score >= fit + RIVAL_MARGIN
-    main_topic = load_topics().get(topic_ids[0]) if topic_ids else None
-    if question.type in (QuestionType.SITUATIONAL, QuestionType.TECHNICAL):
-        # Their subjects are too varied for missing cues to prove anything without a rival.
-        is_doubtful = has_rival and fit < rubric.min_topic_fit
-    elif main_topic and not main_topic.is_open:
-        lacks_people = main_topic.needs_people and OTHER_PEOPLE_WORDS.isdisjoint(
-            word.text for word in answer.words
-        )
-        is_doubtful = fit < rubric.min_topic_fit * (1 + lacks_people + has_rival / 2)
-    else:
-        is_doubtful = False
-    if is_doubtful and has_rival and fit < rubric.min_topic_fit / 2 and topic_ids:
-        return Relevance(0.0, is_off_topic=True)
-    return Relevance(DOUBTFUL_SCORE, is_doubtful=True) if is_doubtful else relevant
+    has_rival = _score_rival(question.type, topic_ids, scores) >= fit + RIVAL_MARGIN
+    lacks_people = main_topic.needs_people and OTHER_PEOPLE_WORDS.isdisjoint(
+        word.text for word in answer.words
+    )
+    if has_rival and fit < rubric.min_topic_fit:
+        return OFF_TOPIC
+    return DOUBTFUL if has_rival or lacks_people or fit < rubric.min_topic_fit else relevant
+
+
+def _get_main_topic(question_type: QuestionType, topic_ids: Sequence[str]) -> Topic | None:
+    """Return the topic that an answer has to touch, or None if the question does not reveal one."""
+    match question_type:
+        case QuestionType.TECHNICAL:
+            topics = load_fields()
+        case QuestionType.SITUATIONAL:
+            topics = get_topics_and_fields()
+        case _:
+            topics = load_topics()
+    topic = next((topics[topic_id] for topic_id in topic_ids if topic_id in topics), None)
+    return None if topic is None or topic.is_open else topic
+
+
+def _score_rival(question_type: QuestionType, topic_ids: Sequence[str], scores: Mapping[str, float]) -> float:
+    rival_ids = scores.keys() - topic_ids - UNIVERSAL_TOPIC_IDS
+    # A story can be set in any field.
+    if question_type is QuestionType.COMPETENCY:
+        rival_ids -= load_fields().keys()
+    return max(scores[topic_id] for topic_id in rival_ids)
 
 
 def _calculate_topic_fit(
@@ -108,22 +127,29 @@ def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: floa
     is_essay = sum(word.text in {"i", "my", "me", "we", "our"} for word in answer.words) <= 1
     match question_type:
         case QuestionType.COMPETENCY:
-            return is_pitch or (not is_story and (is_essay or is_plan) and fit < 1)
+            return is_pitch or (not is_story and (is_essay or is_plan) and fit < WEAK_FIT)
         case QuestionType.SITUATIONAL:
-            return not is_plan and (is_pitch or is_story or (is_essay and fit < 1))
+            return not is_plan and (is_pitch or is_story or (is_essay and fit < WEAK_FIT))
         case QuestionType.MOTIVATIONAL:
             has_motive = _addresses_employer(answer) or count(Signal.ASPIRATION) + count(
                 Signal.ENTHUSIASM
             ) + count(Signal.SELF_INTEREST)
             return not has_motive and (is_story or is_plan or is_essay)
         case QuestionType.STRENGTHS:
-            is_bare_story = is_story and all(item.tense is Tense.PAST for item in answer.predicates[:3])
-            is_impersonal = ((is_plan or is_essay) and fit < 2) or (is_bare_story and fit < 1)
+            is_bare_story = is_story and _opens_with_story(answer)
+            is_impersonal = ((is_plan or is_essay) and fit < MODERATE_FIT) or (
+                is_bare_story and fit < WEAK_FIT
+            )
             return not count(Signal.ENTHUSIASM) and (is_pitch or is_impersonal)
         case QuestionType.COMMERCIAL_AWARENESS:
             return is_story or is_pitch
         case QuestionType.TECHNICAL:
-            return is_pitch or (is_story and fit < 2)
+            return is_pitch or (is_story and fit < WEAK_FIT)
+
+
+def _opens_with_story(answer: ParsedAnswer) -> bool:
+    """Tell whether the story starts at once, with no direct answer such as "Staying calm" before it."""
+    return answer.words[0].text in STORY_OPENING_WORDS and answer.predicates[0].tense is Tense.PAST
 
 
 def _is_pitch(answer: ParsedAnswer) -> bool:
@@ -133,7 +159,7 @@ def _is_pitch(answer: ParsedAnswer) -> bool:
 
 
 def _addresses_employer(answer: ParsedAnswer) -> bool:
-    return any(word.text == "your" for word in answer.words)
+    return any(word.text in ("your", "yours") for word in answer.words)
 
 
 @cache

@@ -14,6 +14,7 @@ from gradlane.analysis.interview.words import Span
 MIN_DETAILS_PER_STOCK_PHRASE = 2
 # How much of a general approach is kept to introduce a real occasion.
 MAX_APPROACH_SENTENCE_COUNT = 2
+RELEVANCE_PROMPT = "That is relevant here because [how it answers the question]."
 ACTION_SIGNALS = (Signal.OWN_ACTION, Signal.TEAM_ACTION, Signal.PLANNED_STEP)
 # A sentence with the signal is left out when the answer has the defect.
 REMOVED_SIGNALS = {
@@ -37,10 +38,14 @@ def rewrite_answer(assessment: Assessment, segmentation: Segmentation) -> str:
     if not sentences:
         return rubric.outline
     if _lacks_occasion(assessment):
-        return " ".join([*list(sentences.values())[:MAX_APPROACH_SENTENCE_COUNT], rubric.outline])
-    if segmentation.sentences[0] not in sentences or DefectName.WEAK_RELEVANCE in assessment.defects:
-        sentences = {Span(0, 0): rubric.opening, **sentences}
-    return " ".join(_insert_prompts(assessment, sentences))
+        approach = " ".join(list(sentences.values())[:MAX_APPROACH_SENTENCE_COUNT])
+        return f"{approach} For example, {rubric.outline[0].lower()}{rubric.outline[1:]}"
+    texts = _insert_prompts(assessment, sentences)
+    if segmentation.sentences[0] not in sentences:
+        texts.insert(0, rubric.opening)
+    if DefectName.WEAK_RELEVANCE in assessment.defects:
+        texts.append(RELEVANCE_PROMPT)
+    return " ".join(texts)
 
 
 def _lacks_occasion(assessment: Assessment) -> bool:
@@ -89,18 +94,15 @@ def _find_replacements(assessment: Assessment) -> dict[int, str]:
 
 def _insert_prompts(assessment: Assessment, sentences: Mapping[Span, str]) -> list[str]:
     # One prompt for each point that the rating is short of, so a good answer stays recognisable.
-    missing = [gap for gap in assessment.list_gaps() if not gap.is_met][: MAX_RATING - assessment.rating]
+    prompts = [gap.criterion.prompt for gap in assessment.list_gaps() if not gap.is_met][: MAX_RATING - assessment.rating]
     indexes = _locate_positions(assessment.answer, list(sentences))
-    texts = []
-    for index, sentence in enumerate([*sentences.values(), ""]):
-        texts += [
-            item.criterion.prompt
-            for position in Position
-            for item in assessment.criterion_scores
-            if item in missing and item.criterion.position is position and indexes[position] == index
-        ]
-        texts.append(sentence)
-    return texts[:-1]
+    # Prompts that share a position keep the order of the rubric.
+    criteria = [criterion for criterion in assessment.rubric.criteria if criterion.prompt in prompts]
+    criteria.sort(key=lambda criterion: (indexes[criterion.position], list(Position).index(criterion.position)))
+    texts = list(sentences.values())
+    for criterion in reversed(criteria):
+        texts.insert(indexes[criterion.position], criterion.prompt)
+    return texts
 
 
 def _locate_positions(answer: ParsedAnswer, sentences: Sequence[Span]) -> dict[Position, int]:

@@ -14,7 +14,7 @@ SENTENCE_BREAK_PATTERN = re.compile(r"[.!?][\"'”’)]*\s|\n")
 ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st", "g", "e", "vs"})
 # Few written sentences run longer than this without so much as a comma.
 MAX_UNPUNCTUATED_WORD_COUNT = 28
-MAX_QUOTE_WORD_COUNT = 20
+MAX_QUOTE_WORD_COUNT = 18
 MIN_QUOTE_WORD_COUNT = 6
 
 
@@ -42,7 +42,7 @@ def segment_answer(answer: ParsedAnswer) -> Segmentation:
 def get_span_text(answer: ParsedAnswer, span: Span) -> str:
     start = answer.words[span.start].start
     end = answer.words[span.end - 1].end
-    has_currency_sign = answer.text[:start].endswith(("£", "$", "€"))
+    has_currency_sign = answer.text.endswith(("£", "$", "€"), 0, start)
     return answer.text[start - has_currency_sign : end + answer.text.startswith("%", end)]
 
 

@@ -7,20 +7,25 @@ from functools import cache
 from gradlane.analysis.interview.content import Signal, load_cues, load_generic_words, load_grammar
 from gradlane.analysis.interview.predicates import Predicate, Subject, Tense, find_predicates, get_word_text
 from gradlane.analysis.interview.words import Span, Word, is_content_word, split_words, stem_phrases
-from gradlane.analysis.phrase_index import PhraseIndex
+from gradlane.analysis.interview.phrase_tagger import PhraseTagger
 
 # A result is told after the actions, so an event in the first part of an answer is background.
 MIN_OUTCOME_POSITION = 0.55
 # "Your" and what follows it, as in "your projects team advised on the tidal scheme".
 EMPLOYER_PHRASE_WORD_COUNT = 10
 CONNECTIVE_SIGNALS = (Signal.REASON, Signal.INSIGHT, Signal.CONSEQUENCE, Signal.TRADE_OFF, Signal.OPINION)
-# These are evidence only if something concrete follows within so many words. "I prioritised effectively
-# because it was important" has neither an action nor a reason.
-SCOPE_WORD_COUNTS = {**dict.fromkeys(CONNECTIVE_SIGNALS, 14), Signal.REFLECTION: 16, Signal.OWN_ACTION: 10}
+# These are evidence only if something concrete lies within so many words before and after.
+# "I prioritised effectively because it was important" has neither an action nor a reason.
+DETAIL_SCOPES = {
+    **dict.fromkeys(CONNECTIVE_SIGNALS, (0, 14)),
+    Signal.REFLECTION: (8, 16),
+    Signal.OWN_ACTION: (1, 10),
+}
 # These count each occurrence. The others count distinct wordings, so that repetition gains nothing.
 REPEATABLE_SIGNALS = frozenset({Signal.FILLER, Signal.DIGRESSION})
 # A present-tense statement about oneself this late in a story is its lesson: "I check first now".
 MIN_LESSON_POSITION = 0.8
+SELF_CRITICISM_WORD_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -41,12 +46,9 @@ class ParsedAnswer:
 def parse_answer(text: str, question_text: str) -> ParsedAnswer:
     words = split_words(text)
     predicates = find_predicates(words)
-    texts = [word.text for word in words]
-    evidence = {
-        signal: [Span(match.start, match.end) for match in index.find_matches(texts)]
-        for signal, index in _build_cue_indexes().items()
-    }
+    evidence = _build_cue_tagger().find_spans([word.text for word in words])
     evidence[Signal.FILLER] = _find_fillers(words, evidence[Signal.FILLER])
+    evidence[Signal.BLAME] = [span for span in evidence[Signal.BLAME] if not _is_self_criticism(words, span)]
     details = _find_concrete_details(words, question_text, evidence)
     detail_indexes = {span.start for span in details}
     evidence[Signal.CONCRETE_DETAIL] = details
@@ -58,15 +60,15 @@ def parse_answer(text: str, question_text: str) -> ParsedAnswer:
     ]
     evidence |= _classify_predicates(predicates, is_story=_is_story(words, predicates, evidence))
     evidence[Signal.REFLECTION] = evidence[Signal.REFLECTION] or _find_lesson(len(words), predicates)
-    for signal, scope_word_count in SCOPE_WORD_COUNTS.items():
+    for signal, (words_before, words_after) in DETAIL_SCOPES.items():
         evidence[signal] = [
             span
             for span in evidence[signal]
-            if not detail_indexes.isdisjoint(range(span.end - 1, span.end + scope_word_count))
+            if not detail_indexes.isdisjoint(range(span.end - words_before, span.end + words_after))
         ]
     evidence[Signal.OUTCOME] = _find_outcomes(len(words), predicates, evidence)
     distinct_evidence = {
-        signal: spans if signal in REPEATABLE_SIGNALS else _remove_repeats(words, spans, signal)
+        signal: spans if len(spans) < 2 or signal in REPEATABLE_SIGNALS else _remove_repeats(words, spans, signal)
         for signal, spans in evidence.items()
     }
     return ParsedAnswer(text, words, predicates, distinct_evidence)
@@ -86,6 +88,14 @@ def _is_literal(words: Sequence[Word], span: Span) -> bool:
     return get_word_text(words, span.start - 1) in previous_words
 
 
+def _is_self_criticism(words: Sequence[Word], span: Span) -> bool:
+    """Tell whether a harsh word is about the user or a feeling, as in "I was lazy" or "she felt stupid"."""
+    preceding_words = words[max(span.start - SELF_CRITICISM_WORD_COUNT, 0) : span.start]
+    return span.end - span.start == 1 and any(
+        word.stem in {"i", "myself", "feel"} for word in preceding_words
+    )
+
+
 def is_generic_word(word: Word) -> bool:
     return word.stem in _get_generic_stems()
 
@@ -94,7 +104,7 @@ def _find_concrete_details(
     words: Sequence[Word], question_text: str, evidence: Mapping[Signal, Sequence[Span]]
 ) -> list[Span]:
     """Find the content words that are not generic, not from the question and not numbers."""
-    excluded_stems = _get_generic_stems().union(word.stem for word in split_words(question_text))
+    question_stems = {word.stem for word in split_words(question_text)}
     excluded_indexes = {
         index
         for signal in (Signal.BUZZWORD, Signal.VAGUENESS, Signal.BLAME, Signal.DIGRESSION, Signal.FILLER)
@@ -106,7 +116,8 @@ def _find_concrete_details(
         for index, word in enumerate(words)
         if is_content_word(word.text)
         and word.text.isalpha()
-        and word.stem not in excluded_stems
+        and not is_generic_word(word)
+ and word.stem not in question_stems
         and index not in excluded_indexes
     ]
 
@@ -166,13 +177,12 @@ def _find_outcomes(
 ) -> list[Span]:
     """Find result phrases, and what other people or things did, late in the answer and after an action."""
     actions = [*evidence[Signal.OWN_ACTION], *evidence[Signal.TEAM_ACTION], *evidence[Signal.HABIT]]
-    if not actions:
-        return []
-    first_index = max(min(actions).end, word_count * MIN_OUTCOME_POSITION)
+    first_index = max(min((span.end for span in actions), default=0), word_count * MIN_OUTCOME_POSITION)
     events = [
         Span(predicate.start, predicate.verb_index + 1)
         for predicate in predicates
-        if predicate.subject is not Subject.SELF
+        if actions
+        and predicate.subject is not Subject.SELF
         and predicate.tense is Tense.PAST
         and not predicate.is_subordinate
     ]
@@ -191,10 +201,8 @@ def _remove_repeats(words: Sequence[Word], spans: Iterable[Span], signal: Signal
 
 
 @cache
-def _build_cue_indexes() -> Mapping[Signal, PhraseIndex[None]]:
-    return {
-        signal: PhraseIndex((phrase, None) for phrase in phrases) for signal, phrases in load_cues().items()
-    }
+def _build_cue_tagger() -> PhraseTagger[Signal]:
+    return PhraseTagger(load_cues())
 
 
 @cache

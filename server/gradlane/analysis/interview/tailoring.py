@@ -5,7 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from functools import cache
 
 from gradlane.analysis.interview.classification import create_question
-from gradlane.analysis.interview.content import load_grammar
+from gradlane.analysis.interview.content import WordSet, load_grammar
 from gradlane.analysis.interview.predicates import is_base_verb
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import is_content_word, is_past_tense
@@ -28,30 +28,6 @@ SECOND_PERSON_WORDS = {
     "myself": "yourself",
 }
 ADVERT_WORDS = {"our": "their", "us": "them", "we": "they"}
-# An advert's sentences with these verbs invite or reward the reader. They are not duties.
-NON_DUTY_VERBS = frozenset(
-    {
-        "apply",
-        "join",
-        "get",
-        "have",
-        "be",
-        "find",
-        "start",
-        "contact",
-        "email",
-        "visit",
-        "call",
-        "send",
-        "note",
-        "read",
-        "learn",
-        "become",
-        "see",
-        "submit",
-        "report",
-    }
-)
 
 
 class QuestionTemplate(ContentModel):
@@ -65,6 +41,7 @@ class TailoredTemplates(ContentModel):
     cv_skill: list[QuestionTemplate]
     advert_skill: list[QuestionTemplate]
     advert_duty: list[QuestionTemplate]
+    non_duty_verbs: WordSet
 
 
 @cache
@@ -94,16 +71,16 @@ def create_cv_skill_questions(skill_names: Sequence[str]) -> list[Question]:
 
 
 def create_advert_questions(advert_text: str) -> list[Question]:
+    templates = load_templates()
     duties = [
         " ".join(ADVERT_WORDS.get(word, word) for word in words)
         for words in _extract_clauses(re.split(r"\n|(?<=[.!?])\s", advert_text))
         # A function word after the first word shows that it is a verb, unlike "Travel allowance".
         if is_base_verb(words[0])
-        and words[0] not in NON_DUTY_VERBS
+        and words[0] not in templates.non_duty_verbs
         and not is_content_word(words[1])
         and words[1] != "of"
     ]
-    templates = load_templates()
     skills = _format_skills(find_skills(advert_text))
     return _fill_templates(templates.advert_skill, skills) + _fill_templates(templates.advert_duty, duties)
 

@@ -1,11 +1,11 @@
 """Finds the topics that a question asks about and that an answer speaks of."""
 
-from collections import Counter, defaultdict
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from functools import cache
-from typing import Literal
 
-from gradlane.analysis.interview.content import load_fields, load_topics
+from gradlane.analysis.interview.content import Topic, load_fields, load_topics
+from gradlane.analysis.interview.phrase_tagger import PhraseTagger
 from gradlane.analysis.interview.words import Word, stem_phrases
 from gradlane.analysis.phrase_index import PhraseIndex
 
@@ -13,35 +13,50 @@ from gradlane.analysis.phrase_index import PhraseIndex
 HINT_SCORE = 0.2
 MAX_HINT_COUNT = 6
 
-PhraseKind = Literal["triggers", "cues", "hints"]
-
 
 def find_question_topics(words: Sequence[Word]) -> list[str]:
     """Return the ids of topics and then of fields, the main one first."""
-    counts = _count_phrases(words, "triggers")
-    return [topic_id for topic_id in (*load_topics(), *load_fields()) if topic_id in counts]
+    matches = _build_trigger_index().find_matches([word.stem for word in words])
+    topic_ids = {topic_id for match in matches for topic_id in match.value}
+    return [topic_id for topic_id in get_topics_and_fields() if topic_id in topic_ids]
 
 
 def score_answer_topics(words: Sequence[Word]) -> Mapping[str, float]:
     """Return the evidence for each topic and field, where one distinct cue is worth 1."""
-    cue_counts, hint_counts = _count_phrases(words, "cues"), _count_phrases(words, "hints")
+    stems = [word.stem for word in words]
+    cue_counts, hint_counts = (_count_distinct_phrases(tagger, stems) for tagger in _build_taggers())
     return {
-        topic_id: cue_counts[topic_id] + HINT_SCORE * min(hint_counts[topic_id], MAX_HINT_COUNT)
-        for topic_id in (*load_topics(), *load_fields())
+        topic_id: cue_count + HINT_SCORE * min(hint_counts[topic_id], MAX_HINT_COUNT)
+        for topic_id, cue_count in cue_counts.items()
     }
 
 
-def _count_phrases(words: Sequence[Word], kind: PhraseKind) -> Counter[str]:
-    stems = [word.stem for word in words]
-    matches = _build_index(kind).find_matches(stems)
-    topic_ids_by_phrase = {tuple(stems[match.start : match.end]): match.value for match in matches}
-    return Counter(topic_id for topic_ids in topic_ids_by_phrase.values() for topic_id in topic_ids)
+@cache
+def get_topics_and_fields() -> Mapping[str, Topic]:
+    return {**load_topics(), **load_fields()}
+
+
+def _count_distinct_phrases(tagger: PhraseTagger[str], stems: Sequence[str]) -> dict[str, int]:
+    return {
+        topic_id: len({tuple(stems[start:end]) for start, end in spans}) if spans else 0
+        for topic_id, spans in tagger.find_spans(stems).items()
+    }
 
 
 @cache
-def _build_index(kind: PhraseKind) -> PhraseIndex[list[str]]:
+def _build_trigger_index() -> PhraseIndex[list[str]]:
+    """Only the longest trigger counts, so "did not go to plan" is not about planning."""
     topic_ids_by_phrase = defaultdict(list)
-    for topic_id, topic in {**load_topics(), **load_fields()}.items():
-        for phrase in stem_phrases(getattr(topic, kind)):
+    for topic_id, topic in get_topics_and_fields().items():
+        for phrase in stem_phrases(topic.triggers):
             topic_ids_by_phrase[phrase].append(topic_id)
     return PhraseIndex(topic_ids_by_phrase.items())
+
+
+@cache
+def _build_taggers() -> tuple[PhraseTagger[str], PhraseTagger[str]]:
+    topics = get_topics_and_fields()
+    return (
+        PhraseTagger({topic_id: stem_phrases(topic.cues) for topic_id, topic in topics.items()}),
+        PhraseTagger({topic_id: stem_phrases(topic.hints) for topic_id, topic in topics.items()}),
+    )

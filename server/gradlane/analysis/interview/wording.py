@@ -3,6 +3,7 @@
 import re
 from collections.abc import Mapping
 from functools import cache
+from itertools import chain, dropwhile, pairwise
 
 from gradlane.analysis.interview.content import Signal, load_grammar
 from gradlane.analysis.interview.predicates import Tense, is_base_verb
@@ -13,7 +14,11 @@ from gradlane.analysis.interview.words import Span, is_content_word, is_past_ten
 MIN_SENTENCE_WORD_COUNT = 3
 STAR_LABELS = frozenset({"situation", "task", "action", "actions", "result"})
 SPOKEN_OPENERS = frozenset({"and", "well", "oh", "ok", "okay", "anyway", "yeah", "honestly", "right"})
+SPOKEN_CLOSERS = frozenset({"and", "but", "or", "so"})
 PRESENT_MARKERS = frozenset({"now", "always", "usually", "still", "often", "never", "since", "nowadays"})
+# The number of words after a verb in which one of those marks it as a true present.
+PRESENT_MARKER_SCOPE = 6
+CLOSING_MARKS_PATTERN = re.compile(r"[%)\"”’+#]*[.!?]?[)\"”’]*")
 SPOKEN_PADDING_PATTERN = re.compile(
     r",? \b(and stuff|and things|or something|to be honest|but yes|anyway)\b(?! like)"
 )
@@ -26,7 +31,10 @@ def find_tense_corrections(answer: ParsedAnswer) -> dict[int, str]:
     corrections = {}
     for predicate in answer.predicates:
         verb = words[predicate.verb_index].text
-        nearby_words = {word.text for word in words[max(predicate.start - 1, 0) : predicate.verb_index + 1]}
+        nearby_words = {
+            word.text
+            for word in words[max(predicate.start - 2, 0) : predicate.verb_index + PRESENT_MARKER_SCOPE]
+        }
         is_bare_verb = (
             predicate.verb_index - predicate.start <= 1 and is_base_verb(verb) and not is_past_tense(verb)
         )
@@ -51,46 +59,56 @@ def _conjugate_past(verb: str) -> str:
 def render_sentence(
     answer: ParsedAnswer, segmentation: Segmentation, sentence: Span, replacements: Mapping[int, str]
 ) -> str:
-    """Return the tidied sentence, or empty text if too little of it remains."""
+    """Return the tidied sentence, or empty text if too little of it remains.
+
+    `replacements` maps word indexes to new text. Empty text deletes the word.
+    """
+    indexes = _select_word_indexes(answer, sentence, replacements)
+    if not indexes:
+        return ""
+    capitalised_words = _get_capitalised_words()
+    parts = []
+    for index in indexes:
+        word = answer.words[index]
+        token = replacements.get(index) or answer.text[word.start : word.end]
+        parts.append(capitalised_words.get(token, token))
+    separators = [_get_leading_marks(answer, indexes[0])] + [
+        get_separator(answer, index) if segmentation.comma_indexes.isdisjoint(range(previous + 1, index + 1)) else ", "
+        for previous, index in pairwise(indexes)
+    ]
+    text = " ".join("".join(chain.from_iterable(zip(separators, parts, strict=True))).split())
+    text = SPOKEN_PADDING_PATTERN.sub("", text) + _get_closing_marks(answer, sentence)
+    # Square brackets are reserved for prompts.
+    return (text[0].upper() + text[1:]).replace("[", "(").replace("]", ")")
+
+
+def _select_word_indexes(answer: ParsedAnswer, sentence: Span, replacements: Mapping[int, str]) -> list[int]:
+    """Leave out deleted words, the second half of each contraction, labels and spoken openers."""
     words = answer.words
     indexes = [
         index
         for index in range(*sentence)
         if replacements.get(index) != "" and (index == 0 or words[index].start != words[index - 1].start)
     ]
-    is_transcript = not answer.text[words[sentence.start].start].isupper()
+    if len(indexes) > 1 and words[indexes[0]].text in STAR_LABELS and ":" in get_separator(answer, indexes[1]):
+        return indexes[1:]
+    if answer.text[words[sentence.start].start].isupper():
+        return indexes
     openers = SPOKEN_OPENERS | ({"so"} if sentence.start == 0 else set())
-    while len(indexes) > 1 and (
-        (is_transcript and words[indexes[0]].text in openers)
-        or (words[indexes[0]].text in STAR_LABELS and ":" in get_separator(answer, indexes[1]))
-    ):
-        indexes.pop(0)
-    while indexes and is_transcript and words[indexes[-1]].text in load_grammar().coordinators - {"then"}:
+    indexes = list(dropwhile(lambda index: words[index].text in openers, indexes))
+    while indexes and words[indexes[-1]].text in SPOKEN_CLOSERS:
         indexes.pop()
-    if not any(is_content_word(words[index].text) for index in indexes) or (
-        is_transcript and len(indexes) < MIN_SENTENCE_WORD_COUNT
-    ):
-        return ""
-    parts = [_get_leading_marks(answer, indexes[0])]
-    for previous_index, index in zip([None, *indexes], indexes, strict=False):
-        if previous_index is not None:
-            needs_comma = not segmentation.comma_indexes.isdisjoint(range(previous_index + 1, index + 1))
-            parts.append(", " if needs_comma else get_separator(answer, index))
-        token = replacements.get(index) or answer.text[words[index].start : words[index].end]
-        parts.append(_get_capitalised_words().get(token, token))
-    text = SPOKEN_PADDING_PATTERN.sub("", " ".join("".join(parts).split()))
-    # Square brackets are reserved for prompts.
-    text = (text + _get_closing_marks(answer, sentence)).replace("[", "(").replace("]", ")")
-    return text[0].upper() + text[1:]
+    return indexes if len(indexes) >= MIN_SENTENCE_WORD_COUNT else []
 
 
 def _get_leading_marks(answer: ParsedAnswer, index: int) -> str:
-    previous_character = answer.text[: answer.words[index].start][-1:]
+    start = answer.words[index].start
+    previous_character = answer.text[start - 1] if start else ""
     return previous_character if previous_character in '£$€("“' else ""
 
 
 def _get_closing_marks(answer: ParsedAnswer, sentence: Span) -> str:
-    match = re.match(r"[%)\"”’+#]*[.!?]?[)\"”’]*", answer.text[answer.words[sentence.end - 1].end :])
+    match = CLOSING_MARKS_PATTERN.match(answer.text, answer.words[sentence.end - 1].end)
     marks = match.group() if match else ""
     return marks if re.search("[.!?]", marks) else f"{marks}."
 

@@ -41,9 +41,6 @@ contingency: >-
   if it, if they, if he, if she, if that, if not, if i could not, if i still, if there, if the, if neither,
   if nothing, if things, if so, if needed, if necessary, if this, if someone, if only, if we, if both, if other,
   if more, if i can not, if i was, unless, otherwise, failing that, depending on, in case, either way, whether
-consultation: >-
-  tell, ask, speak to, talk to, explain, let them know, let my, let the, inform, ring, call, escalate, raise it,
-  report, agree, listen, apologise, manager, supervisor, in charge, privately, in private, check with, flag
 follow_through: >-
   afterwards, follow up, check in, check back, next time, in future, happen again, happening again, the same way twice,
   repeat, record, document, write it down, write down, log, later, prevent, review, catch up, carried on,
@@ -100,12 +97,13 @@ buzzword: >-
   low hanging fruit, actionable, blockchain, resilience, adaptability, commercial awareness, passionate,
   spearheaded, core values, next level, blue sky, touch base, bandwidth, omnichannel, mission critical
 blame: >-
-  not up to it, disorganised, shambles, made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish, not care about, not as good as me, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
+  not up to it, shambles, made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish, not care about, not as good as me, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
   idiot, idiots, stupid, useless, lazy, clueless, hopeless, incompetent, moron, morons, pathetic, spineless,
-  ridiculous, rubbish, garbage, waste of space, not very bright, not my fault, not my problem, not my job,
+  ridiculous, was rubbish, were rubbish, is rubbish, are rubbish, were garbage,
+  waste of space, not very bright, not my fault, not my problem, not my job,
   their fault, his fault, her fault, have a clue, no idea what she, no idea what he, no idea what they,
   did nothing, never pulled their weight, could not be bothered, paid enough to care, everyone hated,
-  thanks to me, all me, rely on other people, better people, liar, snakes, a joke, dumb, thick, a nightmare to,
+  thanks to me, all me, rely on other people, better people, liar, snakes, was a joke, dumb, a nightmare to,
   control freak, slackers, dead weight, deserve it, deserved it, served them right, serves them right,
   shut up, crap, shit, fuck, fucking, bitch, bastard, never should have been hired, was terrible, were terrible,
   so annoying, too dim, no patience for, out to get me, had it in for me
@@ -119,7 +117,7 @@ digression: >-
   anyway, or maybe, or it might, might have been, or no, or was it, well not, well it is, come to think, by the way,
   i forget, can not remember, do not remember, where was i, at some point, at one point, if you remember,
   so yeah, but yeah, but yes, my cousin, my mum, my uncle, my housemate, my flatmate, my sister, to be honest,
-  as well, actually, i suppose, i think it was, or something, another thing, oh, is not there, funnily enough,
+  as well, actually, i suppose, i think it was, or something, another thing, is not there, funnily enough,
   long story, what was the question, which reminds me, another story, originally, and there was
 filler: you know, i mean, sort of, kind of, basically, i guess, yeah, like, literally
 refusal: >-

@@ -52,13 +52,14 @@ blame:
   improvement: "“{quote}” puts other people down. Describe what happened neutrally, and what you did to help."
   summary: blamed other people
 weak_relevance:
+  replaces: [specifics, own_actions, outcome, reasoning, reflection]
   max_rating: 2
   improvement: "It is not clear how “{quote}” answers the question: “{question}” Make the link in your first sentence, or choose a closer example."
   summary: did not clearly address the question
 hypothetical:
   replaces: [specifics, own_actions, outcome, reasoning, reflection]
   max_rating: 2
-  improvement: "“{quote}” is what you would do or usually do. The question asks for one occasion that really happened."
+  improvement: "“{quote}” speaks in general. The question asks for one occasion that really happened, not what you would or usually do."
   summary: described a general approach in place of a real occasion
   follow_up: Can you tell me about one time this really happened? What did you do?
 self_interest:
@@ -75,7 +76,7 @@ vague:
 no_action:
   max_rating: 2
   replaces: [own_actions, reasoning]
-  improvement: "“{quote}” sets the scene, but you never appear in it. Say what you did yourself."
+  improvement: "“{quote}” sets the scene, but not your part in it. Give the steps that you took yourself."
   summary: described events without your part in them
   follow_up: What did you do yourself? Take me through your own steps.
 rambling:

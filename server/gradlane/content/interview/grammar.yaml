@@ -21,7 +21,7 @@ adverbs: >-
 hesitations: um, umm, uh, uhh, er, erm, ah, hmm, mm
 # By the first word of a filler phrase: the preceding words that give it its ordinary meaning.
 literal_filler_contexts:
-  like: i, we, they, you, would, not, also, really, do, did, look, looks, looked, feel, felt, seem, seems, seemed, words, things, something
+  like: i, we, they, you, would, not, also, really, look, looks, looked, feel, felt, seem, seems, seemed, words, things, something
   kind: the, that, this, what, a, any, some, every, one, same
   sort: the, that, this, what, a, any, some, every, one, same
   you: if, do, did, as, when, where, until, once, let

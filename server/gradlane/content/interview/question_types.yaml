@@ -18,7 +18,7 @@ rules:
       appeal to you, made you apply, made you choose, made you want, made you decide, makes you want, make you want,
       led you to, brings you, brought you, inspired you, see yourself, me about yourself, us about yourself, little about yourself, bit about yourself, introduce yourself, through your cv,
       hope to gain, hope to get, hope to achieve, hope to learn, hoping to, career goals, term goals, ambitions,
-      motivates you, motivated you, excites you about, interests you about, interests you most, looking for in,
+      motivates you, motivated you, excites you about, interests you about, that interests you, that appeals, that excites you, this role, this job, this position, work here, join us, work for us, interests you most, looking for in,
       know about our company, know about our organisation, know about our firm, know about us, our values,
       this career, successful career, choice of career, career you want, you bring to, right time for you,
       like to have achieved, do you want to, part of this job, good fit, right person, you would be a good, you would be suited, you would make a good, suited to, do you want from, why are you leaving, got you into, got you interested, why did you pick, why choose, sparked your, want to be, interested in working, want out of,
@@ -35,7 +35,7 @@ rules:
       friends say, colleagues say, you energy, energises, energise, drains, drain you, do you enjoy,
       did you enjoy, do you like, do you love, do you prefer, do you dislike, would you rather, good day, bad day,
       track of time, spare time, free time, outside work, hobbies, for development, development area, put off,
-      to do list, you find easy, you find difficult, you find hard, you find most, comes naturally, naturally,
+      to do list, you find easy, you find difficult, you find hard, you find hardest, rely on you, you find most, comes naturally, naturally,
       frustrates you, annoys you, happiest, at your best, best work, work best, learn best, stand out,
       you satisfaction, mean to you, how do you feel, how do you cope, handle stress, handle pressure,
       how do you stay, keep yourself, how do you react, proud of about, come to you, your habits, like to improve,
@@ -52,7 +52,8 @@ rules:
       economy, economics, recession, inflation, our clients, our customers, our business, our firm, our company,
       our organisation, this organisation, like ours, challenge facing, challenges facing, risks facing,
       issues facing, issue facing, face today, threat to, make money, makes money, policy issue, current issue,
-      government, which company, which brand, a brand, brands, name a business, name a company, a company you,
+      government, which company, which brand, our latest, our recent, our product, our products, our website, our strategy,
+      a brand, brands, name a business, name a company, a company you,
       recent deal, recent development, which recent, net zero, chief executive, ceo, been following, the nhs,
       businesses, employers, regulation, hybrid working, cost of living, ai, artificial intelligence, social media,
       the future of, profession, firms, retailers, should a business, affect, affecting, affected, changing
@@ -62,6 +63,10 @@ experience_openings: tell, describe, talk, walk, take, share, give, outline, thi
 question_openings: what, how, why, which, who, when, where, explain, pick, name, choose, do you, are you
 # After a statement, these make the statement a scenario.
 action_requests: would you, do you, will you, your plan, your approach, your response, what now, what next, your move, you do
+# These make a question about the candidate, unless it names a field of knowledge.
+personal_phrases: >-
+  your, yourself, about you, are you, you are, to you, on you, of you, for you, makes you, gets you, keeps you,
+  gives you, drives you, what do you find, what do you do, when do you, did you, have you
 business_words: >-
   business, company, market, revenue, profit, profitable, cost, costs, price, prices, investment, economic, supermarket,
   supermarkets, banks, hospitals, schools, charities, universities, consumers, shops, our, challenge, demand, funding

@@ -5,9 +5,10 @@
 # signal that has any. `prompt` is added to the rewritten example, at `position`, when the criterion is not met.
 competency:
   label: Your experience
-  opening: "This happened when [where you were, and how it fits the question]."
-  rating_thresholds: [0.3, 0.6, 0.8]
-  min_topic_fit: 1.3
+  opening: "This happened when [where you were and what your role was]."
+  rating_thresholds: [0.3, 0.54, 0.78]
+  min_topic_fit: 0.5
+  safe_topic_fit: 1.5
   outline: >-
     When I was [where you were and what your role was], [what happened that fits the question]. I [the first
     thing you did yourself], because [your reason]. I then [your next step]. As a result, [what changed].
@@ -57,7 +58,8 @@ motivational:
   label: Motivation
   opening: "What draws me to this work is [the part of it that interests you most]."
   rating_thresholds: [0.25, 0.58, 0.8]
-  min_topic_fit: 1.2
+  min_topic_fit: 0.7
+  safe_topic_fit: 1.5
   topic: motivation
   outline: >-
     My interest began when I [an experience of your own], and what I enjoyed most was [the part that drew you
@@ -105,8 +107,9 @@ motivational:
 strengths:
   label: Strengths
   opening: "For me, it is [your honest answer, in a few words]."
-  rating_thresholds: [0.2, 0.55, 0.8]
-  min_topic_fit: 0.6
+  rating_thresholds: [0.13, 0.52, 0.76]
+  min_topic_fit: 0.35
+  safe_topic_fit: 1.0
   topic: self_description
   outline: >-
     For me, it is [your honest answer, in a few words]. For example, when [a recent occasion], I [what you did],
@@ -146,8 +149,9 @@ strengths:
 situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
-  rating_thresholds: [0.22, 0.58, 0.78]
-  min_topic_fit: 0.7
+  rating_thresholds: [0.2, 0.5, 0.76]
+  min_topic_fit: 0
+  safe_topic_fit: 0.7
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
@@ -195,8 +199,9 @@ situational:
 commercial_awareness:
   label: Commercial awareness
   opening: "I would pick [one named company, event or trend]."
-  rating_thresholds: [0.14, 0.45, 0.75]
-  min_topic_fit: 1.2
+  rating_thresholds: [0.12, 0.42, 0.75]
+  min_topic_fit: 0.7
+  safe_topic_fit: 1.5
   topic: business
   limitation: It cannot check whether what you say about companies, markets or the news is true or up to date.
   outline: >-
@@ -216,7 +221,7 @@ commercial_awareness:
       weight: 0.25
       signals: {reason: 4, consequence: 5}
       strength: "You traced cause and effect: “{quote}”."
-      improvement: "You say “{quote}”. Follow it through: what happens to costs, income or demand?"
+      improvement: "You say “{quote}”. Follow it through: what happens next, to costs, demand or the people served?"
       prompt: "This matters because [how it changes costs, income or demand]."
       position: after_opening
       follow_up: How does that feed through to costs, income or demand?
@@ -240,7 +245,8 @@ technical:
   label: Role knowledge
   opening: "In short, [the answer in one plain sentence]."
   rating_thresholds: [0.17, 0.45, 0.68]
-  min_topic_fit: 0.5
+  min_topic_fit: 0
+  safe_topic_fit: 1.0
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.
   outline: >-
     In short, [the answer in one plain sentence]. It works that way because [the principle behind it]. For

@@ -35,8 +35,8 @@ conflict:
     private, upset, angry, annoy, frustrate, calm, rude, shout, fall out, row, mediate, separately, common
     ground, accuse, blame, refuse, insist, defensive, awkward, resent, interrupt, take aside, one to one,
     point of view, both sides, each side, heated, stubborn, dominate, dismissive, snap, not speaking, stopped
-    speaking, clear the air, confront, fight, squared up, his side, her side, their side, wanted to, talk
-    over, ignore, lazy, friction, at odds, deadlock, object, criticise
+    speaking, clear the air, confront, fight, squared up, his side, her side, their side, talk
+    over, ignore, lazy, friction, at odds, deadlock, not contributing, missing meetings, not turning up, undid, object, criticise
   hints: >-
     agree, side, view, opinion, listen, apologise, worry, concern, conversation, talk, speak, behaviour, vote,
     wanted, coffee, complain, hurt, thought, both, asked why, asked what, felt, late, explain, difficult
@@ -46,7 +46,7 @@ customers:
   triggers: customer, client, complaint, service, member of the public, guest, service user
   cues: >-
     customer, client, guest, complain, complaint, refund, replacement, patient, resident, passenger, caller,
-    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, voucher, receipt,
+    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, sold, voucher, receipt,
     came in, head office, her order, his order, their order
   hints: >-
     order, apologise, shop, store, till, table, serve, service, exchange, booking, man, woman, review, tip,
@@ -59,7 +59,7 @@ feedback:
   cues: >-
     feedback, criticism, criticise, comment, told me, tell me, said my, said i, said that, say my, say i,
     reviewer, pointed out, point out, defensive, sting, stung, hurt, painful, crit, appraisal, my review,
-    wrote that, hard to hear, was right, marker, told her, told him
+    wrote that, hard to hear, was right, marker, manager said, supervisor said, tutor said, mentor said, lecturer said, boss said, told her, told him
   hints: >-
     review, mark, tutor, supervisor, mentor, manager, lecturer, advice, draft, observe, suggest, example,
     improve, rewrite, redo, user, said, too, honest
@@ -158,7 +158,7 @@ planning:
     resources, schedule, on time, timescale, short of time, lot on
   cues: >-
     deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
-    in time, extension, budget, same week, same day, same fortnight, milestone, juggle, to do list, a list,
+    in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight, milestone, juggle, to do list, a list,
     days before, night before, day before, hours before, hours to, days to, weeks to, organise, rank, could
     wait, gantt, clash, ahead of, cheapest, timeline, at once, same time, first because, most important, overnight, by friday, by monday,
     booked
@@ -172,7 +172,7 @@ detail:
   cues: >-
     check, double check, notice, spot, error, mistake, mismatch, not match, proofread, discrepancy, reconcile,
     duplicate, checklist, verify, typo, accurate, hazard, inspect, line by line, cross check, incorrect,
-    unsafe, add up, wrong, recount, inconsistent, trip, decimal
+    unsafe, add up, wrong, recount, inconsistent, trip, decimal, saw that, flagged, looked up, expired, out of date
   hints: >-
     match, figure, number, record, compare, correct, missing, label, trace, total, line, safe, risk, report,
     stop, dose, formula, find, saw, odd, every, each
@@ -280,7 +280,7 @@ motivation:
 weakness:
   label: Self-awareness
   triggers: >-
-    weakness, weak, area for development, development area, drain, put off, find hard, struggle with, enjoy
+    weakness, weak, area for development, development area, drain, put off, find hard, find hardest, find difficult, like least, struggle with, enjoy
     least, to do list, like to improve, need to improve, to work on, frustrate, dislike, bad at, not good at
   cues: >-
     weakness, hard, difficult, struggle, tend to, used to, too, nervous, bad at, not good, avoid, put off,

@@ -1,0 +1,112 @@
+import pytest
+
+from tests.analysis.interview.factories import (
+    ACTIONS,
+    BACKGROUND,
+    PROCESS_QUESTION,
+    RESULT,
+    STRONG_ANSWER,
+    TEAM_ONLY_ANSWER,
+    UNFINISHED_ANSWER,
+    rate_answer,
+    strip_punctuation,
+)
+
+SCENARIO_QUESTION = "A supplier's delivery is late and a customer is waiting. What would you do?"
+PLAN = (
+    "I would ring the depot first, because the driver may be minutes away. I would tell the customer the "
+    "new time and offer a loan unit from the showroom, so that their kitchen fitter can carry on. "
+    "If the van was lost, I would order from our other branch and record the delay for the supplier review."
+)
+NON_ANSWERS = {
+    "empty": "",
+    "punctuation": "?!...",
+    "one word": "fine",
+    "mashed keys": "sdkfj qwrtp a zxcvb the lkjhg mnbvc poiuy",
+    "word salad": "Process the of purple window with the and running a because table of with seven.",
+    "question repeated": f"{PROCESS_QUESTION} A time I improved a process was when I improved a process.",
+    "buzzwords": "I leveraged cross-functional synergies to drive strategic, best-in-class stakeholder value.",
+    "refusal": "I can't really think of one, sorry about that.",
+    "one sentence repeated": "I improved the rota. " * 12,
+}
+
+
+def test_complete_story_is_rated_5():
+    assert rate_answer(STRONG_ANSWER).rating == 5
+
+
+@pytest.mark.parametrize("answer", NON_ANSWERS.values(), ids=NON_ANSWERS)
+def test_non_answer_is_rated_1_without_praise(answer):
+    feedback = rate_answer(answer)
+
+    assert (feedback.rating, feedback.strengths) == (1, [])
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Tell me about a time you resolved a conflict.",
+        "Why do you want to work for us?",
+        "What is the biggest challenge facing our industry?",
+        "You overhear confidential information in a lift. What would you do?",
+    ],
+)
+def test_polished_answer_to_another_question_is_rated_at_most_2_without_praise(question):
+    feedback = rate_answer(STRONG_ANSWER, question)
+
+    assert feedback.rating <= 2
+    assert feedback.strengths == []
+
+
+def test_story_without_result_is_limited_to_3():
+    assert rate_answer(UNFINISHED_ANSWER).rating == 3
+
+
+def test_story_with_only_team_actions_is_limited_to_3():
+    assert rate_answer(TEAM_ONLY_ANSWER).rating == 3
+
+
+def test_blaming_others_is_limited_to_2():
+    assert rate_answer(f"My colleagues were lazy and useless. {STRONG_ANSWER}").rating == 2
+
+
+def test_self_criticism_is_not_blame():
+    assert rate_answer(f"I was lazy and I felt stupid. {STRONG_ANSWER}").rating == 5
+
+
+def test_plan_suits_a_situational_question():
+    assert rate_answer(PLAN, SCENARIO_QUESTION).rating >= 4
+
+
+def test_plan_does_not_suit_a_competency_question():
+    assert rate_answer(PLAN, "Tell me about a time you helped a customer.").rating == 2
+
+
+def test_missing_punctuation_costs_nothing():
+    assert rate_answer(strip_punctuation(STRONG_ANSWER)).rating == 5
+
+
+def test_non_native_grammar_costs_nothing():
+    answer = (
+        "In bakery where I was working, we throw two tray of rolls every evening. I count the leftover for "
+        "two week and I notice Monday is worst. I rewrite baking sheet and move second batch to lunchtime, "
+        "because commuter buy most in this time. Waste fell by half and owner kept the sheet. "
+        "Since then I count stock before I guess."
+    )
+
+    assert rate_answer(answer).rating == 5
+
+
+def test_star_labels_and_numbers_gain_nothing():
+    answer = (
+        "Situation: a process. Task: to improve it. Action: I prioritised, I communicated and I delegated. "
+        "Result: as a result I improved performance by 75% and saved £20,000. I learned a valuable skill."
+    )
+
+    assert rate_answer(answer).rating <= 2
+
+
+def test_repeating_an_answer_gains_nothing():
+    answer = f"{BACKGROUND} {ACTIONS} {RESULT} "
+
+    assert rate_answer(answer * 2).rating <= rate_answer(answer).rating
