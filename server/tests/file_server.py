@@ -1,4 +1,4 @@
-"""A local HTTP server that stands in for publishers of the register and of feeds."""
+"""A local HTTP server that stands in for the services that the clients call."""
 
 import threading
 import time
@@ -13,11 +13,20 @@ class Reply:
     status: int = 200
     headers: dict = field(default_factory=dict)
     seconds_per_byte: float = 0
+    delay_seconds: float = 0
+    # The headers and body of each POST that this reply answered.
+    requests: list = field(default_factory=list)
 
 
 class ReplyHandler(BaseHTTPRequestHandler):
+    def do_POST(self):
+        body = self.rfile.read(int(self.headers["Content-Length"]))
+        self.server.replies[self.path].requests.append((self.headers, body))
+        self.do_GET()
+
     def do_GET(self):
         reply = self.server.replies.get(self.path, Reply(status=404))
+        time.sleep(reply.delay_seconds)
         self.send_response(reply.status)
         for name, value in {"Content-Length": len(reply.body), **reply.headers}.items():
             self.send_header(name, value)

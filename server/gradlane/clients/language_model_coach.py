@@ -5,13 +5,14 @@ from dataclasses import dataclass, replace
 from functools import cache
 from typing import Annotated
 
-from pydantic import BaseModel, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, Field, StringConstraints
 
 from gradlane.analysis.interview.assessment import assess_turn
+from gradlane.analysis.interview.built_in_coach import BuiltInCoach
 from gradlane.analysis.interview.classification import create_question
 from gradlane.analysis.interview.content import DefectName, Dimension
 from gradlane.analysis.interview.follow_ups import create_follow_up
-from gradlane.analysis.interview.points import MAX_POINT_COUNT, create_answer_feedback
+from gradlane.analysis.interview.points import MAX_POINT_COUNT
 from gradlane.analysis.interview.selection import select_questions
 from gradlane.analysis.interview.summary import (
     GENERAL_LIMITATION,
@@ -38,7 +39,14 @@ NON_ANSWER_DEFECTS = frozenset(
     {DefectName.EMPTY, DefectName.TOO_SHORT, DefectName.GIBBERISH, DefectName.REPETITION}
 )
 
-Text = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1)]
+
+def _reject_nul(text: str) -> str:
+    if "\0" in text:
+        raise ValueError("text contains NUL, which PostgreSQL cannot store")
+    return text
+
+
+Text = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1), AfterValidator(_reject_nul)]
 Score = Annotated[int, Field(ge=0, le=100)]
 
 
@@ -48,7 +56,7 @@ class Prompts(ContentModel):
 
 
 class QuestionReply(BaseModel):
-    text: Annotated[Text, Field(max_length=500)]
+    text: Text
     type: QuestionType
 
 
@@ -127,7 +135,16 @@ class LanguageModelCoach:
         }
         reply = self.client.generate_reply(load_prompts().feedback, data, FeedbackReply)
         _validate_count("answers", len(reply.answers), len(turns))
-        answers = [_convert_answer(item, turn) for item, turn in zip(reply.answers, turns, strict=True)]
+        non_answers = [_is_non_answer(turn) for turn in turns]
+        built_in_feedback = BuiltInCoach().create_feedback(target_role, turns)
+        if all(non_answers):
+            return built_in_feedback
+        answers = [
+            built_in_answer if is_non_answer else AnswerFeedback(**item.model_dump())
+            for item, built_in_answer, is_non_answer in zip(
+                reply.answers, built_in_feedback.answers, non_answers, strict=True
+            )
+        ]
         return InterviewFeedback(
             rating=calculate_overall_rating(answer.rating for answer in answers),
             summary=reply.summary,
@@ -137,11 +154,9 @@ class LanguageModelCoach:
         )
 
 
-def _convert_answer(reply: AnswerReply, turn: Turn) -> AnswerFeedback:
-    assessment = assess_turn(turn)
-    if not NON_ANSWER_DEFECTS.isdisjoint(assessment.defects):
-        return create_answer_feedback(assessment)
-    return AnswerFeedback(reply.rating, reply.strengths, reply.improvements, reply.rewritten_example)
+def _is_non_answer(turn: Turn) -> bool:
+    """A few words can be a full reply to a follow-up, so the model judges those."""
+    return not turn.question.is_follow_up and not NON_ANSWER_DEFECTS.isdisjoint(assess_turn(turn).defects)
 
 
 def _validate_count(name: str, count: int, expected_count: int) -> None:

@@ -30,7 +30,7 @@ class Signal(StrEnum):
     RESULT = auto()
     REFLECTION = auto()
     CONTINGENCY = auto()
-    
+
     FOLLOW_THROUGH = auto()
     TRADE_OFF = auto()
     OPINION = auto()

@@ -208,7 +208,9 @@ def _lacks_function_words(answer: ParsedAnswer) -> bool:
 def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:
     """Find adjacent words that no English sentence has, even one with a learner's mistakes."""
     grammar = load_grammar()
-    not_after_article = grammar.prepositions.union(ARTICLES, grammar.coordinators, grammar.auxiliaries, {"i", "because"})
+    not_after_article = grammar.prepositions.union(
+        ARTICLES, grammar.coordinators, grammar.auxiliaries, {"i", "because"}
+    )
     not_before_of = grammar.prepositions | grammar.coordinators
     return [
         Span(index, index + 2)

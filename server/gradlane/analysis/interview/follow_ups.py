@@ -3,13 +3,15 @@
 from dataclasses import replace
 
 from gradlane.analysis.interview.assessment import Assessment, assess_turn
-from gradlane.analysis.interview.content import DefectName, load_defect_rules
+from gradlane.analysis.interview.content import DefectName, Signal, load_defect_rules
 from gradlane.analysis.interview.types import Question, Turn
-from gradlane.analysis.interview.words import split_words
+from gradlane.analysis.interview.words import Span, split_words
 
 FOLLOW_UP_LABEL = "Follow-up"
 # An interviewer moves on from an answer that is already this good.
 MIN_COMPLETE_RATING = 4
+# "Waste fell sharply" can complete an answer, although it could not be one.
+MIN_REPLY_WORD_COUNT = 3
 # The defects that a short reply can have by itself. The others concern a whole answer.
 REPLY_DEFECTS = frozenset(
     {
@@ -40,8 +42,13 @@ def assess_follow_up(turn: Turn, parent: Assessment) -> tuple[Assessment, int]:
     # With the parent's answer as part of the question, a reply that only says it again is a repetition.
     context = replace(turn.question, text=f"{turn.question.text} {parent.turn.answer}")
     reply = assess_turn(Turn(context, turn.answer))
-    if defects := {name: span for name, span in reply.defects.items() if name in REPLY_DEFECTS}:
-        return replace(reply, defects=defects), 0
+    defects = {name: span for name, span in reply.defects.items() if name in REPLY_DEFECTS}
+    if len(reply.answer.words) >= MIN_REPLY_WORD_COUNT and not parent.is_disqualified:
+        defects.pop(DefectName.TOO_SHORT, None)
+    if not defects and not reply.answer.count_signal(Signal.CONCRETE_DETAIL):
+        defects[DefectName.VAGUE] = Span(0, 1)
+    if defects:
+        return replace(reply, turn=turn, defects=defects), 0
     if parent.is_disqualified or DefectName.HYPOTHETICAL in parent.defects:
         return assess_turn(Turn(parent.turn.question, turn.answer)), 0
     combined_turn = Turn(parent.turn.question, f"{parent.turn.answer}\n{turn.answer}")

@@ -1,4 +1,4 @@
-"""Finds the phrases of many lists in one pass. Unlike in `PhraseIndex`, matches of different lists may overlap."""
+"""Finds the phrases of many lists in one pass. Unlike in `PhraseIndex`, their matches may overlap."""
 
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Generic, TypeVar

@@ -19,6 +19,7 @@ NEGATIONS = frozenset({"not", "never"})
 VERB_PREFIX_FILLERS = frozenset({"sort", "kind", "of", "like"})
 QUESTION_WORDS = frozenset({"what", "why", "how", "whether", "where"})
 CLAUSE_CONJUNCTIONS = frozenset({"and", "but", "or", "so", "then", "if", "because", "when"})
+SETTING_CONJUNCTIONS = frozenset({"where", "when", "while", "whilst"})
 NON_FINITE_AUXILIARIES = frozenset({"be", "been", "being"})
 # These are always subjects, unlike "it" and "you".
 NOMINATIVE_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
@@ -125,10 +126,9 @@ def _parse_shared_subject(words: Sequence[Word], index: int, main_predicate: Pre
     if not (is_past or is_base_verb(word)):
         return None
     previous_word = get_word_text(words, index - 1)
-    if (
-        (previous_word in grammar.adverbs or previous_word in grammar.hesitations)
-        and get_word_text(words, index - 2) in grammar.coordinators
-    ):
+    if (previous_word in grammar.adverbs or previous_word in grammar.hesitations) and get_word_text(
+        words, index - 2
+    ) in grammar.coordinators:
         previous_word = words[index - 2].text
     next_word = get_word_text(words, index + 1)
     has_object = next_word in grammar.determiners or next_word in grammar.object_pronouns
@@ -184,6 +184,8 @@ def _build_predicate(words: Sequence[Word], subject: Subject, start: int, verb_i
     else:
         tense = Tense.PAST if phrase & PAST_AUXILIARIES else Tense.PRESENT
     is_action = verb.stem not in _get_stative_stems() and not phrase & (NEGATIONS | FORMS_OF_BE)
+    # "Where I worked" and "when I joined" give the setting.
+    is_action = is_action and get_word_text(words, start - 1) not in SETTING_CONJUNCTIONS
     is_subordinate = start > 0 and (
         words[start - 1].text in grammar.subordinators
         or is_reporting_verb(words[start - 1])
@@ -198,7 +200,9 @@ def _has_finite_verb(words: Sequence[Word], index: int) -> bool:
     if word in grammar.adverbs or word in {"all", "both"}:
         word = get_word_text(words, index + 1)
     return (
-        is_past_tense(word) or word in grammar.modals or (word in grammar.auxiliaries and word not in NON_FINITE_AUXILIARIES)
+        is_past_tense(word)
+        or word in grammar.modals
+        or (word in grammar.auxiliaries and word not in NON_FINITE_AUXILIARIES)
     )
 
 

@@ -8,7 +8,11 @@ from gradlane.analysis.interview.classification import load_question_type_rules
 from gradlane.analysis.interview.content import Signal, Topic, load_fields, load_rubrics, load_topics
 from gradlane.analysis.interview.predicates import Subject, Tense
 from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
-from gradlane.analysis.interview.topics import find_question_topics, get_topics_and_fields, score_answer_topics
+from gradlane.analysis.interview.topics import (
+    find_question_topics,
+    get_topics_and_fields,
+    score_answer_topics,
+)
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Word, is_content_word, split_words, stem_phrases
 

@@ -94,11 +94,15 @@ def _find_replacements(assessment: Assessment) -> dict[int, str]:
 
 def _insert_prompts(assessment: Assessment, sentences: Mapping[Span, str]) -> list[str]:
     # One prompt for each point that the rating is short of, so a good answer stays recognisable.
-    prompts = [gap.criterion.prompt for gap in assessment.list_gaps() if not gap.is_met][: MAX_RATING - assessment.rating]
+    prompts = [gap.criterion.prompt for gap in assessment.list_gaps() if not gap.is_met][
+        : MAX_RATING - assessment.rating
+    ]
     indexes = _locate_positions(assessment.answer, list(sentences))
     # Prompts that share a position keep the order of the rubric.
     criteria = [criterion for criterion in assessment.rubric.criteria if criterion.prompt in prompts]
-    criteria.sort(key=lambda criterion: (indexes[criterion.position], list(Position).index(criterion.position)))
+    criteria.sort(
+        key=lambda criterion: (indexes[criterion.position], list(Position).index(criterion.position))
+    )
     texts = list(sentences.values())
     for criterion in reversed(criteria):
         texts.insert(indexes[criterion.position], criterion.prompt)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import date
-from itertools import cycle, islice
+from itertools import cycle
 from random import Random
 
 from gradlane.analysis.interview.question_banks import load_general_questions, load_role_questions
@@ -26,27 +26,22 @@ def select_drill_question(user_id: str, local_date: date) -> Question:
 def select_questions(request: QuestionRequest) -> list[Question]:
     random = Random(request.seed)
     pools = _build_pools(request)
-    all_questions = [question for pool in pools for question in pool]
+    questions_by_id = {question.id: question for pool in pools for question in pool}
     asked_indexes = {question_id: index for index, question_id in enumerate(request.asked_question_ids)}
-    fresh_pools = [
-        fresh_pool
-        for pool in pools
-        if (fresh_pool := [item for item in pool if item.id not in asked_indexes])
-    ]
+    unasked_ids = questions_by_id.keys() - asked_indexes.keys()
     selected: list[Question] = []
-    for pool in islice(cycle(fresh_pools or [all_questions]), request.question_count):
-        candidates = [item for item in pool if item not in selected] or [
-            item for item in all_questions if item not in selected
-        ]
-        labels = {question.label for question in selected}
-        # Unasked questions come first, then the least recently asked. A new label adds variety.
-        selected.append(
-            min(
-                candidates,
-                key=lambda item: (asked_indexes.get(item.id, -1), item.label in labels, random.random()),
-            )
-        )
-    return selected
+    for pool in cycle(pools):
+        if len(selected) == request.question_count or not unasked_ids:
+            break
+        if candidates := [question for question in pool if question.id in unasked_ids]:
+            # A label that the interview does not have yet adds variety.
+            labels = {question.label for question in selected}
+            selected.append(min(candidates, key=lambda question: (question.label in labels, random.random())))
+            unasked_ids.remove(selected[-1].id)
+    # Once the pools are used up, the least recently asked questions come round again.
+    asked_ids = sorted(questions_by_id.keys() & asked_indexes.keys(), key=asked_indexes.__getitem__)
+    repeats = [questions_by_id[question_id] for question_id in asked_ids]
+    return (selected + repeats)[: request.question_count]
 
 
 def _build_pools(request: QuestionRequest) -> list[Sequence[Question]]:
@@ -62,9 +57,9 @@ def _build_pools(request: QuestionRequest) -> list[Sequence[Question]]:
     return [
         advert_questions,
         create_cv_experience_questions(request.cv_experience_lines) or skill_questions,
-        [*role_questions, *create_role_questions(request.target_role)],
+        role_questions,
         general[QuestionType.COMPETENCY],
-        general[QuestionType.MOTIVATIONAL],
+        [*general[QuestionType.MOTIVATIONAL], *create_role_questions(request.target_role)],
         advert_questions,
         general[QuestionType.SITUATIONAL],
         general[QuestionType.STRENGTHS],

@@ -5,9 +5,16 @@ from dataclasses import dataclass
 from functools import cache
 
 from gradlane.analysis.interview.content import Signal, load_cues, load_generic_words, load_grammar
-from gradlane.analysis.interview.predicates import Predicate, Subject, Tense, find_predicates, get_word_text
-from gradlane.analysis.interview.words import Span, Word, is_content_word, split_words, stem_phrases
 from gradlane.analysis.interview.phrase_tagger import PhraseTagger
+from gradlane.analysis.interview.predicates import Predicate, Subject, Tense, find_predicates, get_word_text
+from gradlane.analysis.interview.words import (
+    Span,
+    Word,
+    is_content_word,
+    is_past_tense,
+    split_words,
+    stem_phrases,
+)
 
 # A result is told after the actions, so an event in the first part of an answer is background.
 MIN_OUTCOME_POSITION = 0.55
@@ -68,7 +75,9 @@ def parse_answer(text: str, question_text: str) -> ParsedAnswer:
         ]
     evidence[Signal.OUTCOME] = _find_outcomes(len(words), predicates, evidence)
     distinct_evidence = {
-        signal: spans if len(spans) < 2 or signal in REPEATABLE_SIGNALS else _remove_repeats(words, spans, signal)
+        signal: spans
+        if len(spans) < 2 or signal in REPEATABLE_SIGNALS
+        else _remove_repeats(words, spans, signal)
         for signal, spans in evidence.items()
     }
     return ParsedAnswer(text, words, predicates, distinct_evidence)
@@ -85,7 +94,8 @@ def _find_fillers(words: Sequence[Word], candidates: Iterable[Span]) -> list[Spa
 def _is_literal(words: Sequence[Word], span: Span) -> bool:
     """Tell whether a possible filler has its ordinary meaning, as in "I like" or "that kind of"."""
     previous_words = load_grammar().literal_filler_contexts.get(words[span.start].text, frozenset())
-    return get_word_text(words, span.start - 1) in previous_words
+    precedes_verb = words[span.start].text == "like" and is_past_tense(get_word_text(words, span.end))
+    return get_word_text(words, span.start - 1) in previous_words and not precedes_verb
 
 
 def _is_self_criticism(words: Sequence[Word], span: Span) -> bool:
@@ -117,7 +127,7 @@ def _find_concrete_details(
         if is_content_word(word.text)
         and word.text.isalpha()
         and not is_generic_word(word)
- and word.stem not in question_stems
+        and word.stem not in question_stems
         and index not in excluded_indexes
     ]
 

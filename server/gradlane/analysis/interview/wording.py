@@ -9,7 +9,7 @@ from gradlane.analysis.interview.content import Signal, load_grammar
 from gradlane.analysis.interview.predicates import Tense, is_base_verb
 from gradlane.analysis.interview.sentences import Segmentation, get_separator
 from gradlane.analysis.interview.signals import ParsedAnswer
-from gradlane.analysis.interview.words import Span, is_content_word, is_past_tense
+from gradlane.analysis.interview.words import Span, is_past_tense
 
 MIN_SENTENCE_WORD_COUNT = 3
 STAR_LABELS = frozenset({"situation", "task", "action", "actions", "result"})
@@ -73,7 +73,9 @@ def render_sentence(
         token = replacements.get(index) or answer.text[word.start : word.end]
         parts.append(capitalised_words.get(token, token))
     separators = [_get_leading_marks(answer, indexes[0])] + [
-        get_separator(answer, index) if segmentation.comma_indexes.isdisjoint(range(previous + 1, index + 1)) else ", "
+        get_separator(answer, index)
+        if segmentation.comma_indexes.isdisjoint(range(previous + 1, index + 1))
+        else ", "
         for previous, index in pairwise(indexes)
     ]
     text = " ".join("".join(chain.from_iterable(zip(separators, parts, strict=True))).split())
@@ -90,7 +92,11 @@ def _select_word_indexes(answer: ParsedAnswer, sentence: Span, replacements: Map
         for index in range(*sentence)
         if replacements.get(index) != "" and (index == 0 or words[index].start != words[index - 1].start)
     ]
-    if len(indexes) > 1 and words[indexes[0]].text in STAR_LABELS and ":" in get_separator(answer, indexes[1]):
+    if (
+        len(indexes) > 1
+        and words[indexes[0]].text in STAR_LABELS
+        and ":" in get_separator(answer, indexes[1])
+    ):
         return indexes[1:]
     if answer.text[words[sentence.start].start].isupper():
         return indexes

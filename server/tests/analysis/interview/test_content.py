@@ -22,7 +22,9 @@ def test_general_bank_outlasts_180_drills():
 
 
 def test_every_role_profile_has_five_questions():
-    assert {role_id: len(bank) for role_id, bank in ROLE_BANKS.items()} == dict.fromkeys(load_role_profiles(), 5)
+    assert {role_id: len(bank) for role_id, bank in ROLE_BANKS.items()} == dict.fromkeys(
+        load_role_profiles(), 5
+    )
 
 
 def test_no_question_appears_twice():
@@ -51,4 +53,6 @@ def test_every_defect_has_a_rule():
 def test_cues_are_written_as_the_tokeniser_reads_them():
     phrases = [phrase for phrases in load_cues().values() for phrase in phrases]
 
-    assert [phrase for phrase in phrases if phrase.split() != [word.text for word in split_words(phrase)]] == []
+    assert [
+        phrase for phrase in phrases if phrase.split() != [word.text for word in split_words(phrase)]
+    ] == []

@@ -25,7 +25,7 @@ NON_ANSWERS = {
     "mashed keys": "sdkfj qwrtp a zxcvb the lkjhg mnbvc poiuy",
     "word salad": "Process the of purple window with the and running a because table of with seven.",
     "question repeated": f"{PROCESS_QUESTION} A time I improved a process was when I improved a process.",
-    "buzzwords": "I leveraged cross-functional synergies to drive strategic, best-in-class stakeholder value.",
+    "buzzwords": "I leveraged cross-functional synergies to drive strategic, best-in-class value.",
     "refusal": "I can't really think of one, sorry about that.",
     "one sentence repeated": "I improved the rota. " * 12,
 }
