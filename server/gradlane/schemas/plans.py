@@ -37,4 +37,4 @@ class PlanResponse(ResponseSchema):
     tasks_done_this_week: int
     week: list[WeekDayResponse] = Field(description="Monday to Sunday.")
     cv_score: int | None = Field(description="Null before the first scan.")
-    cv_score_change: int | None = Field(description="From the previous scan. Null before the second scan.")
+    cv_score_change: int | None = Field(description="Null without a previous scan for the same role.")

@@ -3,6 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
+from gradlane.analysis.aptitude.questions import AptitudeType
 from gradlane.schemas.base import ResponseSchema
 
 
@@ -12,7 +13,7 @@ class ProgressPointResponse(ResponseSchema):
 
 
 class TestProgressResponse(ResponseSchema):
-    type: Literal["critical_thinking", "numerical", "verbal", "sjt"]
+    type: AptitudeType
     accuracies: list[ProgressPointResponse] = Field(description="The percentage correct in each test.")
 
 

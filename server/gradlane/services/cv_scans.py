@@ -24,8 +24,12 @@ def list_scans(user: User, query: PageQuery) -> Page[CvScan]:
     return paginate(select_scans(user), query, [CvScan.created_at, CvScan.id])
 
 
+def select_latest_scan(user: User) -> Select[CvScan]:
+    return select_scans(user).order_by(CvScan.created_at.desc(), CvScan.id.desc()).limit(1)
+
+
 def find_latest_scan(user: User) -> CvScan | None:
-    return db.session.scalar(select_scans(user).order_by(CvScan.created_at.desc(), CvScan.id.desc()).limit(1))
+    return db.session.scalar(select_latest_scan(user))
 
 
 def set_profile_skills(user: User, skills: list[str]) -> None:

@@ -3,10 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import update
+
 from gradlane.errors import ApiError, ErrorCode
 from gradlane.extensions import db
-from gradlane.models import Plan, PlanTask, Profile, User
-from gradlane.services.plans.candidates import find_unavailable_tasks, list_candidates
+from gradlane.models import Fix, Plan, PlanTask, Profile, User
+from gradlane.models.plans import TaskKind
+from gradlane.services.plans.availability import find_unavailable_tasks
+from gradlane.services.plans.candidates import list_candidates
 from gradlane.services.plans.sizing import get_task_key, select_tasks
 from gradlane.services.plans.storage import find_todays_plan, lock_todays_plan, mark_task
 from gradlane.services.profiles import get_local_date
@@ -30,11 +34,10 @@ def get_todays_plan(user: User) -> Plan:
 
 def rebuild_plan(user: User, profile: Profile) -> Plan:
     plan = lock_todays_plan(user) or Plan(user_id=user.id, date=get_local_date(user))
-    unavailable_tasks = find_unavailable_tasks(user, plan.tasks)
-    available_tasks = [task for task in plan.tasks if task not in unavailable_tasks]
+    available_tasks = filter_available_tasks(user, plan.tasks)
     is_resized = plan.daily_minutes != profile.daily_minutes
     kept_tasks = [task for task in available_tasks if task.done or not is_resized]
-    candidates = reuse_tasks(list_candidates(user), available_tasks)
+    candidates = reuse_tasks(filter_available_tasks(user, list_candidates(user)), available_tasks)
 
     tasks = select_tasks(kept_tasks, candidates, profile.daily_minutes, profile.target_role)
     for index, task in enumerate(tasks):
@@ -48,6 +51,11 @@ def rebuild_plan(user: User, profile: Profile) -> Plan:
     return plan
 
 
+def filter_available_tasks(user: User, tasks: Sequence[PlanTask]) -> list[PlanTask]:
+    unavailable_tasks = find_unavailable_tasks(user, tasks)
+    return [task for task in tasks if task not in unavailable_tasks]
+
+
 def reuse_tasks(candidates: Sequence[PlanTask], stored_tasks: Sequence[PlanTask]) -> list[PlanTask]:
     """Replace each candidate that the plan already has with the stored task, which keeps its id."""
     stored_tasks_by_key = {get_task_key(task): task for task in stored_tasks}
@@ -56,6 +64,9 @@ def reuse_tasks(candidates: Sequence[PlanTask], stored_tasks: Sequence[PlanTask]
 
 def set_task_done(user: User, task_id: UUID, done: bool) -> Plan:
     task = get_owned_record(PlanTask, task_id, user)
+    # The fix is locked before the plan, as in `update_fix`, so that the two cannot deadlock.
+    if task.kind is TaskKind.CV_FIX:
+        db.session.execute(update(Fix).where(Fix.id == UUID(task.ref_id)).values(done=done))
     plan = lock_todays_plan(user)
     if plan is None or task not in plan.tasks:
         raise ApiError(409, ErrorCode.TASK_EXPIRED, "That task is no longer in today's plan.")
