@@ -13,7 +13,14 @@ from tests.accounts.support import log_in, sign_up
 from tests.factories import create_user
 
 # Tables that hold no user's data. Every other table needs a `user_id`.
-SHARED_TABLE_NAMES = set()
+SHARED_TABLE_NAMES = {
+    "role_adverts",
+    "role_listings",
+    "roles",
+    "sponsor_registers",
+    "sponsor_words",
+    "sponsors",
+}
 USER_TABLES = [
     table for table in db.metadata.sorted_tables if table.name not in {"users", *SHARED_TABLE_NAMES}
 ]
