@@ -131,6 +131,10 @@ def test_every_penalty_has_advice():
     "changes",
     [
         pytest.param({}, id="flawless"),
+        pytest.param(
+            append_lines("experience", "Waiter, Red Lion", "- Served 80 guests a night\t2022"),
+            id="date in margin",
+        ),
         pytest.param(add_bullets("Coached a nine year old to a county title"), id="another person's age"),
         pytest.param(add_bullets("Helped to win a £500 grant"), id="assistance with a result"),
         pytest.param(

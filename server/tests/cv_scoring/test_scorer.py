@@ -108,6 +108,12 @@ def test_fix_quotes_line_and_highlights_fault():
     assert (fix.quote, fix.highlight) == ("Responsible for weekly sales reports", "Responsible for")
 
 
+def test_fix_shortens_very_long_line():
+    cv = build_cv(**append_lines("experience", "- Wrote the rota" + " and the list" * 1000))
+
+    assert len(get_fixes(cv)["experience.long_bullets"].quote) <= 500
+
+
 def test_fix_points_equal_score_gained_by_resolving_it():
     cv = build_cv(contact="Sam Reed\nsam.reed@example.com | linkedin.com/in/samreed")
 
@@ -121,6 +127,22 @@ def test_missing_summary_is_drafted_from_cv_facts():
 
     assert rewrite.startswith("Statistics graduate with skills in SQL, Excel and data analysis")
     assert "I analysed data on 40,000 orders in SQL, which cut refunds by 8%." in rewrite
+
+
+@pytest.mark.parametrize(
+    ("degree", "expected"),
+    [
+        ("BA (Hons) History and Politics, University of Kent", "History and Politics graduate"),
+        ("Bachelor of Science in Physics University of Bath", "Physics graduate"),
+        ("BSc Biology (predicted 2:1)", "Biology student"),
+        ("MSc Durham University", "[Your subject] graduate"),
+        ("BSc June 2025", "[Your subject] graduate"),
+    ],
+)
+def test_drafted_summary_names_only_a_stated_subject(degree, expected):
+    fixes = get_fixes(build_cv(summary=None, education=degree))
+
+    assert fixes["summary.missing_summary"].rewrite.startswith(expected)
 
 
 def test_advert_match_lists_matched_and_missing_skills():

@@ -56,7 +56,11 @@ def write_summary(candidate: Candidate) -> str:
 def select_leading_skills(candidate: Candidate) -> list[str]:
     """Return the candidate's few most important skills for the role, those with evidence first."""
     names = select_specific_skills(candidate.role.select_skills(candidate.skills))
-    return sorted(names, key=lambda name: name not in candidate.evidenced_skills)[:SENTENCE_SKILL_COUNT]
+    names.sort(key=lambda name: name not in candidate.evidenced_skills)
+    # "Python" says more than the "Programming" that it implies, so it takes that rank.
+    skills = load_skills()
+    exact_names = (next((other for other in names if name in skills[other].implies), name) for name in names)
+    return list(dict.fromkeys(exact_names))[:SENTENCE_SKILL_COUNT]
 
 
 def write_introduction(candidate: Candidate) -> str:

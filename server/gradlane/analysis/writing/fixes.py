@@ -6,10 +6,13 @@ from dataclasses import dataclass
 from functools import cache
 
 from gradlane.analysis.writing.rewrites import lowercase_first_letter
+from gradlane.analysis.writing.statements import MAX_SENTENCE_LENGTH
 from gradlane.content.loader import ContentModel, load_content
 
 FULL_SCORE = 100
 MAX_IMPACT = 10
+# Only a line of thousands of characters gives a longer rewrite.
+MAX_REWRITE_LENGTH = 1000
 
 
 @dataclass(frozen=True, slots=True)
@@ -92,6 +95,7 @@ def build_fixes(
 def _build_fix(key: str, findings: Sequence[Finding], points: float, role_name: str) -> Fix:
     """Show the first of `findings` in full, and name the others."""
     finding, *other_findings = findings
+    quote = finding.quote and finding.quote[:MAX_SENTENCE_LENGTH]
     advice = load_advice()
     reason = advice[finding.check_id].reason.format(role=role_name)
     if finding.occurrence_count > 1:
@@ -103,9 +107,9 @@ def _build_fix(key: str, findings: Sequence[Finding], points: float, role_name: 
         key=key,
         text=advice[finding.check_id].title,
         reason=reason,
-        rewrite=finding.rewrite,
-        quote=finding.quote,
-        highlight=finding.highlight,
+        rewrite=finding.rewrite[:MAX_REWRITE_LENGTH],
+        quote=quote,
+        highlight=finding.highlight if quote and finding.highlight and finding.highlight in quote else None,
         skills=finding.skills,
         occurrence_count=finding.occurrence_count,
         points=round(points, 2),

@@ -43,10 +43,11 @@ def check_skill_evidence(candidate: Candidate, quote: str | None) -> Finding | N
     if not severity:
         return None
     claimed_names = role.select_skills(candidate.skills - candidate.evidenced_skills)
+    tool_names = [name for name in claimed_names if load_skills()[name].kind is SkillKind.TOOL]
     if not claimed_names:
         rewrite = "Used [a skill from the advert] to [task] at [employer or project], which [result]."
-    elif load_skills()[claimed_names[0]].kind is SkillKind.TOOL:
-        rewrite = f"Used {claimed_names[0]} to [task] at [employer or project], which [result]."
+    elif tool_names:
+        rewrite = f"Used {tool_names[0]} to [task] at [employer or project], which [result]."
     else:
         rewrite = f"[An example of your {format_skill(claimed_names[0])} in practice], which [result]."
     skills = tuple(claimed_names[:MAX_SUGGESTED_SKILL_COUNT])

@@ -9,7 +9,7 @@ education:
   degree_class:
     ["2:1", "2:2", "2:i", "2:ii", "2.1", "2.2", 1st, first class, "first-class", "first)", "(first", ", first",
      ": first", upper second, lower second, second class, third class, distinction, merit, commendation, predicted,
-     on track for, gpa, cgpa, cum laude, unclassified, "average:", average of, average mark]
+     on track for, gpa, cgpa, "4.0", cum laude, unclassified, "average:", average of, average mark]
   # Awards that carry no class.
   unclassified_degree: [mbbs, mbchb, bds, bvsc, phd, ph.d, dphil]
   institution:

@@ -8,6 +8,7 @@
   keywords:
     [software engineering, software development, developer, software, swe, backend, ios engineer,
      android engineer]
+  exact_keywords: [technology, tech]
   core_skills: [Programming, Git, Software testing, APIs, SQL, Agile]
   supporting_skills:
     [Python, Java, JavaScript, TypeScript, C#, C++, Algorithms, Object-oriented programming, CI/CD, Docker,
@@ -33,6 +34,7 @@
      Product analyst, Performance analyst, Statistician]
   keywords:
     [data analytics, analytics, data analysis, bi developer, business intelligence, statistical officer]
+  exact_keywords: [data]
   core_skills: [SQL, Excel, Data analysis, Data visualisation, Python, Statistics]
   supporting_skills:
     [Power BI, Tableau, R, Data cleaning, Reporting, Stakeholder management, Presentation skills, Forecasting,
@@ -101,6 +103,7 @@
     [Service desk analyst, IT technician, IT support engineer, Network engineer, Systems administrator,
      Technical support engineer]
   keywords: [it support, helpdesk, service desk, it analyst, information technology]
+  exact_keywords: [it]
   core_skills:
     [Technical support, Troubleshooting, Windows, Microsoft Office, Networking protocols, Customer service]
   supporting_skills:

@@ -5,16 +5,18 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.document import CvLine
-from gradlane.analysis.cv.scoring.entries import has_date
+from gradlane.analysis.cv.scoring.entries import MONTH, has_date
 from gradlane.analysis.cv.scoring.terms import EducationTerm, build_education_index
 from gradlane.analysis.phrase_index import get_character_span
 from gradlane.analysis.writing.candidate import UNKNOWN_SUBJECT
 from gradlane.analysis.writing.statements import Statement, parse_statement
 
+SUBJECT_WORD = rf"(?!University|College|First|Upper|Lower|{MONTH}[ ]\d)[A-Z][a-z]+\b"
 SUBJECT_PATTERN = re.compile(
-    r"""
-    (?: \s* \(?Hons\)? )? (?: \s+of\s+[A-Z][a-z]+ )? (?: \s+in )? \s+    # the rest of the award
-    (?P<subject> [A-Z][a-z]+ (?: [ ] (?:and[ ]|&[ ])? (?!University|First|Upper|Lower)[A-Z][a-z]+ )* )
+    rf"""
+    (?: [ ]?\(?Hons\)? )? (?: [ ]of[ ][A-Z][a-z]+ ,? )? (?: [ ]in )? [ ]     # the rest of the award
+    (?P<subject> (?> {SUBJECT_WORD} (?: [ ] (?:and[ ]|&[ ])? {SUBJECT_WORD} )* ) )
+    (?! [ ](?:University|College)(?![ ]of) )                                # not "Durham University"
     """,
     re.VERBOSE,
 )

@@ -1,6 +1,7 @@
 """Checks on the Education section."""
 
 import re
+from collections.abc import Sequence
 
 from gradlane.analysis.cv.scoring.education import Education, is_narrative
 from gradlane.analysis.cv.scoring.entries import (
@@ -43,10 +44,17 @@ def run_education_checks(facts: CvFacts) -> list[Finding | None]:
         check_degree_detail(facts, degree_line),
         check_school_grades(education),
         check_narrative(education),
-        check_date_order(date_lines) if date_lines else build_undated_finding(degree_line.text),
+        check_education_dates(date_lines, degree_line),
         check_negative_remarks(education.lines),
         check_misspellings(education.lines),
     ]
+
+
+def check_education_dates(date_lines: Sequence[Statement], degree_line: Statement) -> Finding | None:
+    if not date_lines:
+        return build_undated_finding(degree_line.text)
+    # A degree rightly precedes later short courses and certificates.
+    return None if date_lines[0] is degree_line else check_date_order(date_lines)
 
 
 def check_degree_title(education: Education, degree_line: Statement) -> Finding | None:

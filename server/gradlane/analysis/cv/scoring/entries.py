@@ -41,18 +41,23 @@ class Entry:
 def parse_entries(lines: Sequence[CvLine]) -> list[Entry]:
     entries = [Entry()]
     for line in lines:
-        statement = parse_statement(line.text)
-        if not statement.tokens or line.text.endswith(":"):
+        # A right-aligned date or town can share a row with a bullet.
+        text, _, margin_text = line.text.partition("\t") if line.is_bullet else (line.text, "", "")
+        statement = parse_statement(text)
+        if not statement.tokens or text.endswith(":"):
             continue
         if _is_description(line, statement):
             entries[-1].bullets.append(statement)
+            if entries[-1].date_line is None and has_date(margin_text):
+                entries[-1].date_line = parse_statement(margin_text)
             continue
-        is_dated = has_date(line.text)
+        title = parse_statement(line.text) if margin_text else statement
+        is_dated = has_date(title.text)
         if entries[-1].bullets or (is_dated and entries[-1].date_line):
             entries.append(Entry())
-        entries[-1].title_lines.append(statement)
+        entries[-1].title_lines.append(title)
         if is_dated:
-            entries[-1].date_line = statement
+            entries[-1].date_line = title
     return [entry for entry in entries if entry.title_lines or entry.bullets]
 
 
@@ -113,7 +118,7 @@ def _is_description(line: CvLine, statement: Statement) -> bool:
         or load_lexicon().is_past_tense(statement.opening_word)
     )
     if line.is_bullet:
-        return is_sentence or not (has_date(line.text) and _is_title_case(line.text))
+        return is_sentence or not (has_date(line.text) and _is_title_case(statement.text))
     if "\t" in line.text or _is_title_case(line.text):
         return False
     if statement.word_count > MAX_TITLE_WORD_COUNT:

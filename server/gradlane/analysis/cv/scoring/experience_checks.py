@@ -33,12 +33,15 @@ def run_experience_checks(facts: CvFacts) -> list[Finding | None]:
     bullets = facts.candidate.bullets
     titled_entries = [entry for entry in entries if entry.title_lines]
     date_lines = [entry.date_line for entry in entries if entry.date_line]
+    opens_with_target_role = _is_target_role_first(facts)
     all_lines = [line for entry in entries for line in entry.title_lines + entry.bullets]
     return [
         bullet_checks.check_outcomes(bullets, facts.project_bullets),
         bullet_checks.check_scale(bullets, facts.project_bullets),
         bullet_checks.check_substance([*facts.project_bullets, *bullets], EXPECTED_BULLET_COUNT),
-        bullet_checks.check_relevance(facts.candidate, facts.experience_skills),
+        None
+        if opens_with_target_role and bullets
+        else bullet_checks.check_relevance(facts.candidate, facts.experience_skills),
         *(bullet_checks.check_weak_opening(bullets, kind) for kind in OpeningKind),
         bullet_checks.check_action_verbs(bullets),
         bullet_checks.check_first_person(bullets),
@@ -53,7 +56,7 @@ def run_experience_checks(facts: CvFacts) -> list[Finding | None]:
         wording_checks.check_negative_remarks(bullets),
         wording_checks.check_misspellings(all_lines),
         check_entry_dates(entries),
-        None if _opens_with_target_role(facts) else check_date_order(date_lines),
+        None if opens_with_target_role else check_date_order(date_lines),
         check_date_formats(date_lines),
         check_undescribed_entries(titled_entries),
         check_crowded_entries(titled_entries),
@@ -61,8 +64,8 @@ def run_experience_checks(facts: CvFacts) -> list[Finding | None]:
     ]
 
 
-def _opens_with_target_role(facts: CvFacts) -> bool:
-    """Putting the most relevant job first is accepted practice, whatever its dates."""
+def _is_target_role_first(facts: CvFacts) -> bool:
+    """A job in the target role is relevant in itself, and may come first whatever its dates."""
     title = " ".join(line.text for line in facts.experience_entries[0].title_lines)
     return facts.candidate.role.is_known and is_role_named(title, facts.candidate.role)
 
