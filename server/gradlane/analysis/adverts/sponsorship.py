@@ -53,17 +53,20 @@ def find_sponsorship_statement(description: str) -> SponsorshipStatement | None:
 
 
 def iterate_statements(description: str) -> Iterator[SponsorshipStatement]:
-    patterns = load_patterns()
-    if not patterns.topic.search(description.lower()):
+    if not may_mention_topic(description):
         return
     for sentence, next_sentence in pairwise([*split_sentences(description), ""]):
-        text = normalize_sentence(sentence)
-        if not is_about_candidate_visa(text):
+        if not may_mention_topic(sentence) or not is_about_candidate_visa(text := normalize_sentence(sentence)):
             continue
         if stance := classify_reply(text, normalize_sentence(next_sentence)):
             yield SponsorshipStatement(stance, f"{sentence} {next_sentence}")
         elif stance := classify_sentence(text):
             yield SponsorshipStatement(stance, sentence)
+
+
+def may_mention_topic(text: str) -> bool:
+    lower_text = text.lower()
+    return any(substring in lower_text for substring in load_patterns().topic_substrings)
 
 
 def split_sentences(description: str) -> Iterator[str]:

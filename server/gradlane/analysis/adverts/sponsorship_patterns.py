@@ -13,12 +13,14 @@ WORD_GAP = r"(?:\W+\w+){0,6}?\W+"
 
 
 class SponsorshipContent(ContentModel):
+    topic_substrings: tuple[str, ...]
     terms: dict[str, list[str]]
     patterns: dict[str, list[str]]
 
 
 @dataclass(frozen=True)
 class SponsorshipPatterns:
+    topic_substrings: tuple[str, ...]
     topic: re.Pattern[str]
     immigration: re.Pattern[str]
     other_sense: re.Pattern[str]
@@ -39,6 +41,7 @@ class SponsorshipPatterns:
 def load_patterns() -> SponsorshipPatterns:
     content = load_content("adverts/sponsorship.yaml", SponsorshipContent)
     return SponsorshipPatterns(
+        topic_substrings=content.topic_substrings,
         **{
             name: re.compile(expand_phrases(phrases, content.terms))
             for name, phrases in content.patterns.items()

@@ -22,6 +22,8 @@ def split_search_words(text: str) -> list[str]:
 
 @lru_cache(maxsize=STEM_CACHE_SIZE)
 def stem_word(word: str) -> str:
+    if not word.isalpha():
+        return word
     # A stemmer holds state while it works, so threads cannot share one.
     return str(snowballstemmer.stemmer("english").stemWord(word))
 

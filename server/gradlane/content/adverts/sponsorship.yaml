@@ -1,6 +1,10 @@
 # Phrases for analysis/adverts/sponsorship.py. Each is a regular expression over a lower-case sentence whose
 # contractions are expanded ("can't" is "can not"). <name> stands for any phrase of that term, and " ... " for
 # up to six words.
+
+# Every `topic` phrase contains one of these. Text without one is not matched further, which speeds up imports.
+topic_substrings: [sponsor, visa, permit, skilled worker, tier, cos, immigration, to work, and work, rights, authori]
+
 terms:
   visa:
     - (?<!to )(?<!with )(?<!at )visa(?! (cards?|debit|credit|and mastercard))
