@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { getSponsorBadgeLabel, SponsorBadge } from '@/components/sponsors/SponsorBadge';
+import { Card } from '@/components/ui/Card';
+import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
+import { Column, Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+import { formatRoleTiming, listRoleNotices } from './labels';
+import { MatchRing } from './MatchRing';
+
+export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
+  const timing = formatRoleTiming(role);
+  const notices = listRoleNotices(role);
+  const spokenParts = [
+    role.title,
+    role.company,
+    role.location,
+    `${role.matchPct}% match`,
+    `Sponsor check: ${getSponsorBadgeLabel(role.sponsorStatus, role.isBRated)}`,
+    role.salary,
+    ...notices.map((notice) => notice.label),
+    timing,
+  ];
+
+  return (
+    <Touchable
+      label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => router.push(`/roles/${role.id}`)}
+    >
+      <Card testID="role-card">
+        <Row>
+          <CompanyAvatar name={role.company} />
+          <Column gap="none" isFlexible>
+            <Text variant="label" numberOfLines={3}>
+              {role.title}
+            </Text>
+            <Text variant="small" tone="muted" numberOfLines={3}>
+              {role.company} · {role.location}
+            </Text>
+          </Column>
+          <MatchRing percent={role.matchPct} size={52} />
+        </Row>
+        <Row gap="sm" isWrapping>
+          <SponsorBadge status={role.sponsorStatus} isBRated={role.isBRated} />
+          {role.salary && (
+            <Text variant="small" numberOfLines={1} style={styles.salary}>
+              {role.salary}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted" style={styles.timing}>
+            {timing}
+          </Text>
+        </Row>
+        {notices.length > 0 && (
+          <Row gap="sm" justify="space-between" isWrapping>
+            {notices.map(({ label, tone }) => (
+              <Text key={label} variant="caption" tone={tone}>
+                {label}
+              </Text>
+            ))}
+          </Row>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ salary: { flexShrink: 1 }, timing: { marginLeft: 'auto' } });
