@@ -46,7 +46,9 @@ class Role(Record):
 
     __tablename__ = "roles"
     __table_args__ = (
-        Index("ix_roles_sector", "sector", "sponsor_rank"),
+        Index("ix_roles_role_profile_id", "role_profile_id", "sponsor_rank"),
+        Index("ix_roles_recency", "posted_at", "id"),
+        Index("ix_roles_sponsor_rank_recency", "sponsor_rank", "posted_at", "id"),
         Index("ix_roles_title_terms", "title_terms", postgresql_using="gin"),
         Index("ix_roles_keyword_vector", "keyword_vector", postgresql_using="gin"),
         Index("ix_roles_location_vector", "location_vector", postgresql_using="gin"),
@@ -54,9 +56,7 @@ class Role(Record):
 
     # The columns that ranking reads come first: PostgreSQL decodes a row only as far as it needs to.
     is_withdrawn: Mapped[bool]
-    sponsor_rank: Mapped[int] = mapped_column(
-        SmallInteger, Computed(SPONSOR_RANK_SQL, persisted=True), index=True
-    )
+    sponsor_rank: Mapped[int] = mapped_column(SmallInteger, Computed(SPONSOR_RANK_SQL, persisted=True))
     seniority: Mapped[int] = mapped_column(SmallInteger)
     posted_at: Mapped[date]
     closes_at: Mapped[datetime | None]
@@ -64,7 +64,7 @@ class Role(Record):
     sector: Mapped[str | None]
     skill_ids: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     title_terms: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    sponsor_standing: Mapped[SponsorStanding] = mapped_column(default=SponsorStanding.UNKNOWN)
+    sponsor_standing: Mapped[SponsorStanding]
     location_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     keyword_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 

@@ -5,7 +5,22 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Double, Integer, case, cast, false, func, literal, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Select,
+    Subquery,
+    case,
+    cast,
+    desc,
+    false,
+    func,
+    literal,
+    select,
+    tuple_,
+    union,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from gradlane.analysis.matching.match_criteria import (
@@ -20,6 +35,10 @@ from gradlane.analysis.matching.match_criteria import (
 from gradlane.extensions import db
 from gradlane.models import Role
 
+# Over thirty pages of cards, and few enough to find and score in about 10 ms under any filter.
+RECENT_ROLE_COUNT = 1000
+NEWEST_FIRST = (Role.posted_at.desc(), Role.id.desc())
+
 Condition = ColumnElement[bool]
 
 
@@ -32,7 +51,7 @@ class SortKey(NamedTuple):
 
 
 def build_title_conditions(criteria: MatchCriteria) -> tuple[Condition, Condition]:
-    """Return the conditions for a role of the target's kind, and for that or a related kind."""
+    """Return the conditions for a role of the target's kind, and for one of a related kind."""
     if criteria.role_profile:
         return (
             Role.role_profile_id == criteria.role_profile.id,
@@ -59,23 +78,43 @@ def build_score(criteria: MatchCriteria) -> ColumnElement[int]:
     return cast((BASE_POINTS + TITLE_POINTS * title_fit + criteria.skill_points * coverage) * factor, Integer)
 
 
-def rank_roles(
+def rank_leading_roles(
     criteria: MatchCriteria, conditions: Sequence[Condition], after: SortKey | None, limit: int
 ) -> list[SortKey]:
-    """Return the best `limit` roles that meet `conditions` and follow `after`.
+    """Rank every role of the target's kind, and the newest RECENT_ROLE_COUNT of any kind.
 
-    A score depends on the user, so no index can hold the order. An index does find the roles related to the
-    target, and when enough of those beat the best possible unrelated score, the rest need not be read.
+    A score depends on the user, so no index can hold the order, and scoring a large catalogue is too slow.
+    These two sets hold the likely best matches, and indexes find both.
     """
-    score = build_score(criteria).label("score")
-    statement = select(score, Role.posted_at, Role.id).where(*conditions)
-    statement = statement.order_by(score.desc(), Role.posted_at.desc(), Role.id.desc()).limit(limit)
-    if after:
-        statement = statement.where(tuple_(score, Role.posted_at, Role.id) < tuple_(*map(literal, after)))
+    is_target, _ = build_title_conditions(criteria)
+    roles = select_sort_keys(criteria).where(*conditions)
+    candidates = union(roles.where(is_target), roles.order_by(*NEWEST_FIRST).limit(RECENT_ROLE_COUNT))
+    return fetch_best_keys(candidates.subquery(), after, limit)
 
-    if after is None or after.score > criteria.max_unrelated_score:
-        _, is_related = build_title_conditions(criteria)
-        related_keys = [SortKey(*row) for row in db.session.execute(statement.where(is_related))]
-        if len(related_keys) == limit and related_keys[-1].score > criteria.max_unrelated_score:
-            return related_keys
+
+def rank_remaining_roles(
+    criteria: MatchCriteria, conditions: Sequence[Condition], after: SortKey | None, limit: int
+) -> list[SortKey]:
+    """Rank the roles that `rank_leading_roles` leaves out."""
+    older_roles = (
+        select(Role.posted_at, Role.id).where(*conditions).order_by(*NEWEST_FIRST).offset(RECENT_ROLE_COUNT)
+    )
+    cutoff = db.session.execute(older_roles.limit(1)).first()
+    if cutoff is None:
+        return []
+    is_target, _ = build_title_conditions(criteria)
+    is_older = tuple_(Role.posted_at, Role.id) <= tuple_(*map(literal, cutoff))
+    # `is_target` is NULL, not false, for a role with no profile.
+    candidates = select_sort_keys(criteria).where(*conditions, is_older, is_target.is_not(True))
+    return fetch_best_keys(candidates.subquery(), after, limit)
+
+
+def select_sort_keys(criteria: MatchCriteria) -> Select[int, date, UUID]:
+    return select(build_score(criteria).label("score"), Role.posted_at, Role.id)
+
+
+def fetch_best_keys(candidates: Subquery, after: SortKey | None, limit: int) -> list[SortKey]:
+    statement = select(candidates).order_by(*map(desc, candidates.c)).limit(limit)
+    if after:
+        statement = statement.where(tuple_(*candidates.c) < tuple_(*map(literal, after)))
     return [SortKey(*row) for row in db.session.execute(statement)]

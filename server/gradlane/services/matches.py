@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import product
 from uuid import UUID
 
 from sqlalchemy import Text, cast, false, literal, select, true
@@ -18,8 +19,9 @@ from gradlane.extensions import db
 from gradlane.models import Role, RoleAdvert, User
 from gradlane.models.accounts import VisaRoute
 from gradlane.models.roles import SponsorRank
+from gradlane.schemas.base import PageQuery
 from gradlane.schemas.roles import MatchQuery
-from gradlane.services.match_ranking import Condition, SortKey, rank_roles
+from gradlane.services.match_ranking import Condition, SortKey, rank_leading_roles, rank_remaining_roles
 from gradlane.services.pagination import Page, decode_cursor, encode_cursor
 
 SPONSORED_VISA_ROUTES = (VisaRoute.SKILLED_WORKER, VisaRoute.GRADUATE)
@@ -37,13 +39,16 @@ def list_matches(user: User, query: MatchQuery) -> Page[Match]:
     conditions = [
         build_search_condition(Role.keyword_vector, query.q),
         build_search_condition(Role.location_vector, query.location),
-        Role.sponsor_standing.in_(STANDINGS_WITH_LICENCE) if query.sponsors_only else true(),
     ]
-    return list_page(user, conditions, query.cursor, query.limit)
+    if not query.sponsors_only:
+        return list_page(user, conditions, query)
+    conditions.append(Role.sponsor_standing.in_(STANDINGS_WITH_LICENCE))
+    # No unconfirmed role has a licence, and PostgreSQL would read them all to find that out.
+    return list_page(user, conditions, query, [SponsorRank.LICENSED, SponsorRank.CANNOT_SPONSOR])
 
 
 def list_top_matches(user: User, limit: int = 3, excluded_role_ids: Collection[UUID] = ()) -> list[Match]:
-    return list(list_page(user, [Role.id.not_in(excluded_role_ids)], None, limit).items)
+    return list(list_page(user, [Role.id.not_in(excluded_role_ids)], PageQuery(limit=limit)).items)
 
 
 def needs_sponsor(user: User) -> bool:
@@ -67,31 +72,37 @@ def build_search_condition(vector: InstrumentedAttribute[str], text: str) -> Con
     return vector.bool_op("@@")(cast(literal(search_query, Text), TSQUERY)) if search_query else false()
 
 
-def list_page(user: User, conditions: Sequence[Condition], cursor: str | None, limit: int) -> Page[Match]:
-    """Read the sponsor ranks in turn until the page is full. Other users have a single group."""
+def list_page(
+    user: User,
+    conditions: Sequence[Condition],
+    query: PageQuery,
+    ranks: Sequence[SponsorRank] = tuple(SponsorRank),
+) -> Page[Match]:
+    """Read batches in turn until the page is full: each sponsor rank's leading roles, then its others."""
     criteria = build_user_criteria(user)
-    groups = [Role.sponsor_rank == rank.value for rank in SponsorRank] if needs_sponsor(user) else [true()]
-    first_group_index, after = parse_cursor(cursor) if cursor else (0, None)
+    groups = [Role.sponsor_rank == rank.value for rank in ranks] if needs_sponsor(user) else [true()]
+    batches = product(groups, (rank_leading_roles, rank_remaining_roles))
+    first_batch_index, after = parse_cursor(query.cursor) if query.cursor else (0, None)
     entries: list[tuple[int, SortKey]] = []
-    for group_index, group in enumerate(groups):
+    for batch_index, (group, rank_roles) in enumerate(batches):
         # One role beyond the page tells whether another page follows.
-        missing_count = limit + 1 - len(entries)
-        if group_index >= first_group_index and missing_count:
+        missing_count = query.limit + 1 - len(entries)
+        if batch_index >= first_batch_index and missing_count:
             keys = rank_roles(criteria, [Role.is_open(), group, *conditions], after, missing_count)
-            entries += [(group_index, key) for key in keys]
+            entries += [(batch_index, key) for key in keys]
             after = None
-    matches = load_matches(user, [key for _, key in entries[:limit]])
-    if len(entries) <= limit:
+    matches = load_matches(user, [key for _, key in entries[: query.limit]])
+    if len(entries) <= query.limit:
         return Page(matches, None)
-    last_group_index, last_key = entries[limit - 1]
-    return Page(matches, encode_cursor([last_group_index, *last_key]))
+    last_batch_index, last_key = entries[query.limit - 1]
+    return Page(matches, encode_cursor([last_batch_index, *last_key]))
 
 
 def parse_cursor(cursor: str) -> tuple[int, SortKey]:
-    group_index, score, posted_at, role_id = decode_cursor(cursor, [int, int, date, UUID])
-    if group_index not in range(len(SponsorRank)) or not 0 <= score <= 100:
+    batch_index, score, posted_at, role_id = decode_cursor(cursor, [int, int, date, UUID])
+    if not 0 <= score <= 100:
         raise InvalidRequestError("cursor: not a cursor that this list returned")
-    return group_index, SortKey(score, posted_at, role_id)
+    return batch_index, SortKey(score, posted_at, role_id)
 
 
 def load_matches(user: User, keys: Sequence[SortKey]) -> list[Match]:

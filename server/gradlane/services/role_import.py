@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from gradlane.analysis.adverts.posting import Posting, parse_posting
 from gradlane.clients.download import is_http_url
@@ -15,8 +15,7 @@ from gradlane.clock import get_now
 from gradlane.extensions import db
 from gradlane.models import RoleListing
 from gradlane.services.role_rows import build_role_rows, derive_role_id
-from gradlane.services.role_sponsorship import refresh_sponsor_standings
-from gradlane.services.role_storage import StoredChanges, store_roles
+from gradlane.services.role_storage import StoredChanges, prepare_role_indexes, store_roles
 from gradlane.services.sponsor_register import lock_register
 
 OLDEST_TIME = datetime.min.replace(tzinfo=UTC)
@@ -58,9 +57,7 @@ def import_feed(source: str, feed: Feed) -> ImportReport:
     lock_register()
     changes = store_roles(source, feed_rows, is_complete=feed.is_complete)
     if changes.added_count or changes.updated_count:
-        refresh_sponsor_standings()
-        # Ranking chooses between its indexes from these statistics, and autovacuum can be minutes behind.
-        db.session.execute(text("ANALYZE roles"))
+        prepare_role_indexes()
     db.session.commit()
     return ImportReport(
         open_count=len(feed_rows),

@@ -21,6 +21,7 @@ ROLE_ID_NAMESPACE = UUID("6f1d3c0e-52b7-4a8e-9c41-7d2a90b5e318")
 @dataclass(frozen=True, slots=True)
 class RoleRows:
     role_id: UUID
+    company_key: str
     # None when the feed gives no date.
     posted_at: date | None
     role_values: dict[str, object]
@@ -37,6 +38,7 @@ def derive_role_id(posting: Posting) -> UUID:
 
 def build_role_rows(role_id: UUID, posting: Posting) -> RoleRows:
     role_profile = resolve_role(posting.title)
+    company_key = normalize_company_name(posting.company)
     skills = find_skills(f"{posting.title}\n{posting.description}")
     statement = find_sponsorship_statement(f"{posting.description}\n\n{posting.title}")
     posted_at = posting.posted_at.astimezone(UK_TIME_ZONE).date() if posting.posted_at else None
@@ -45,7 +47,7 @@ def build_role_rows(role_id: UUID, posting: Posting) -> RoleRows:
         "is_withdrawn": False,
         "title": posting.title,
         "company": posting.company,
-        "company_key": normalize_company_name(posting.company),
+        "company_key": company_key,
         "location": posting.location,
         "salary": posting.salary.text if posting.salary else None,
         "annual_salary": posting.salary.annual_maximum if posting.salary else None,
@@ -68,4 +70,4 @@ def build_role_rows(role_id: UUID, posting: Posting) -> RoleRows:
         "sponsorship_quote": statement.quote if statement else None,
     }
     content_hash = hashlib.blake2b(repr((posted_at, role_values, advert_values)).encode(), digest_size=16)
-    return RoleRows(role_id, posted_at, role_values, advert_values, content_hash.hexdigest())
+    return RoleRows(role_id, company_key, posted_at, role_values, advert_values, content_hash.hexdigest())

@@ -4,6 +4,7 @@ from sqlalchemy import select, update
 
 from gradlane.extensions import db
 from gradlane.models import Role
+from gradlane.services.role_storage import prepare_role_indexes
 from gradlane.services.sponsor_check import select_sponsor_standing
 
 
@@ -21,3 +22,4 @@ def refresh_sponsor_standings() -> None:
         .values(sponsor_standing=standings.c.standing)
         .execution_options(synchronize_session=False)
     )
+    prepare_role_indexes()

@@ -5,14 +5,28 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, exists, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    any_,
+    cast,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+    text,
+    update,
+)
+from sqlalchemy.dialects.postgresql import REGCLASS, insert
 
 from gradlane.analysis.adverts.dates import UK_TIME_ZONE
 from gradlane.clock import get_now
 from gradlane.extensions import db
 from gradlane.models import Base, Role, RoleAdvert, RoleListing
 from gradlane.services.role_rows import RoleRows
+from gradlane.services.sponsor_check import get_sponsor_standings
 
 
 @dataclass(frozen=True)
@@ -55,10 +69,15 @@ def write_roles(changed_rows: Sequence[RoleRows], listed_ids: Collection[UUID]) 
         or (rows.posted_at or date.max) >= stored_dates.get(rows.role_id, date.min)
     ]
     today = get_now().astimezone(UK_TIME_ZONE).date()
+    standings = get_sponsor_standings({rows.company_key for rows in written_rows})
     upsert_rows(
         Role,
         [
-            rows.role_values | {"posted_at": rows.posted_at or stored_dates.get(rows.role_id, today)}
+            rows.role_values
+            | {
+                "posted_at": rows.posted_at or stored_dates.get(rows.role_id, today),
+                "sponsor_standing": standings[rows.company_key],
+            }
             for rows in written_rows
         ],
     )
@@ -78,6 +97,14 @@ def remove_listings(source: str, role_ids: Collection[UUID]) -> int:
         .values(is_withdrawn=True)
     )
     return len(db.session.scalars(withdrawal.returning(Role.id)).all())
+
+
+def prepare_role_indexes() -> None:
+    """Do now what autovacuum does minutes after a bulk write, so that matches are fast from the commit on."""
+    for index in Base.metadata.tables[Role.__tablename__].indexes:
+        if index.dialect_options["postgresql"]["using"] == "gin":
+            db.session.execute(select(func.gin_clean_pending_list(cast(str(index.name), REGCLASS))))
+    db.session.execute(text("ANALYZE roles"))
 
 
 def match_any_id(ids: Collection[UUID]) -> ColumnElement[bool]:

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 
 from gradlane.extensions import db
 from gradlane.models import Role, RoleAdvert, Sponsor, User
+from gradlane.schemas.base import PageQuery
 from gradlane.services.matches import Match, list_page
 
 MAX_LISTED_ROLE_COUNT = 20
@@ -50,5 +51,5 @@ def get_company_details(user: User, sponsor: Sponsor) -> CompanyDetails:
         .order_by(func.count().desc(), Role.location)
         .limit(MAX_HIRING_LOCATION_COUNT)
     ).all()
-    matches = list_page(user, [is_own_role], None, MAX_LISTED_ROLE_COUNT).items
+    matches = list_page(user, [is_own_role], PageQuery(limit=MAX_LISTED_ROLE_COUNT)).items
     return CompanyDetails(website_url, locations, count_open_roles([sponsor])[0], matches)

@@ -66,8 +66,11 @@ def upgrade() -> None:
     op.create_index(
         "ix_roles_location_vector", "roles", ["location_vector"], unique=False, postgresql_using="gin"
     )
-    op.create_index("ix_roles_sector", "roles", ["sector", "sponsor_rank"], unique=False)
-    op.create_index(op.f("ix_roles_sponsor_rank"), "roles", ["sponsor_rank"], unique=False)
+    op.create_index("ix_roles_recency", "roles", ["posted_at", "id"], unique=False)
+    op.create_index("ix_roles_role_profile_id", "roles", ["role_profile_id", "sponsor_rank"], unique=False)
+    op.create_index(
+        "ix_roles_sponsor_rank_recency", "roles", ["sponsor_rank", "posted_at", "id"], unique=False
+    )
     op.create_index("ix_roles_title_terms", "roles", ["title_terms"], unique=False, postgresql_using="gin")
     op.create_table(
         "role_adverts",

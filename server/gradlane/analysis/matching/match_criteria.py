@@ -43,11 +43,6 @@ class MatchCriteria:
     skills: set[str]
     skill_points: int
 
-    @property
-    def max_unrelated_score(self) -> int:
-        """The highest score of a role whose title fit is zero."""
-        return BASE_POINTS + self.skill_points
-
 
 def build_match_criteria(target_role: str, cv_skills: Sequence[str]) -> MatchCriteria:
     role_profile = resolve_role(target_role)

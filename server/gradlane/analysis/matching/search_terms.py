@@ -42,7 +42,14 @@ def build_search_vector(*texts: str) -> str:
 
 def build_search_query(text: str) -> str:
     """Return a tsquery literal that needs every word, whole or as typed so far. Empty if `text` has none."""
-    return " & ".join(
-        f"({word}:* | {stem_word(word)})" if len(word) >= MIN_PREFIX_LENGTH else word
-        for word in split_search_words(text)
-    )
+    return " & ".join(map(build_word_query, split_search_words(text)))
+
+
+def build_word_query(word: str) -> str:
+    if len(word) < MIN_PREFIX_LENGTH:
+        return word
+    stem = stem_word(word)
+    # PostgreSQL adds up the row estimates of alternatives even when they overlap, and then picks a slow plan.
+    if word.startswith(stem) and len(stem) >= MIN_PREFIX_LENGTH:
+        return f"{stem}:*"
+    return f"({word}:* | {stem})"
