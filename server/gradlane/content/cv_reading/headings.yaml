@@ -4,12 +4,12 @@
 subjects:
   contact:
     [contact, contacts, contact me, get in touch, reach me, personal details, personal information, personal info,
-     personal data, links, social, socials, social media, find me online, online presence, coordinates]
+     personal data, links, social, socials, social media, find me online, online presence, follow me, connect with me, coordinates]
   summary:
     [about me, about myself, objective, objectives, statement, career goal, career goals, career aim, career aims,
      career aspirations, bio, biography, introduction, intro, who i am, who am i, research interests,
      research interest, summary of qualifications, qualifications summary, qualification summary,
-     qualifications profile, highlights of qualifications, a bit about me, a little about me, in brief, hello]
+     qualifications profile, highlights of qualifications, a bit about me, a little about me, in brief, hello, self evaluation]
   experience:
     [experience, experiences, employment, employments, work history, career history, job history,
      professional history, professional background, career background, career to date, work summary, positions,
@@ -60,7 +60,7 @@ fallback_subjects:
   contact: [details, info, information, address, profiles]
   summary: [summary, profile, about, overview, synopsis, highlights]
   experience: [work, career, leadership, volunteer, teaching, research, roles, responsibility]
-  education: [academic, university]
+  education: [academic]
   skills: [technical, software, programming, computing, technology, it]
   interests: [activities, extracurricular, extracurriculars, societies, involvement, sports]
   miscellaneous: [additional, other, others, service, outreach]
@@ -70,7 +70,7 @@ modifiers:
    further, higher, secondary, formal, professional, personal, executive, educational, working, job, industry,
    industrial, commercial, business, practical, clinical, legal, nursing, medical, laboratory, lab, engineering,
    marketing, finance, financial, design, creative, sales, retail, management, managerial, customer, voluntary,
-   community, campus, school, college, student, graduate, undergraduate, postgraduate, part time, full time, paid,
+   community, campus, university, school, college, student, graduate, undergraduate, postgraduate, part time, full time, paid,
    unpaid, summer, freelance, international, transferable, soft, hard, interpersonal, communication,
    organisational, organizational, analytical, digital, computer, tech, ict, data, coding, development,
    general, special, specialist, area, areas, history, background, record, held, timeline, journey, side, notable,

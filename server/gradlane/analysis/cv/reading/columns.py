@@ -40,7 +40,9 @@ def has_heading(blocks: list[TextBlock]) -> bool:
 
 def has_content(blocks: list[TextBlock]) -> bool:
     """Return False for a column that holds little but headings and dates: it labels the text beside it."""
-    label_count = sum(block.heading is not None or is_date_cell(block.text) for block in blocks)
+    label_count = sum(
+        bool(block.heading and not block.heading.content) or is_date_cell(block.text) for block in blocks
+    )
     return label_count <= len(blocks) * MAX_CONTENT_LABEL_SHARE
 
 

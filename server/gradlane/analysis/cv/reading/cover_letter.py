@@ -27,9 +27,11 @@ def find_cover_letter(blocks: list[TextBlock]) -> list[TextBlock]:
     """Return the letter's blocks: whole pages where it has them, otherwise salutation to signature."""
     phrases = load_phrases()
     start = find_opening_index(blocks, phrases.salutations)
-    end = None if start is None else find_opening_index(blocks, phrases.sign_offs, start)
-    if start is None or end is None:
+    if start is None:
         return []
-    page_indexes = range(blocks[start].page_index, blocks[end].page_index + 1)
+    end = find_opening_index(blocks, phrases.sign_offs, start)
+    page_indexes = range(blocks[start].page_index, blocks[end or start].page_index + 1)
     page_blocks = [block for block in blocks if block.page_index in page_indexes]
-    return blocks[start : end + SIGNATURE_BLOCK_COUNT] if has_history_heading(page_blocks) else page_blocks
+    if not has_history_heading(page_blocks):
+        return page_blocks
+    return blocks[start : end + SIGNATURE_BLOCK_COUNT] if end else []

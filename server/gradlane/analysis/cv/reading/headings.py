@@ -16,6 +16,7 @@ from gradlane.analysis.cv.reading.heading_vocabulary import (
 # Long enough for a letter-spaced "Positions of responsibility".
 MAX_HEADING_LENGTH = 64
 MAX_UNKNOWN_HEADING_WORD_COUNT = 6
+MAX_UNKNOWN_LABEL_WORD_COUNT = 3
 # Smaller differences in font size are not noticed.
 SIZE_TOLERANCE_RATIO = 1.06
 # A style is reserved for headings when at least this share of its uses are known headings.
@@ -126,8 +127,9 @@ def mark_unknown_heading(block: TextBlock, is_reserved_style: bool) -> None:
     if is_reserved_style and any(map(str.isalpha, block.text)):
         kinds = match_heading_words(block.text) or (OtherSectionName.MISCELLANEOUS,)
         block.heading = Heading(block.text, kinds)
-    elif "," not in block.text and (kinds := match_heading_words(words[-1])):
-        block.heading = Heading(block.text, kinds, is_label=True)
+    elif len(words) <= MAX_UNKNOWN_LABEL_WORD_COUNT and block.text.replace(" ", "").rstrip(":").isalpha():
+        kinds = () if block.is_bullet or not block.text[0].isupper() else match_heading_words(words[-1])
+        block.heading = Heading(block.text, kinds, is_label=True) if kinds else None
 
 
 def find_title_blocks(blocks: Sequence[TextBlock]) -> Sequence[TextBlock]:
@@ -182,7 +184,7 @@ class HeadingMarker:
         ]
         emphasis = calculate_emphasis(appearance, self._body_style)
         known_share = len(group) / max(len(group) + len(lookalikes), 1)
-        is_reserved_style = emphasis > 1 and known_share >= MIN_KNOWN_HEADING_SHARE
+        is_reserved_style = emphasis > 1 and len(group) > 1 and known_share >= MIN_KNOWN_HEADING_SHARE
         titles = [heading.title for _, heading in group]
         has_skills_heading = not is_reserved_style and any(
             heading.kinds[0] is SectionName.SKILLS and not is_skill_category(heading.title)
@@ -193,7 +195,7 @@ class HeadingMarker:
             is_recurring = titles.count(heading.title) > 1 and heading.kinds[0] not in KIND_WEIGHTS
             if is_reserved_style or not (is_category or is_recurring):
                 block.heading = heading
-        if len(group) > 1 and emphasis > 0 and not appearance.is_inline:
+        if len(group) > 1 and not appearance.is_inline:
             for block in exclude_blocks(lookalikes, find_title_blocks(self._blocks)):
                 mark_unknown_heading(block, is_reserved_style)
 

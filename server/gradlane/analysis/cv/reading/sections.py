@@ -49,7 +49,9 @@ def find_unheaded_kinds(lines: Sequence[TextBlock]) -> set[SectionKind]:
     headings = [line.heading for line in lines if line.heading]
     label_counts = Counter(heading.title for heading in headings if heading.is_label)
     return set[SectionKind](SectionName) - {
-        heading.kinds[0] for heading in headings if not heading.is_label or label_counts[heading.title] > 1
+        heading.kinds[0]
+        for heading in headings
+        if not heading.is_label or (label_counts[heading.title] > 1 and heading.kinds[0] not in ENTRY_KINDS)
     }
 
 

@@ -18,17 +18,15 @@ from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, ExtractedDocum
 from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.docx.markup import Element, R, W, get_child_value, parse_number
 from gradlane.analysis.cv.reading.docx.ordering import NodeOrderer
-from gradlane.analysis.cv.reading.docx.shapes import has_backdrop, has_photo
-from gradlane.analysis.cv.reading.docx.structure import iterate_blocks
+from gradlane.analysis.cv.reading.docx.shapes import PAGE_HEIGHT, has_backdrop, has_photo
+from gradlane.analysis.cv.reading.docx.structure import Node, TextBox, iterate_blocks
 from gradlane.analysis.cv.reading.docx.styles import StyleSheet, parse_gray_level
-from gradlane.analysis.cv.reading.docx.walker import CHARACTERS_PER_LINE, DocumentWalker
+from gradlane.analysis.cv.reading.docx.walker import DocumentWalker
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
 from gradlane.analysis.cv.reading.headings import mark_headings
 from gradlane.analysis.cv.reading.limits import MAX_UNZIPPED_BYTES, MAX_XML_BYTES, check_page_count
 from gradlane.analysis.cv.reading.text import clean_text
 
-# A DOCX has no pages until it is laid out, so the count is estimated from a full A4 page at 10.5 points.
-LINES_PER_PAGE = 58
 MIN_TYPED_WRAP_LENGTH = 55
 HYPERLINK_FIELD_PATTERN = re.compile(r'HYPERLINK\s+"?(?P<target>[^"\s]+)')
 # What zipfile and python-docx raise for a corrupt archive, a missing part or malformed XML.
@@ -97,12 +95,14 @@ def find_page_level(roots: list[Element]) -> int | None:
     return WHITE_GRAY_LEVEL if gray_level is None else gray_level
 
 
+def count_columns(body: Element) -> float:
+    return max([1, *(parse_number(columns.get(W + "num")) for columns in body.iter(W + "cols"))])
+
+
 def find_markup_risks(roots: list[Element]) -> set[FormatRisk]:
     body = roots[0]
     findings = {
-        FormatRisk.COLUMNS: any(
-            parse_number(columns.get(W + "num")) > 1 for columns in body.iter(W + "cols")
-        ),
+        FormatRisk.COLUMNS: count_columns(body) > 1,
         FormatRisk.TRACKED_CHANGES: next(body.iter(W + "ins", W + "del", W + "commentReference"), None)
         is not None,
         FormatRisk.PHOTO: any(map(has_photo, roots)),
@@ -132,9 +132,13 @@ def join_typed_wraps(lines: list[TextBlock]) -> list[TextBlock]:
     return joined_lines
 
 
-def estimate_page_count(lines: list[TextBlock]) -> int:
-    line_count = sum(math.ceil(len(line.text) / CHARACTERS_PER_LINE) for line in lines)
-    return max(math.ceil(line_count / LINES_PER_PAGE), len({line.page_index for line in lines}))
+def estimate_page_count(nodes: list[Node], letter: set[TextBlock], column_count: float) -> int:
+    """A DOCX has no pages until it is laid out, so count its page breaks and the overflow between them."""
+    heights = {block.page_index: 0.0 for block in iterate_blocks(nodes) if block not in letter}
+    for block in iterate_blocks([node for node in nodes if not isinstance(node, TextBox)]):
+        if block not in letter:
+            heights[block.page_index] = max(heights[block.page_index], block.baseline / column_count)
+    return sum(math.ceil(height / PAGE_HEIGHT) or 1 for height in heights.values())
 
 
 def extract_docx(content: bytes) -> ExtractedDocument:
@@ -152,7 +156,7 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     lines = join_typed_wraps(exclude_blocks(orderer.order_body(body_nodes), letter))
     if letter and not lines:
         raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
-    page_count = estimate_page_count(lines)
+    page_count = estimate_page_count(body_nodes, letter, count_columns(roots[0]))
     check_page_count(page_count)
 
     margin_lines = {block.text: block for nodes in margin_nodes for block in iterate_blocks(nodes)}

@@ -1,18 +1,24 @@
 """Locates text boxes on the page and finds the colour behind them."""
 
 import re
+from collections import defaultdict
 from typing import NamedTuple
 
 from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, is_photo_size
-from gradlane.analysis.cv.reading.docx.markup import EMUS_PER_POINT, WP, A, Element, parse_number
+from gradlane.analysis.cv.reading.docx.markup import EMUS_PER_POINT, WP, A, Element, V, parse_number
 from gradlane.analysis.cv.reading.docx.styles import parse_gray_level
 
 # A4 with Word's default margin, in points. Only the relative order of boxes depends on these.
 PAGE_WIDTH, PAGE_HEIGHT, PAGE_MARGIN = 595.0, 842.0, 54.0
-VML_LENGTH_PATTERN = re.compile(r"(?P<name>margin-left|margin-top|width):(?P<value>-?[\d.]+)(?P<unit>pt|in)")
-POINTS_PER_UNIT = {"pt": 1, "in": 72}
+VML_LENGTH_PATTERN = re.compile(
+    r"(?:^|;|margin-)(?P<name>left|top|width|height):(?P<value>-?[\d.]+)(?P<unit>pt|in|cm|mm|)"
+)
+POINTS_PER_UNIT = {"": 1, "pt": 1, "in": 72, "cm": 28.35, "mm": 2.835}
 # A decorative rule or icon is too small to be the background of any text.
 MIN_BACKDROP_SIDE = 14
+
+
+Pair = tuple[float, float]
 
 
 class Frame(NamedTuple):
@@ -21,13 +27,13 @@ class Frame(NamedTuple):
     width: float
 
 
-def read_pair(parent: Element, tag: str, names: tuple[str, str] = ("x", "y")) -> tuple[float, float]:
+def read_pair(parent: Element, tag: str, names: tuple[str, str] = ("x", "y")) -> Pair:
     child = parent.find(tag)
     first, second = (0.0 if child is None else parse_number(child.get(name)) for name in names)
     return first / EMUS_PER_POINT, second / EMUS_PER_POINT
 
 
-def read_extent(parent: Element, tag: str) -> tuple[float, float]:
+def read_extent(parent: Element, tag: str) -> Pair:
     return read_pair(parent, tag, ("cx", "cy"))
 
 
@@ -46,40 +52,59 @@ def read_anchor_frame(anchor: Element, page_top: float, paragraph_top: float) ->
     return Frame(left, top, width)
 
 
+def map_to_parent(frame: Frame, origin: Pair, size: Pair, group: Frame, group_height: float) -> Frame:
+    """Convert `frame` from a group's inner coordinates, which have `origin` and `size`, to its parent's."""
+    x_scale, y_scale = group.width / (size[0] or 1), group_height / (size[1] or 1)
+    return Frame(
+        group.left + (frame.left - origin[0]) * x_scale,
+        group.top + (frame.top - origin[1]) * y_scale,
+        frame.width * x_scale,
+    )
+
+
 def read_group_frame(content: Element) -> Frame | None:
-    """Return the frame of a box within its outermost group, or None if it is in no group."""
-    transforms = [
-        transform
-        for ancestor in content.iterancestors()
-        if (transform := ancestor.find(f"*/{A}xfrm")) is not None
-    ]
-    groups = [transform for transform in transforms if transform.find(A + "chExt") is not None]
-    if not groups:
-        return None
-    (left, top), (width, _) = read_pair(transforms[0], A + "off"), read_extent(transforms[0], A + "ext")
-    for group in groups:
-        (group_width, group_height), (child_width, child_height) = (
-            read_extent(group, A + tag) for tag in ("ext", "chExt")
-        )
-        x_scale, y_scale = group_width / (child_width or 1), group_height / (child_height or 1)
-        (group_left, group_top), (child_left, child_top) = (
-            read_pair(group, A + tag) for tag in ("off", "chOff")
-        )
-        left, top = group_left + (left - child_left) * x_scale, group_top + (top - child_top) * y_scale
-        width *= x_scale
-    return Frame(left, top, width)
+    """Return the frame of a box within its group or drawing canvas, or None if it is in neither."""
+    frame, is_grouped = Frame(0, 0, 0), False
+    for ancestor in content.iterancestors("{*}wsp", "{*}grpSp", "{*}wgp"):
+        transform = ancestor.find(f"*/{A}xfrm")
+        if transform is None:
+            continue
+        width, height = read_extent(transform, A + "ext")
+        bounds = Frame(*read_pair(transform, A + "off"), width)
+        is_grouped = transform.find(A + "chExt") is not None
+        origin, size = read_pair(transform, A + "chOff"), read_extent(transform, A + "chExt")
+        frame = map_to_parent(frame, origin, size, bounds, height) if is_grouped else bounds
+    is_on_canvas = next(content.iterancestors("{*}wpc"), None) is not None
+    return frame if is_grouped or is_on_canvas else None
+
+
+def read_vml_lengths(shape: Element) -> defaultdict[str, float]:
+    """Return the lengths in a VML style: in points, or without a unit in the parent group's coordinates."""
+    lengths = defaultdict[str, float](float)
+    for match in VML_LENGTH_PATTERN.finditer(shape.get("style", "")):
+        lengths[match["name"]] += parse_number(match["value"]) * POINTS_PER_UNIT[match["unit"]]
+    return lengths
+
+
+def read_vml_pair(group: Element, attribute: str) -> Pair:
+    first, _, second = group.get(attribute, "").partition(",")
+    return parse_number(first), parse_number(second)
 
 
 def read_vml_frame(content: Element, page_top: float, paragraph_top: float) -> Frame:
-    style = ";".join(ancestor.get("style", "") for ancestor in content.iterancestors())
-    lengths = {
-        match["name"]: parse_number(match["value"]) * POINTS_PER_UNIT[match["unit"]]
-        for match in VML_LENGTH_PATTERN.finditer(style)
-    }
+    frame, style = Frame(0, 0, 0), ""
+    for shape in content.iterancestors(V + "*"):
+        lengths, style = read_vml_lengths(shape), shape.get("style", "")
+        bounds = Frame(lengths["left"], lengths["top"], lengths["width"])
+        if shape.tag == V + "group":
+            origin, size = read_vml_pair(shape, "coordorigin"), read_vml_pair(shape, "coordsize")
+            frame = map_to_parent(frame, origin, size, bounds, lengths["height"])
+        else:
+            frame = bounds
     left = 0 if "horizontal-relative:page" in style else PAGE_MARGIN
-    top = page_top if "vertical-relative:page" in style else paragraph_top
+    top = page_top + PAGE_MARGIN if "vertical-relative:margin" in style else paragraph_top
     return Frame(
-        left + lengths.get("margin-left", 0), top + lengths.get("margin-top", 0), lengths.get("width", 0)
+        left + frame.left, (page_top if "vertical-relative:page" in style else top) + frame.top, frame.width
     )
 
 

@@ -4,11 +4,19 @@ import re
 from typing import NamedTuple
 
 from gradlane.analysis.cv.reading.blocks import calculate_gray_level
-from gradlane.analysis.cv.reading.docx.markup import Element, W, get_child_value, parse_number
+from gradlane.analysis.cv.reading.docx.markup import (
+    TWIPS_PER_POINT,
+    Element,
+    W,
+    get_child_value,
+    parse_number,
+)
 
 FALSE_VALUES = frozenset({"0", "false", "off"})
 HEX_COLOR_PATTERN = re.compile(r"[0-9A-Fa-f]{6}")
 NO_LIST_ID = "0"
+# Word stores single line spacing as this height.
+SINGLE_LINE_POINTS = 12
 
 
 class Formatting(NamedTuple):
@@ -22,6 +30,9 @@ class Formatting(NamedTuple):
     background_level: int | None = None
     is_list_item: bool = False
     heading_style: str = ""
+    space_before: float = 0.0
+    space_after: float = 0.0
+    line_spacing: float = 1.0
 
 
 def parse_gray_level(color: str | None) -> int | None:
@@ -54,8 +65,25 @@ def apply_run_properties(formatting: Formatting, properties: Element | None) -> 
     return apply_shading(formatting, properties)
 
 
+def apply_spacing(formatting: Formatting, spacing: Element | None) -> Formatting:
+    if spacing is None:
+        return formatting
+    before, after, line = (
+        parse_number(spacing.get(W + name), default * TWIPS_PER_POINT) / TWIPS_PER_POINT
+        for name, default in (
+            ("before", formatting.space_before),
+            ("after", formatting.space_after),
+            ("line", formatting.line_spacing * SINGLE_LINE_POINTS),
+        )
+    )
+    return formatting._replace(space_before=before, space_after=after, line_spacing=line / SINGLE_LINE_POINTS)
+
+
 def apply_paragraph_properties(formatting: Formatting, properties: Element | None) -> Formatting:
-    list_id = None if properties is None else get_child_value(properties.find(W + "numPr"), "numId")
+    if properties is None:
+        return formatting
+    formatting = apply_spacing(formatting, properties.find(W + "spacing"))
+    list_id = get_child_value(properties.find(W + "numPr"), "numId")
     if list_id is not None:
         formatting = formatting._replace(is_list_item=list_id != NO_LIST_ID)
     return apply_shading(formatting, properties)
@@ -66,17 +94,27 @@ class StyleSheet:
         self._styles = {style.get(W + "styleId"): style for style in root.iterfind(W + "style")}
         default_style = root.find(f"{W}style[@{W}type='paragraph'][@{W}default='1']")
         self._default_style_id = None if default_style is None else default_style.get(W + "styleId")
-        self.defaults = apply_run_properties(Formatting(), root.find(f"{W}docDefaults/{W}rPrDefault/{W}rPr"))
+        run_defaults = apply_run_properties(Formatting(), root.find(f"{W}docDefaults/{W}rPrDefault/{W}rPr"))
+        self.defaults = apply_paragraph_properties(
+            run_defaults, root.find(f"{W}docDefaults/{W}pPrDefault/{W}pPr")
+        )
+        self._resolved_styles: dict[tuple[Formatting, str | None], Formatting] = {}
 
     def _get_ancestry(self, style_id: str | None) -> list[Element]:
         """Return the style and the styles that it is based on, root first."""
         ancestry: list[Element] = []
-        while (style := self._styles.get(style_id)) is not None and style not in ancestry:
+        while style_id and (style := self._styles.get(style_id)) is not None and style not in ancestry:
             ancestry.insert(0, style)
             style_id = get_child_value(style, "basedOn")
         return ancestry
 
     def _apply_style(self, formatting: Formatting, style_id: str | None) -> Formatting:
+        key = formatting, style_id
+        if key not in self._resolved_styles:
+            self._resolved_styles[key] = self._resolve_style(formatting, style_id)
+        return self._resolved_styles[key]
+
+    def _resolve_style(self, formatting: Formatting, style_id: str | None) -> Formatting:
         for style in self._get_ancestry(style_id):
             formatting = apply_run_properties(formatting, style.find(W + "rPr"))
             formatting = apply_paragraph_properties(formatting, style.find(W + "pPr"))

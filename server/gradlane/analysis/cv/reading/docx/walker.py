@@ -14,7 +14,7 @@ from gradlane.analysis.cv.reading.blocks import (
 )
 from gradlane.analysis.cv.reading.docx.markup import MC, Element, W, get_child_value, parse_number
 from gradlane.analysis.cv.reading.docx.shapes import PAGE_MARGIN, locate_text_box
-from gradlane.analysis.cv.reading.docx.structure import Cell, Node, Table, TextBox
+from gradlane.analysis.cv.reading.docx.structure import Cell, Node, Table, TextBox, iterate_blocks
 from gradlane.analysis.cv.reading.docx.styles import Formatting, StyleSheet, apply_shading
 from gradlane.analysis.cv.reading.limits import check_character_count
 from gradlane.analysis.cv.reading.text import split_bullet
@@ -29,7 +29,8 @@ CHARACTERS_BY_TAG = {
     W + "noBreakHyphen": "-",
 }
 CELL_SEPARATOR_PATTERN = re.compile(r"\s*\t\s*|\s{4,}")
-LINE_HEIGHT_EM = 1.25
+LETTER_SPACED_PATTERN = re.compile(r"(?:\S +){3,}\S")
+LINE_HEIGHT_EM = 1.2
 CHARACTERS_PER_LINE = 100
 
 
@@ -37,6 +38,7 @@ CHARACTERS_PER_LINE = 100
 class PendingLine:
     text: str = ""
     formatting: Formatting | None = None
+    page_index: int = 0
 
 
 def iterate_children(parent: Element, *tags: str) -> Iterator[Element]:
@@ -48,16 +50,31 @@ def iterate_children(parent: Element, *tags: str) -> Iterator[Element]:
             yield from iterate_children(child, *tags)
 
 
-def build_block(line: PendingLine, is_list_item: bool, page_index: int) -> TextBlock | None:
+def has_page_break(run: Element) -> bool:
+    return any(child.tag == W + "lastRenderedPageBreak" or child.get(W + "type") == "page" for child in run)
+
+
+def estimate_height(lines: list[PendingLine], formatting: Formatting) -> float:
+    """Estimate a paragraph's height in points, which places the text boxes anchored below it."""
+    text_height = sum(
+        (math.ceil(len(line.text) / CHARACTERS_PER_LINE) or 1) * (line.formatting or formatting).size
+        for line in lines
+    )
+    return text_height * LINE_HEIGHT_EM * formatting.line_spacing + formatting.space_after
+
+
+def build_block(line: PendingLine, is_list_item: bool) -> TextBlock | None:
     has_glyph, text = split_bullet(line.text.strip())
     formatting = line.formatting
     if not text or formatting is None:
         return None
+    if LETTER_SPACED_PATTERN.fullmatch(text):
+        text = " ".join(word.replace(" ", "") for word in text.split("  ") if word)
     text = CELL_SEPARATOR_PATTERN.sub("\t", text)
     is_bold = formatting.is_bold or bool(formatting.heading_style)
     font = formatting.heading_style + ("caps" if formatting.is_uppercase else "")
     style = TextStyle(formatting.size, is_bold, font, formatting.gray_level or 0)
-    return TextBlock(text, style, is_bullet=has_glyph or is_list_item, page_index=page_index)
+    return TextBlock(text, style, is_bullet=has_glyph or is_list_item, page_index=line.page_index)
 
 
 class DocumentWalker:
@@ -89,13 +106,17 @@ class DocumentWalker:
         for row in iterate_children(table, W + "tr"):
             column = int(parse_number(get_child_value(row.find(W + "trPr"), "gridBefore")))
             cells = []
+            row_start = row_end = self._page_index, self._paragraph_top
             for cell in iterate_children(row, W + "tc"):
+                self._page_index, self._paragraph_top = row_start
                 cell_properties = cell.find(W + "tcPr")
                 span = int(parse_number(get_child_value(cell_properties, "gridSpan"), default=1))
                 nodes = self.read_container(cell, apply_shading(inherited, cell_properties))
                 if nodes:
                     cells.append(Cell(column, column + span, nodes))
                 column += span
+                row_end = max(row_end, (self._page_index, self._paragraph_top))
+            self._page_index, self._paragraph_top = row_end
             rows.append(cells)
         return Table(rows)
 
@@ -110,8 +131,10 @@ class DocumentWalker:
         return abs(formatting.gray_level - background_level) < MIN_VISIBLE_CONTRAST
 
     def _start_page(self) -> None:
-        self._page_index += 1
-        self._paragraph_top = PAGE_MARGIN
+        """Word records a typed page break twice: as typed, and again where it last rendered it."""
+        if self._paragraph_top > PAGE_MARGIN:
+            self._page_index += 1
+            self._paragraph_top = PAGE_MARGIN
 
     def _read_run_text(self, run: Element) -> str:
         text = "".join(
@@ -124,19 +147,24 @@ class DocumentWalker:
 
     def _read_text_boxes(self, run: Element) -> Iterator[TextBox]:
         for content in iterate_children(run, W + "txbxContent"):
-            paragraph_top = self._paragraph_top
-            frame = locate_text_box(content, self._page_index, paragraph_top)
-            if nodes := self.read_container(content, self._styles.defaults):
-                yield TextBox(*frame, nodes)
-            self._paragraph_top = paragraph_top
+            position = self._page_index, self._paragraph_top
+            frame = locate_text_box(content, *position)
+            nodes = self.read_container(content, self._styles.defaults)
+            if first_block := next(iterate_blocks(nodes), None):
+                blank_height = max(first_block.baseline - position[1], 0)
+                yield TextBox(frame.left, frame.top + blank_height, frame.width, nodes)
+            self._page_index, self._paragraph_top = position
 
     def _read_paragraph(self, paragraph: Element, inherited: Formatting) -> list[Node]:
         paragraph_formatting = self._styles.resolve_paragraph(paragraph, inherited)
         if paragraph.find(f"{W}pPr/{W}pageBreakBefore") is not None:
             self._start_page()
+        self._paragraph_top += paragraph_formatting.space_before
         nodes: list[Node] = []
         lines = [PendingLine()]
         for run in iterate_children(paragraph, W + "r"):
+            if has_page_break(run):
+                self._start_page()
             nodes += self._read_text_boxes(run)
             text = self._read_run_text(run)
             formatting = self._styles.resolve_run(run, paragraph_formatting)
@@ -148,13 +176,11 @@ class DocumentWalker:
                     lines.append(PendingLine())
                 lines[-1].text += piece
                 if lines[-1].formatting is None and any(map(str.isalnum, piece)):
-                    lines[-1].formatting = formatting
+                    lines[-1].formatting, lines[-1].page_index = formatting, self._page_index
         for index, line in enumerate(lines):
-            is_list_item = paragraph_formatting.is_list_item and index == 0
-            if block := build_block(line, is_list_item, self._page_index):
+            if block := build_block(line, paragraph_formatting.is_list_item and index == 0):
+                block.baseline = self._paragraph_top
                 nodes.append(block)
-            line_count = math.ceil(len(line.text) / CHARACTERS_PER_LINE) or 1
-            self._paragraph_top += line_count * paragraph_formatting.size * LINE_HEIGHT_EM
-        if paragraph.find(f"{W}r/{W}br[@{W}type='page']") is not None:
-            self._start_page()
+        if lines[-1].text or not any(map(has_page_break, paragraph)):
+            self._paragraph_top += estimate_height(lines, paragraph_formatting)
         return nodes

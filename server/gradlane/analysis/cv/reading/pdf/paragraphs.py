@@ -87,7 +87,7 @@ class LineJoiner:
             len(words) > 1 and words[-1] in self._connectives
         ):
             return True
-        if "@" in first_word or "@" in words[-1] or first_word.endswith(":"):
+        if "@" in first_word or "@" in paragraph.last_text or first_word.endswith(":"):
             return False
         leading = block.baseline - last.baseline
         if first_word[0].islower() and first_word.strip(".,;)").replace("-", "").isalpha():
