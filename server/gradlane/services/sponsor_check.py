@@ -4,10 +4,12 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from rapidfuzz.distance import OSA
 from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Text, case, exists, func, literal, select
 
 from gradlane.analysis.matching.company_names import normalize_company_name
 from gradlane.analysis.matching.sponsor_standing import SponsorStanding, SponsorStatus, get_sponsor_status
+from gradlane.analysis.sponsors.search_terms import build_search_key
 from gradlane.content.sponsor_words import load_sponsor_words
 from gradlane.extensions import db
 from gradlane.models import Sponsor, SponsorRegister
@@ -85,7 +87,25 @@ def _match_company_key(company_key: SQLColumnExpression[str]) -> ColumnElement[b
 def _find_possible_matches(company_key: str, matches: Sequence[Sponsor]) -> list[Sponsor]:
     generic_words = load_sponsor_words().generic_name_words
     words = [word for word in company_key.split() if word not in generic_words]
-    match_keys = {sponsor.organisation_key for sponsor in matches}
-    candidates = find_sponsors(words, MAX_POSSIBLE_MATCH_COUNT + len(matches), select(Sponsor))
-    others = [sponsor for sponsor in candidates if sponsor.organisation_key not in match_keys]
-    return others[:MAX_POSSIBLE_MATCH_COUNT]
+    search_key = build_search_key(words)
+    similar_sponsors = [
+        sponsor
+        for sponsor in find_sponsors(words, MAX_POSSIBLE_MATCH_COUNT + len(matches), select(Sponsor))
+        # A search also finds long names that merely contain a similar word.
+        if all(word in sponsor.search_key for word in words)
+        or OSA.distance(search_key, sponsor.search_key) <= 1
+    ]
+    candidates = [*similar_sponsors, *_find_parent_sponsors(words)]
+    others = {sponsor.organisation_key: sponsor for sponsor in candidates}
+    for sponsor in matches:
+        others.pop(sponsor.organisation_key, None)
+    return list(others.values())[:MAX_POSSIBLE_MATCH_COUNT]
+
+
+def _find_parent_sponsors(words: Sequence[str]) -> Sequence[Sponsor]:
+    """Find sponsors named by the leading words, such as Barclays for "Barclays Wealth Management"."""
+    keys = [build_search_key(words[:word_count]) for word_count in range(1, len(words))]
+    # A single shared word is weak evidence unless it is a large employer's brand.
+    is_parent = Sponsor.search_key.in_(keys[1:]) | (Sponsor.search_key.in_(keys) & Sponsor.is_large_employer)
+    statement = select(Sponsor).where(is_parent).order_by(Sponsor.search_key.desc(), Sponsor.id)
+    return db.session.scalars(statement.limit(MAX_POSSIBLE_MATCH_COUNT)).all()

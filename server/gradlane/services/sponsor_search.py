@@ -33,6 +33,8 @@ MIN_DIRECT_RESULT_COUNT = 5
 MIN_TYPO_QUERY_LENGTH = 4
 # Each character adds about 72 variants to look up; few registered names are longer.
 MAX_TYPO_QUERY_LENGTH = 80
+# The cost of an index scan grows with its term count.
+MAX_CORRECTION_COUNT = 150
 MAX_TYPO_CANDIDATE_COUNT = 60
 # More than any query matches.
 MAX_OFFSET = 1_000_000
@@ -118,12 +120,8 @@ def _find_typo_matches(statement: Select[Sponsor], words: Sequence[str]) -> list
     search_key = build_search_key(words)
     if not MIN_TYPO_QUERY_LENGTH <= len(search_key) <= MAX_TYPO_QUERY_LENGTH:
         return []
-    variants = {word: generate_typo_variants(word) for word in words}
-    all_variants = func.string_to_array(" ".join(set().union(*variants.values())), " ")
-    known_words = set(
-        db.session.scalars(select(SponsorWord.word).where(SponsorWord.word == func.any(all_variants)))
-    )
-    spellings = [[word, *sorted(variants[word] & known_words)] for word in words]
+    corrections = _find_corrections(words)
+    spellings = [[word, *corrections.get(word, [])] for word in words]
     spellings[-1][0] += ":*"
     candidates = db.session.scalars(
         statement.where(_match_terms(f"({' | '.join(options)})" for options in spellings))
@@ -131,6 +129,25 @@ def _find_typo_matches(statement: Select[Sponsor], words: Sequence[str]) -> list
         .limit(MAX_TYPO_CANDIDATE_COUNT)
     )
     return sorted(candidates, key=lambda sponsor: OSA.distance(search_key, sponsor.search_key))
+
+
+def _find_corrections(words: Sequence[str]) -> dict[str, list[str]]:
+    """Map words to the known words one edit away, up to MAX_CORRECTION_COUNT in all."""
+    variants = {word: generate_typo_variants(word) for word in words}
+    # One string binds much faster than an array of hundreds.
+    all_variants = func.string_to_array(" ".join(set().union(*variants.values())), " ")
+    known_words = set(
+        db.session.scalars(select(SponsorWord.word).where(SponsorWord.word == func.any(all_variants)))
+    )
+    corrections = {}
+    correction_count = 0
+    # Short words have the most neighbours and the fewest typos, so they are the ones left out.
+    for word in sorted(words, key=len, reverse=True):
+        known_variants = sorted(variants[word] & known_words)
+        correction_count += len(known_variants)
+        if correction_count <= MAX_CORRECTION_COUNT:
+            corrections[word] = known_variants
+    return corrections
 
 
 def _match_terms(terms: Iterable[str]) -> ColumnElement[bool]:

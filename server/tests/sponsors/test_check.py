@@ -32,6 +32,8 @@ def test_equal_company_key_is_licensed(client, company):
         ("Acme", "Acme Analytics Ltd"),
         ("The Acme Analytics Group UK", "Acme Analytics Ltd"),
         ("Acme Anlytics", "Acme Analytics Ltd"),
+        ("Acme Analytics Wealth Management", "Acme Analytics Ltd"),
+        ("Barclays Wealth Management", "Barclays Bank PLC"),
         ("AcmeAnalytics", "Acme Analytics Ltd"),
         ("Juniper Rooms", "Saffron Row Ltd T/A Juniper Rooms"),
     ],
@@ -43,6 +45,13 @@ def test_looser_match_is_only_possible_match(client, company, registered_name):
 
     assert (check["sponsorStatus"], check["matches"]) == ("not_found", [])
     assert check["possibleMatches"] == [registered_name]
+
+
+@pytest.mark.parametrize("company", ["Primark", "Eden Wealth Management"])
+def test_one_similar_word_is_not_possible_match(client, company):
+    load_register(build_rows("Eden Primary School", "Eden Ltd"))
+
+    assert check_company(client, company)["possibleMatches"] == []
 
 
 def test_match_on_other_routes_is_not_found(client):

@@ -10,7 +10,7 @@ const MIN_DIRECT_RESULT_COUNT = 5;
 const MIN_TYPO_QUERY_LENGTH = 4;
 
 // A rank is a tier plus a relevance, which stays below the step between tiers.
-const TIER_RANKS = { exact: 0, largeEmployerPrefix: 10_000, prefix: 20_000, words: 30_000 };
+const TIER_RANKS = { exact: 0, prefix: 10_000, words: 20_000 };
 const SMALL_EMPLOYER_RANK = 5000;
 
 /** Lower is better; undefined is no match. */
@@ -77,9 +77,7 @@ function buildDirectRanker(words: string[]): Ranker {
   const patterns = words.map((word, index) => (index === words.length - 1 ? ` ${word}` : ` ${word} `));
   return (entry) => {
     if (entry.searchKey.startsWith(searchKey)) {
-      if (entry.searchKey === searchKey) return TIER_RANKS.exact + getRelevance(entry);
-      const { isLargeEmployer } = entry.organisation.licence;
-      return isLargeEmployer ? TIER_RANKS.largeEmployerPrefix + getRelevance(entry) : TIER_RANKS.prefix;
+      return (entry.searchKey === searchKey ? TIER_RANKS.exact : TIER_RANKS.prefix) + getRelevance(entry);
     }
     const hasAllWords = patterns.every((pattern) => entry.words.includes(pattern));
     return hasAllWords ? TIER_RANKS.words + getRelevance(entry) : undefined;
