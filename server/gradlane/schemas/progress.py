@@ -1,9 +1,9 @@
 from datetime import datetime
-from typing import Literal
 
 from pydantic import Field
 
 from gradlane.analysis.aptitude.questions import AptitudeType
+from gradlane.models.applications import ApplicationStatus
 from gradlane.schemas.base import ResponseSchema
 
 
@@ -18,7 +18,7 @@ class TestProgressResponse(ResponseSchema):
 
 
 class StageCountResponse(ResponseSchema):
-    status: Literal["saved", "applied", "interviewing", "offer", "rejected", "withdrawn"]
+    status: ApplicationStatus
     count: int
 
 

@@ -1,5 +1,6 @@
 """How the user's scores and applications have moved."""
 
+from collections import Counter
 from datetime import datetime
 
 from sqlalchemy import ColumnElement, select
@@ -7,8 +8,14 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from gradlane.analysis.aptitude.questions import AptitudeType
 from gradlane.extensions import db
-from gradlane.models import AptitudeTest, CvScan, InterviewSession, User
-from gradlane.schemas.progress import ProgressPointResponse, ProgressResponse, TestProgressResponse
+from gradlane.models import Application, AptitudeTest, CvScan, InterviewSession, User
+from gradlane.models.applications import ApplicationStatus
+from gradlane.schemas.progress import (
+    ProgressPointResponse,
+    ProgressResponse,
+    StageCountResponse,
+    TestProgressResponse,
+)
 
 # More points than this cannot be told apart in a chart on a phone.
 MAX_POINT_COUNT = 30
@@ -21,7 +28,7 @@ def get_progress(user: User) -> ProgressResponse:
         interview_ratings=list_points(
             InterviewSession.completed_at, InterviewSession.rating, InterviewSession.user_id == user.id
         ),
-        applications=[],
+        applications=count_applications(user),
     )
 
 
@@ -29,6 +36,12 @@ def get_test_progress(user: User, test_type: AptitudeType) -> TestProgressRespon
     condition = (AptitudeTest.user_id == user.id) & (AptitudeTest.type == test_type)
     accuracies = list_points(AptitudeTest.completed_at, AptitudeTest.percentage, condition)
     return TestProgressResponse(type=test_type, accuracies=accuracies)
+
+
+def count_applications(user: User) -> list[StageCountResponse]:
+    statuses = db.session.scalars(select(Application.status).filter_by(user_id=user.id, deleted_at=None))
+    counts = Counter(statuses)
+    return [StageCountResponse(status=status, count=counts[status]) for status in ApplicationStatus]
 
 
 def list_points(

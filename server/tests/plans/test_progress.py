@@ -1,3 +1,4 @@
+from tests.applications.factories import build_application, format_time, put_applications
 from tests.aptitude.support import complete_test, start_test
 from tests.cv.factories import upload_cv
 from tests.interviews.support import complete_interview, start_interview
@@ -43,3 +44,12 @@ def test_only_completed_interviews_have_ratings(client):
     start_interview(client)
 
     assert list_values(get_progress(client)["interviewRatings"]) == [rating]
+
+
+def test_applications_are_counted_by_stage_without_deleted_ones(client):
+    deleted_application = build_application(status="applied", deletedAt=format_time())
+    put_applications(client, build_application(), build_application(), deleted_application)
+
+    counts = {entry["status"]: entry["count"] for entry in get_progress(client)["applications"]}
+
+    assert counts == {"saved": 2, "applied": 0, "interviewing": 0, "offer": 0, "rejected": 0, "withdrawn": 0}

@@ -2,11 +2,12 @@ import pytest
 
 from gradlane.extensions import db
 from gradlane.models.usage import UsageCounter
+from tests.applications.factories import build_application, put_applications
 from tests.aptitude.support import complete_test, finish_test, start_test
 from tests.cv.factories import CV_LINES, build_cv_pdf, upload_cv
 from tests.factories import set_usage
 from tests.interviews.support import complete_interview
-from tests.plans.support import get_plan, list_tasks, set_done
+from tests.plans.support import get_plan, list_tasks, set_done, update_profile
 from tests.roles.factories import create_role
 
 
@@ -170,3 +171,35 @@ def test_task_of_a_withdrawn_role_is_removed(client):
     db.session.commit()
 
     assert list_tasks(client, "apply") == []
+
+
+@pytest.mark.parametrize(("status", "expected_done"), [("saved", False), ("applied", True)])
+def test_applying_ticks_the_roles_task(client, status, expected_done):
+    role = create_role()
+    get_plan(client)
+
+    put_applications(client, build_application(roleId=str(role.id), status=status))
+
+    assert list_tasks(client, "apply")[0]["done"] is expected_done
+
+
+def test_role_already_applied_for_is_not_suggested(client):
+    role = create_role()
+
+    put_applications(
+        client,
+        build_application(roleId=str(role.id), status="applied"),
+        build_application(roleId="not a UUID", status="applied"),
+    )
+
+    assert list_tasks(client, "apply") == []
+
+
+def test_any_application_ticks_the_search_task(client, user):
+    set_usage(user, UsageCounter.TESTS, 3)
+    update_profile(client, dailyMinutes=60)
+    (task,) = list_tasks(client, "apply")
+
+    put_applications(client, build_application(status="applied"))
+
+    assert list_tasks(client, "apply") == [task | {"refId": None, "done": True}]

@@ -1,13 +1,16 @@
 """The work that a user could do today, read from the other domains. Each kind lists its best first."""
 
+from contextlib import suppress
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import func, select
 
 from gradlane.analysis.aptitude.questions import AptitudeType
 from gradlane.clock import get_now
 from gradlane.extensions import db
-from gradlane.models import PlanTask, ProfileReview, User
+from gradlane.models import Application, PlanTask, ProfileReview, User
+from gradlane.models.applications import ApplicationStatus
 from gradlane.models.interviews import InterviewStatus
 from gradlane.models.plans import TaskKind
 from gradlane.schemas.aptitude import MIN_QUESTION_COUNT
@@ -87,8 +90,25 @@ def build_test_task(user: User) -> PlanTask:
 
 
 def build_apply_tasks(user: User) -> list[PlanTask]:
-    roles = [match.role for match in list_top_matches(user, MAX_ROLE_COUNT)]
+    roles = [match.role for match in list_top_matches(user, MAX_ROLE_COUNT, list_applied_role_ids(user))]
     return [build_task(TaskKind.APPLY, f"Apply: {role.title}", role.company, str(role.id)) for role in roles]
+
+
+def list_applied_role_ids(user: User) -> list[UUID]:
+    stored_ids = db.session.scalars(
+        select(Application.role_id).where(
+            Application.user_id == user.id,
+            Application.role_id.is_not(None),
+            Application.deleted_at.is_(None),
+            Application.status != ApplicationStatus.SAVED,
+        )
+    )
+    role_ids = []
+    for stored_id in stored_ids:
+        # An application's `role_id` is whatever text the device sent.
+        with suppress(ValueError):
+            role_ids.append(UUID(stored_id))
+    return role_ids
 
 
 def build_profile_tasks(user: User) -> list[PlanTask]:
