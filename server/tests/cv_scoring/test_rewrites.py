@@ -26,7 +26,8 @@ from gradlane.analysis.writing.statements import parse_statement
         ("Data entry", "[Action verb] data entry"),
         ("Co-founded a coding club", "Co-founded a coding club"),
         ("Managed various projects etc.", "Managed [number] projects"),
-        ("Built a website. It was fun.", "Built a website"),
+        ("Built a report in SQL. It was fun.", "Built a report in SQL"),
+        ("Ran a club at St. Mary's", "Ran a club at St. Mary's"),
     ],
 )
 def test_rewrite_leads_with_action_and_asks_for_result(text, expected_clause):

@@ -46,7 +46,9 @@ class Candidate:
 
 def resolve_target_role(text: str) -> TargetRole:
     words = [word.lower() if word.istitle() else word for word in text.split()]
-    return TargetRole(" ".join(words) or "graduate", resolve_role_or_general(text))
+    # Rewrites already call the user a graduate, so the role's name does not repeat it.
+    name = " ".join(words).removeprefix("graduate ") if "scheme" not in words else " ".join(words)
+    return TargetRole(name or "graduate", resolve_role_or_general(text))
 
 
 def write_summary(candidate: Candidate) -> str:

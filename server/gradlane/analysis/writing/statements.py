@@ -10,7 +10,13 @@ from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, spli
 from gradlane.analysis.writing.lexicon import Lexicon, Phrase, PhraseKind, WeakOpening, load_lexicon
 
 YEAR_PATTERN = re.compile(r"\b(?:19[6-9]|20[0-4])\d\b")
-SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[a-z0-9)%]{2}[.!?])\s+(?=[A-Z])")
+SENTENCE_BREAK_PATTERN = re.compile(
+    r"""
+    [ ] (?<= [\w)%+\#]{2} [.!?] [ ] )       # a space after a full stop, but not after an initial or "e.g."
+    (?<! (?:Dr|Mr|Ms|St) \. [ ] ) [ ]* (?= [A-Z] )
+    """,
+    re.VERBOSE,
+)
 
 # A shorter line names a skill without showing it in use.
 MIN_EVIDENCE_WORD_COUNT = 4

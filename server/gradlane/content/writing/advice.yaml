@@ -94,7 +94,7 @@ long_cv:
 # Summary
 short_summary:
   group: substance
-  title: Say more about yourself
+  title: Say something specific about yourself
   reason: This is the first thing that gets read. Use it to say who you are, your best evidence and what you want next.
 long_summary:
   group: substance
