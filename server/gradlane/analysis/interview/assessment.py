@@ -7,6 +7,7 @@ from typing import NamedTuple
 from gradlane.analysis.interview.content import (
     Criterion,
     DefectName,
+    Dimension,
     Rubric,
     Signal,
     load_defect_rules,
@@ -23,6 +24,7 @@ MIN_ATTEMPT_RATING = 2
 MAX_RATING = 5
 # A criterion with this score counts as a strength, and one below it gets advice.
 MIN_MET_SCORE = 0.5
+MIN_STARTED_SCORE = 0.2
 # Subtracted from the weighted score for each stock phrase or aside, since they dilute the evidence.
 DILUTION_PENALTY = 0.025
 DILUTING_SIGNALS = (Signal.VAGUENESS, Signal.BUZZWORD, Signal.DIGRESSION)
@@ -36,6 +38,15 @@ class CriterionScore(NamedTuple):
     @property
     def is_met(self) -> bool:
         return self.score >= MIN_MET_SCORE
+
+    @property
+    def is_missing(self) -> bool:
+        """One reason or one action is a start. Every answer has a few details, so those are not."""
+        return (
+            not self.is_met
+            if self.criterion.dimension is Dimension.SPECIFICS
+            else self.score < MIN_STARTED_SCORE
+        )
 
 
 @dataclass(frozen=True)
@@ -66,7 +77,10 @@ class Assessment:
     def list_gaps(self) -> list[CriterionScore]:
         """Return the criteria that are short of full marks, the costliest first."""
         gaps = [item for item in self.criterion_scores if item.score < 1]
-        return sorted(gaps, key=lambda item: (item.is_met, item.criterion.weight * (item.score - 1)))
+        return sorted(
+            gaps,
+            key=lambda item: (not item.is_missing, item.is_met, item.criterion.weight * (item.score - 1)),
+        )
 
 
 def assess_turn(turn: Turn) -> Assessment:

@@ -6,15 +6,13 @@ from collections.abc import Iterable, Sequence
 from functools import cache
 from itertools import pairwise
 
-from gradlane.analysis.interview.content import WordSet, load_fields, load_rubrics, load_topics
+from gradlane.analysis.interview.content import WordSet, load_fields, load_grammar, load_rubrics, load_topics
 from gradlane.analysis.interview.topics import find_question_topics
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Word, is_past_tense, split_words
 from gradlane.content.loader import ContentModel, load_content
 
 QUESTION_ID_LENGTH = 16
-# "Why law?" and "Why investment banking?" ask for a motive. Longer "why" questions ask for an explanation.
-MAX_BARE_WHY_WORD_COUNT = 4
 SENTENCE_END_PATTERN = re.compile(r"(?<=[.?!])\s+")
 
 
@@ -28,6 +26,7 @@ class QuestionTypeRules(ContentModel):
     rules: tuple[TypeRule, ...]
     question_openings: WordSet
     experience_openings: WordSet
+    story_openings: WordSet
     action_requests: WordSet
     business_words: WordSet
     personal_phrases: WordSet
@@ -87,22 +86,27 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
         first.text in ("you", "have") and is_past_tense(second.text) for first, second in pairwise(words)
     )
     is_about_people = _contains(text, rules.scenario_words)
-    if has_own_past and _starts_with(text, rules.experience_openings):
+    if _starts_with(text, rules.story_openings) or (
+        has_own_past and _starts_with(text, rules.experience_openings)
+    ):
         return QuestionType.COMPETENCY
-    if "why" in text.split()[:2] and len(words) <= MAX_BARE_WHY_WORD_COUNT:
+    if _is_bare_why(text.split()):
         return QuestionType.MOTIVATIONAL
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
-    if _contains(text, rules.business_words) and not (
-        has_field or _contains(text, ["would you", "do you value", "explain"])
-    ):
+    if _contains(text, rules.business_words) and not (has_field or _contains(text, ["would you", "explain"])):
         return QuestionType.COMMERCIAL_AWARENESS
-    if _starts_with(text, ["tell me about a", "tell us about a", "describe a", "describe an"]):
-        return QuestionType.COMPETENCY
+
     is_personal = _contains(text, rules.personal_phrases) or (
         _contains(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
     )
     return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL
+
+
+def _is_bare_why(texts: Sequence[str]) -> bool:
+    """Tell "Why law?", which asks for a motive, from "Why is steel used?", which has a verb."""
+    grammar = load_grammar()
+    return "why" in texts[:2] and (grammar.auxiliaries | grammar.modals).isdisjoint(texts)
 
 
 def _contains(text: str, phrases: Iterable[str]) -> bool:

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from gradlane.analysis.interview.content import DefectName, Signal, load_grammar
 from gradlane.analysis.interview.relevance import Relevance
@@ -20,6 +20,8 @@ MAX_BROKEN_PAIR_DENSITY = 0.05
 # A real answer has few content words that it has used already or taken from the question.
 MIN_NEW_WORD_SHARE = 0.34
 MAX_BUZZWORD_DENSITY = 0.09
+MIN_LIST_WORD_COUNT = 7
+MAX_LISTED_WORD_SHARE = 0.35
 MIN_SUBSTANCE_DENSITY = 0.12
 MAX_FILLER_DENSITY = 0.08
 MAX_DIGRESSION_DENSITY = 0.028
@@ -101,7 +103,7 @@ def _check_buzzwords(context: DefectContext) -> Span | None:
     answer = context.answer
     is_dense = answer.calculate_density(Signal.BUZZWORD) >= MAX_BUZZWORD_DENSITY
     is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= MIN_HABITUAL_COUNT
-    is_list = _lacks_function_words(answer) and len(answer.predicates) <= 1
+    is_list = _count_listed_words(answer) >= MAX_LISTED_WORD_SHARE * len(answer.words)
     return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list else None
 
 
@@ -203,6 +205,13 @@ def _check_fillers(context: DefectContext) -> Span | None:
 def _lacks_function_words(answer: ParsedAnswer) -> bool:
     function_word_count = sum(not is_content_word(word.text) for word in answer.words)
     return function_word_count < MIN_FUNCTION_WORD_SHARE * len(answer.words)
+
+
+def _count_listed_words(answer: ParsedAnswer) -> int:
+    """Count the words in runs that are too long to be a phrase, because no function word divides them."""
+    runs = groupby(answer.words, key=lambda word: is_content_word(word.text))
+    lengths = (len(list(run)) for is_content, run in runs if is_content)
+    return sum(length for length in lengths if length >= MIN_LIST_WORD_COUNT)
 
 
 def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:

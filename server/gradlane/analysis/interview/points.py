@@ -16,7 +16,13 @@ MAX_POINT_COUNT = 3
 CLUSTER_SIZES = {Signal.CONCRETE_DETAIL: 4, Signal.OWN_ACTION: 2}
 # Praise for the parts of an answer with one of these defects would endorse the wrong thing.
 UNPRAISED_DEFECTS = frozenset(
-    {DefectName.BLAME, DefectName.MISCONDUCT, DefectName.VAGUE, DefectName.WEAK_RELEVANCE}
+    {
+        DefectName.BLAME,
+        DefectName.MISCONDUCT,
+        DefectName.VAGUE,
+        DefectName.WEAK_RELEVANCE,
+        DefectName.NO_ACTION,
+    }
 )
 FINAL_POLISH = "Nothing important is missing. Practise it aloud, and be ready for a follow-up on “{quote}”."
 
@@ -62,11 +68,8 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
     if assessment.is_disqualified:
         points = points[:1]
     else:
-        points += [
-            (gap.criterion.improvement, _locate_gap(assessment, gap, segmentation))
-            for gap in _select_gaps(assessment)
-        ]
-    points = points or [(_write_polish_advice(assessment), _list_actions(assessment) or [Span(0, 1)])]
+        points += [_advise_on_gap(assessment, gap, segmentation) for gap in _select_gaps(assessment)]
+    points = points or [(FINAL_POLISH, _list_actions(assessment) or [Span(0, 1)])]
     improvements = []
     used_quotes: set[str] = set()
     for template, spans in points[:MAX_POINT_COUNT]:
@@ -88,18 +91,24 @@ def _select_quote(
     )
 
 
-def _write_polish_advice(assessment: Assessment) -> str:
-    """Return a template for an answer that meets every criterion at least in part."""
-    if assessment.rating == MAX_RATING or not (gaps := assessment.list_gaps()):
-        return FINAL_POLISH
-    advice = DIMENSION_ADVICE[gaps[0].criterion.dimension]
-    return f"You cover the essentials. To go further, build on “{{quote}}” by {advice}."
-
-
 def _select_gaps(assessment: Assessment) -> list[CriterionScore]:
+    """Return one gap for each point that the rating is short of."""
     replaced_dimensions = _get_replaced_dimensions(assessment)
     gaps = [gap for gap in assessment.list_gaps() if gap.criterion.dimension not in replaced_dimensions]
-    return [gap for gap in gaps if not gap.is_met][: max(MAX_RATING - assessment.rating, 1)]
+    unmet_gaps = [gap for gap in gaps if not gap.is_met]
+    if unmet_gaps or assessment.rating == MAX_RATING:
+        return unmet_gaps[: max(MAX_RATING - assessment.rating, 1)]
+    return gaps[:1]
+
+
+def _advise_on_gap(
+    assessment: Assessment, gap: CriterionScore, segmentation: Segmentation
+) -> tuple[str, list[Span]]:
+    """Return the template of the advice, and the passages that it could quote."""
+    if gap.is_missing:
+        return gap.criterion.improvement, _locate_gap(assessment, gap, segmentation)
+    template = f"“{{quote}}” is a good start. Take it further by {DIMENSION_ADVICE[gap.criterion.dimension]}."
+    return template, _list_evidence(assessment, gap.criterion)
 
 
 def _get_replaced_dimensions(assessment: Assessment) -> set[Dimension]:

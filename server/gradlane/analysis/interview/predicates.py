@@ -112,7 +112,8 @@ def _parse_noun_clause(words: Sequence[Word], start: int) -> Predicate | None:
     first_noun_index = start + has_determiner
     for index in range(first_noun_index, min(first_noun_index + MAX_NOUN_PHRASE_WORD_COUNT, len(words))):
         word = words[index].text
-        if not is_content_word(word) or (not has_determiner and (is_past_tense(word) or is_base_verb(word))):
+        is_noun = is_content_word(word) or (has_determiner and word in {"people", "first"})
+        if not is_noun or (not has_determiner and (is_past_tense(word) or is_base_verb(word))):
             return None
         if _has_finite_verb(words, index + 1) and (verb_index := _find_verb_index(words, index + 1)):
             return _build_predicate(words, Subject.OTHER, start, verb_index)
@@ -183,7 +184,12 @@ def _build_predicate(words: Sequence[Word], subject: Subject, start: int, verb_i
         tense = Tense.PAST if "could" in phrase and phrase & NEGATIONS else Tense.CONDITIONAL
     else:
         tense = Tense.PAST if phrase & PAST_AUXILIARIES else Tense.PRESENT
-    is_action = verb.stem not in _get_stative_stems() and not phrase & (NEGATIONS | FORMS_OF_BE)
+    next_word = get_word_text(words, verb_index + 1)
+    # "Did" with an object is a main verb, as in "I did the count".
+    has_action_verb = verb.stem not in _get_stative_stems() or (
+        verb.text == "did" and next_word in grammar.determiners
+    )
+    is_action = has_action_verb and not phrase & (NEGATIONS | FORMS_OF_BE)
     # "Where I worked" and "when I joined" give the setting.
     is_action = is_action and get_word_text(words, start - 1) not in SETTING_CONJUNCTIONS
     is_subordinate = start > 0 and (

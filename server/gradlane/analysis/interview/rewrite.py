@@ -94,7 +94,7 @@ def _find_replacements(assessment: Assessment) -> dict[int, str]:
 
 def _insert_prompts(assessment: Assessment, sentences: Mapping[Span, str]) -> list[str]:
     # One prompt for each point that the rating is short of, so a good answer stays recognisable.
-    prompts = [gap.criterion.prompt for gap in assessment.list_gaps() if not gap.is_met][
+    prompts = [gap.criterion.prompt for gap in assessment.list_gaps() if gap.is_missing][
         : MAX_RATING - assessment.rating
     ]
     indexes = _locate_positions(assessment.answer, list(sentences))
@@ -121,7 +121,7 @@ def _locate_positions(answer: ParsedAnswer, sentences: Sequence[Span]) -> dict[P
     step_indexes = sorted(set(action_indexes) - set(find_indexes(Signal.OUTCOME))) or action_indexes
     return {
         Position.AFTER_OPENING: 1,
-        Position.AFTER_FIRST_ACTION: min(action_indexes, default=0) + 1,
+        Position.AFTER_FIRST_ACTION: min(find_indexes(*ACTION_SIGNALS), default=0) + 1,
         Position.AFTER_ACTIONS: max(step_indexes, default=reflection_index - 1) + 1,
         Position.BEFORE_REFLECTION: reflection_index,
         Position.END: end,

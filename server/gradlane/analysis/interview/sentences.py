@@ -88,7 +88,7 @@ def quote_span(answer: ParsedAnswer, segmentation: Segmentation, span: Span) -> 
         *load_grammar().hesitations,
     }:
         start += 1
-    while span.end < end < sentence.end and not can_end_clause(answer.words[end - 1]):
+    while end not in boundaries and end > span.end and not can_end_clause(answer.words[end - 1]):
         end -= 1
     return " ".join(get_span_text(answer, Span(start, end)).split())
 

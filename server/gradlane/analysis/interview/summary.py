@@ -21,10 +21,10 @@ VERDICTS = {
 DIMENSION_ADVICE = {
     Dimension.RELEVANCE: "tying what you say to the question",
     Dimension.SPECIFICS: "giving more concrete detail",
-    Dimension.OWN_ACTIONS: "showing what you did yourself",
-    Dimension.REASONING: "explaining your reasons",
+    Dimension.OWN_ACTIONS: "giving more of your own steps",
+    Dimension.REASONING: "explaining more of your reasoning",
     Dimension.OUTCOME: "saying where it leads",
-    Dimension.REFLECTION: "stepping back to reflect",
+    Dimension.REFLECTION: "adding what you conclude from it",
 }
 GENERAL_LIMITATION = (
     "This feedback is based on your words alone. It cannot judge your tone or body language, "

@@ -14,13 +14,13 @@ from gradlane.analysis.interview.words import Span, is_past_tense
 MIN_SENTENCE_WORD_COUNT = 3
 STAR_LABELS = frozenset({"situation", "task", "action", "actions", "result"})
 SPOKEN_OPENERS = frozenset({"and", "well", "oh", "ok", "okay", "anyway", "yeah", "honestly", "right"})
-SPOKEN_CLOSERS = frozenset({"and", "but", "or", "so"})
+SPOKEN_CLOSERS = frozenset({"and", "but", "or", "so", "anyway"})
 PRESENT_MARKERS = frozenset({"now", "always", "usually", "still", "often", "never", "since", "nowadays"})
 # The number of words after a verb in which one of those marks it as a true present.
 PRESENT_MARKER_SCOPE = 6
 CLOSING_MARKS_PATTERN = re.compile(r"[%)\"”’+#]*[.!?]?[)\"”’]*")
 SPOKEN_PADDING_PATTERN = re.compile(
-    r",? \b(and stuff|and things|or something|to be honest|but yes|anyway)\b(?! like)"
+    r",? \b(and stuff|and things|or something|to be honest|but yes)\b(?! like)"
 )
 
 

@@ -35,7 +35,7 @@ reflection: >-
   i learned, i learnt, i learn that, i learn to, have learned, have learnt, taught me, teach me, showed me,
   i now, now i, now when, and now, so now, since then, ever since, these days, nowadays, looking back, in hindsight,
   with hindsight, on reflection, next time, in future, i should have, i would now, i took from, i took away,
-  the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since, i still,
+  the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since, i have found,
   differently, i used to, from then on, that was when, since that, until now i, today i
 contingency: >-
   if it, if they, if he, if she, if that, if not, if i could not, if i still, if there, if the, if neither,
@@ -77,7 +77,8 @@ vagueness: >-
   good reputation, great reputation, leading global, an asset, high standard, kind of person, type of person,
   sort of person, everything i do, gives everything, one hundred percent, perfectionist, work ethic, passionate,
   really important, very important, is important, is key, the key to, best way possible, as much as possible,
-  pros and cons, it depends, hard to say, both sides, exciting time, keep an eye on, stay ahead, keep up,
+  pros and cons, it depends, hard to say, hard to predict, many factors, keep a close eye, high achiever, take ownership, important thing,
+  both sides, exciting time, keep an eye on, stay ahead, keep up,
   fall behind, changing everything, many opportunities, many challenges, good things, always been, always wanted,
   have always, i always try, in general, somehow, whatever, appropriate, some issues, sorted it, sorted them,
   sort something, sets me apart, throughout my life, learn and grow, good communicator, good communication,
@@ -97,6 +98,7 @@ buzzword: >-
   low hanging fruit, actionable, blockchain, resilience, adaptability, commercial awareness, passionate,
   spearheaded, core values, next level, blue sky, touch base, bandwidth, omnichannel, mission critical
 blame: >-
+  pretty weak, got in my way, could barely, clearly i was right, without telling them, only there for,
   not up to it, shambles, made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish, not care about, not as good as me, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
   idiot, idiots, stupid, useless, lazy, clueless, hopeless, incompetent, moron, morons, pathetic, spineless,
   ridiculous, was rubbish, were rubbish, is rubbish, are rubbish, were garbage,

@@ -47,7 +47,7 @@ clause_endings: you, there, people, this, around, through, over, all, both, some
 sentence_adverbs: usually, hopefully, maybe, perhaps, honestly, obviously, normally, sometimes, even, only
 # Phrases that belong to the clause after them.
 clause_openings: >-
-  after that, afterwards, after this, in the end, since then, from this, from that, these days, now, next time,
+  after that, afterwards, later, after this, in the end, since then, from this, from that, these days, now, next time,
   looking back, as a result, for example, for instance, anyway, eventually, finally, at first, otherwise,
   however, hopefully, honestly, luckily, unfortunately, last year, last month, last term, last summer, last week,
   the next day, next day, one day, by the end, in future, maybe, overall, also, apparently, originally
@@ -75,7 +75,8 @@ irregular_verbs:
    felt: feel, flew: fly, forgot: forget, fought: fight, found: find, froze: freeze, gave: give, got: get,
    grew: grow, had: have, heard: hear, held: hold, hid: hide, hit: hit, hung: hang, kept: keep, knew: know,
    laid: lay, learnt: learn, led: lead, left: leave, lent: lend, let: let, lost: lose, made: make, meant: mean,
-   met: meet, oversaw: oversee, paid: pay, put: put, quit: quit, ran: run, rang: ring, read: read,
+   met: meet, overcame: overcome, oversaw: oversee,
+   undertook: undertake, paid: pay, put: put, quit: quit, ran: run, rang: ring, read: read,
    rebuilt: rebuild, redid: redo, redrew: redraw, repaid: repay, reran: rerun, rewrote: rewrite, rose: rise,
    said: say, sang: sing, sat: sit, saw: see, sent: send, set: set, shook: shake, shot: shoot, shut: shut,
    slept: sleep, sold: sell, sought: seek, spent: spend, split: split, spoke: speak, stood: stand, stuck: stick,

@@ -26,7 +26,7 @@ rules:
   - type: situational
     phrases: >-
       what would you do, what do you do if, what will you do, how would you respond, how would you react,
-      how would you handle, how would you cope, how do you respond, what would you say to, how would you deal with a, how would you deal with an, how would you deal with someone, your next step, your first step
+      how would you handle, how would you cope,  what would you say to, how would you deal with a, how would you deal with an, how would you deal with someone, your next step, your first step
     openings: what if, imagine, suppose, say you, picture, you are, you have been, you notice, you discover, you realise, you find, you see
   - type: strengths
     phrases: >-
@@ -36,7 +36,8 @@ rules:
       did you enjoy, do you like, do you love, do you prefer, do you dislike, would you rather, good day, bad day,
       track of time, spare time, free time, outside work, hobbies, for development, development area, put off,
       to do list, you find easy, you find difficult, you find hard, you find hardest, rely on you, you find most, comes naturally, naturally,
-      frustrates you, annoys you, happiest, at your best, best work, work best, learn best, stand out,
+      frustrates you, annoys you, happiest, at your best, best work, work best, learn best, stand out, sets you apart, how do you respond to,
+     
       you satisfaction, mean to you, how do you feel, how do you cope, handle stress, handle pressure,
       how do you stay, keep yourself, how do you react, proud of about, come to you, your habits, like to improve,
       good job, do you usually, you tend to, working style, leadership style, out of bed, kind of person, manage your time
@@ -45,10 +46,11 @@ rules:
     phrases: give an example, give me an example, give us an example, share an example, your experience of, your experience with, most proud
   - type: technical
     phrases: difference between, differ from, what is meant by, what do you understand by
-    openings: define
+    openings: define, what is an
   - type: commercial_awareness
     phrases: >-
-      industry, sector, our market, the market, its market, job market, competitor, competitors, news, trend, trends,
+      industry, sector, our market, markets, what do you think about, what do you think of, what do you make of, your view on, your opinion on,
+      the market, its market, job market, competitor, competitors, news, trend, trends,
       economy, economics, recession, inflation, our clients, our customers, our business, our firm, our company,
       our organisation, this organisation, like ours, challenge facing, challenges facing, risks facing,
       issues facing, issue facing, face today, threat to, make money, makes money, policy issue, current issue,
@@ -60,6 +62,7 @@ rules:
 
 # "Tell me about a project you led" asks for an experience: one of these openings, then "you" and a past tense.
 experience_openings: tell, describe, talk, walk, take, share, give, outline, think, what is the, what was, can you, could you
+story_openings: tell me about a, tell me about an, tell us about a, tell us about an, describe a, describe an
 question_openings: what, how, why, which, who, when, where, explain, pick, name, choose, do you, are you
 # After a statement, these make the statement a scenario.
 action_requests: would you, do you, will you, your plan, your approach, your response, what now, what next, your move, you do

@@ -6,7 +6,7 @@
 competency:
   label: Your experience
   opening: "This happened when [where you were and what your role was]."
-  rating_thresholds: [0.3, 0.54, 0.78]
+  rating_thresholds: [0.26, 0.48, 0.8]
   min_topic_fit: 0.5
   safe_topic_fit: 1.5
   outline: >-
@@ -107,7 +107,7 @@ motivational:
 strengths:
   label: Strengths
   opening: "For me, it is [your honest answer, in a few words]."
-  rating_thresholds: [0.13, 0.52, 0.76]
+  rating_thresholds: [0.11, 0.5, 0.78]
   min_topic_fit: 0.35
   safe_topic_fit: 1.0
   topic: self_description
@@ -149,7 +149,7 @@ strengths:
 situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
-  rating_thresholds: [0.2, 0.5, 0.76]
+  rating_thresholds: [0.14, 0.52, 0.8]
   min_topic_fit: 0
   safe_topic_fit: 0.7
   outline: >-
@@ -199,7 +199,7 @@ situational:
 commercial_awareness:
   label: Commercial awareness
   opening: "I would pick [one named company, event or trend]."
-  rating_thresholds: [0.12, 0.42, 0.75]
+  rating_thresholds: [0.12, 0.45, 0.8]
   min_topic_fit: 0.7
   safe_topic_fit: 1.5
   topic: business

@@ -154,8 +154,7 @@ planning:
   label: Planning
   triggers: >-
     deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
-    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
-    resources, schedule, on time, timescale, short of time, lot on
+    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget, limited resources, few resources, schedule, on time, timescale, short of time, lot on
   cues: >-
     deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
     in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight, milestone, juggle, to do list, a list,
@@ -249,7 +248,7 @@ problem_solving:
   label: Problem solving
   is_open: true
   triggers: >-
-    problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, fault, not work, went wrong
+    problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, resourceful, fault, not work, went wrong
   cues: >-
     problem, cause, trace, fix, solve, solution, debug, crash, bug, fault, investigate, reproduce, diagnose
   hints: test, try, check
