@@ -27,7 +27,10 @@ async function captureAudio(signal: AbortSignal, onBuffer: (buffer: PcmBuffer) =
   const context = new AudioContext({ sampleRate: PREFERRED_SAMPLE_RATE });
   signal.addEventListener('abort', () => void context.close());
 
-  const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+  // Filters made for calls gate quiet syllables, which recognition needs.
+  const stream = await navigator.mediaDevices.getUserMedia({
+    audio: { echoCancellation: false, noiseSuppression: false },
+  });
   const stopTracks = () => stream.getTracks().forEach((track) => track.stop());
   if (signal.aborted) return stopTracks();
   signal.addEventListener('abort', stopTracks);

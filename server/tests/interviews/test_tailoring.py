@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.cv.factories import upload_cv
-from tests.interviews.support import RecordingCoach, start_interview
+from tests.interviews.support import RecordingCoach, post_interview, start_interview
+from tests.roles.factories import create_role
 
 
 @pytest.fixture
@@ -18,3 +21,16 @@ def test_questions_use_target_role_and_latest_cv(client, coach):
 
     assert coach.question_request.target_role == "Data Analyst"
     assert coach.question_request.cv_experience_lines == sections["experience"].splitlines()
+
+
+def test_questions_for_role_use_its_title_and_advert(client, coach):
+    role = create_role(title="Audit Associate", description="You will audit charities using Excel.")
+
+    session = start_interview(client, roleId=str(role.id))
+
+    assert session["role"] == coach.question_request.target_role == "Audit Associate"
+    assert coach.question_request.advert_text == "You will audit charities using Excel."
+
+
+def test_unknown_role_returns_404(client):
+    assert post_interview(client, roleId=str(uuid4())).status_code == 404

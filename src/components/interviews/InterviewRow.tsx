@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 
 import type { InterviewSummary } from '@/api/interviews';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { capitalizeFirstLetter, formatCount, formatRelativeDay } from '@/utils/format';
 
@@ -23,11 +22,7 @@ export function InterviewRow({ interview }: { interview: InterviewSummary }) {
       subtitle={subtitle}
       label={`${title}, ${subtitle}, rated ${formatRating(rating)}`}
       leading={<IconDisc icon={isDrill ? 'flash' : 'mic'} tone={isDrill ? 'accent' : 'pink'} />}
-      trailing={
-        <Column>
-          <RatingBadge rating={rating} />
-        </Column>
-      }
+      trailing={<RatingBadge rating={rating} />}
       onPress={() => router.push(buildInterviewHref(id))}
     />
   );

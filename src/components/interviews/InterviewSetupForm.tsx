@@ -46,14 +46,14 @@ export function InterviewSetupForm({ roleTitle, isStarting, error }: InterviewSe
       <Column role="radiogroup" aria-label="Questions">
         <OptionRow
           title="Tailored questions"
-          subtitle="From the role and your CV"
+          subtitle="For the role and your CV"
           leading={<IconDisc icon="sparkles" />}
           isSelected={values.source === 'tailored'}
           onPress={() => setFieldValue('source', 'tailored')}
         />
         <OptionRow
           title="My own questions"
-          subtitle="Asked just as you type them"
+          subtitle="Asked as typed"
           leading={<IconDisc icon="create" tone="blue" />}
           isSelected={values.source === 'custom'}
           onPress={() => setFieldValue('source', 'custom')}

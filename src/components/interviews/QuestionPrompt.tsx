@@ -42,9 +42,7 @@ export function QuestionPrompt({ turn, isRecording }: { turn: InterviewTurn; isR
     <Column gap="xs">
       <Row justify="space-between" style={styles.toolbar}>
         <Row isFlexible>
-          <Column>
-            <Badge label={turn.label} tone={turn.isFollowUp ? 'pink' : 'accent'} />
-          </Column>
+          <Badge label={turn.label} tone={turn.isFollowUp ? 'pink' : 'accent'} />
         </Row>
         {!isRecording && <ReadAloudButton text={turn.question} />}
       </Row>

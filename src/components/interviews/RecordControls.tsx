@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -8,9 +8,13 @@ import { colors, radii, shadows, tones } from '@/constants/theme';
 import { LEVEL_HISTORY_LENGTH, MAX_RECORDING_SECONDS, type VoiceRecorder } from '@/hooks/useVoiceRecorder';
 import { formatDuration } from '@/utils/format';
 
+type RecordControlsProps = { recorder: VoiceRecorder; isDisabled: boolean };
+
 const METER_HEIGHT = 36;
 const BAR_WIDTH = 4;
 const BUTTON_SIZE = 80;
+/** In a shorter window, stacked controls would cover the transcript. */
+const MIN_STACKED_WINDOW_HEIGHT = 700;
 
 const HINTS: Record<VoiceRecorder['status'], string> = {
   idle: 'Tap to start speaking',
@@ -29,37 +33,65 @@ function LevelMeter({ levels }: { levels: number[] }) {
   );
 }
 
-export function RecordControls({ recorder, isDisabled }: { recorder: VoiceRecorder; isDisabled: boolean }) {
-  const { status, levels, elapsedSeconds, start, stop } = recorder;
+function RecordButton({ recorder: { status, start, stop }, isDisabled }: RecordControlsProps) {
   const isIdle = status === 'idle';
+  const isUnavailable = isIdle && isDisabled;
+  return (
+    <Touchable
+      label={isIdle ? 'Start recording' : 'Stop recording'}
+      haptic="choice"
+      disabled={isUnavailable || status === 'transcribing'}
+      onPress={isIdle ? start : stop}
+      style={[styles.button, isUnavailable && styles.disabled]}
+    >
+      {status === 'transcribing' ? (
+        <ActivityIndicator color={tones.primary} aria-hidden />
+      ) : (
+        <Icon name={isIdle ? 'mic' : 'stop'} size={30} />
+      )}
+    </Touchable>
+  );
+}
+
+export function RecordControls(props: RecordControlsProps) {
+  const { status, levels, elapsedSeconds } = props.recorder;
+  const { height } = useWindowDimensions();
+  const meter = status !== 'idle' && <LevelMeter levels={levels} />;
+  const timer = (
+    <Text variant="small" tone="muted" role="timer" style={styles.timer}>
+      {formatDuration(elapsedSeconds)} / {formatDuration(MAX_RECORDING_SECONDS)}
+    </Text>
+  );
+  const hint = (
+    <Text variant="small" tone="muted" aria-live="polite">
+      {HINTS[status]}
+    </Text>
+  );
+
+  if (height < MIN_STACKED_WINDOW_HEIGHT) {
+    return (
+      <Row>
+        <Column gap="none" isFlexible>
+          {meter}
+          {timer}
+          {hint}
+        </Column>
+        <RecordButton {...props} />
+      </Row>
+    );
+  }
   return (
     <Column align="center" gap="sm">
-      {!isIdle && <LevelMeter levels={levels} />}
-      <Text variant="small" tone="muted" role="timer" style={styles.timer}>
-        {formatDuration(elapsedSeconds)} / {formatDuration(MAX_RECORDING_SECONDS)}
-      </Text>
-      <Touchable
-        label={isIdle ? 'Start recording' : 'Stop recording'}
-        haptic="choice"
-        disabled={status === 'transcribing' || (isIdle && isDisabled)}
-        onPress={isIdle ? start : stop}
-        style={[styles.button, isIdle && isDisabled && styles.disabled]}
-      >
-        {status === 'transcribing' ? (
-          <ActivityIndicator color={tones.primary} aria-hidden />
-        ) : (
-          <Icon name={isIdle ? 'mic' : 'stop'} size={30} />
-        )}
-      </Touchable>
-      <Text variant="small" tone="muted" aria-live="polite">
-        {HINTS[status]}
-      </Text>
+      {meter}
+      {timer}
+      <RecordButton {...props} />
+      {hint}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: { height: METER_HEIGHT, width: '86%' },
+  meter: { height: METER_HEIGHT, width: '100%', maxWidth: 300 },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: tones.accent },
   timer: { fontVariant: ['tabular-nums'] },
   button: {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { VoiceRecorder } from '@/hooks/useVoiceRecorder';
 
@@ -17,11 +18,13 @@ export function TranscriptCard({ recorder }: { recorder: VoiceRecorder }) {
   const isLive = recorder.status === 'recording' && recorder.transcript !== null;
   return (
     <Card testID="live-transcript" style={styles.card}>
-      {isLive ? (
-        <Badge icon="ellipse" tone="red" label="Live transcript" />
-      ) : (
-        <Badge tone="muted" label="Transcript" />
-      )}
+      <Row>
+        {isLive ? (
+          <Badge icon="ellipse" tone="red" label="Live transcript" />
+        ) : (
+          <Badge tone="muted" label="Transcript" />
+        )}
+      </Row>
       <ScrollView
         ref={scrollViewRef}
         tabIndex={0}

@@ -21,6 +21,7 @@ from gradlane.services.interviews.questions import (
 )
 from gradlane.services.pagination import Page, paginate
 from gradlane.services.records import acquire_transaction_lock, get_owned_record
+from gradlane.services.roles import get_role
 from gradlane.services.usage import ensure_within_limit
 
 DEFAULT_QUESTION_COUNT = 5
@@ -54,7 +55,10 @@ def build_mock_interview(user: User, options: InterviewRequest) -> InterviewSess
 
 
 def get_role_title_and_advert(user: User, options: InterviewRequest) -> tuple[str, str]:
-    return get_target_role(user), ""
+    if options.role_id is None:
+        return get_target_role(user), ""
+    role = get_role(options.role_id)
+    return role.title, role.advert.description
 
 
 def abandon_active_mock_interview(user: User) -> None:
