@@ -13,6 +13,7 @@ from gradlane.analysis.interview.words import Word, is_past_tense, split_words
 from gradlane.content.loader import ContentModel, load_content
 
 QUESTION_ID_LENGTH = 16
+MAX_BARE_WHY_WORD_COUNT = 5
 SENTENCE_END_PATTERN = re.compile(r"(?<=[.?!])\s+")
 
 
@@ -90,7 +91,7 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
         has_own_past and _starts_with(text, rules.experience_openings)
     ):
         return QuestionType.COMPETENCY
-    if _is_bare_why(text.split()):
+    if _is_bare_why(text):
         return QuestionType.MOTIVATIONAL
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
@@ -103,10 +104,12 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
     return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL
 
 
-def _is_bare_why(texts: Sequence[str]) -> bool:
-    """Tell "Why law?", which asks for a motive, from "Why is steel used?", which has a verb."""
+def _is_bare_why(text: str) -> bool:
+    """Tell "Why law?" and "Why audit rather than tax?", which ask for a motive, from "Why is steel used?"."""
     grammar = load_grammar()
-    return "why" in texts[:2] and (grammar.auxiliaries | grammar.modals).isdisjoint(texts)
+    texts = text.split()
+    is_choice = len(texts) <= MAX_BARE_WHY_WORD_COUNT or _contains(text, ["rather than", "and not", "over"])
+    return "why" in texts[:2] and is_choice and (grammar.auxiliaries | grammar.modals).isdisjoint(texts)
 
 
 def _contains(text: str, phrases: Iterable[str]) -> bool:

@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 
 from gradlane.analysis.interview.content import DefectName, Signal, load_grammar
 from gradlane.analysis.interview.relevance import Relevance
-from gradlane.analysis.interview.signals import ParsedAnswer
+from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Span, is_content_word, split_words
 
@@ -22,7 +22,8 @@ MIN_NEW_WORD_SHARE = 0.34
 MAX_BUZZWORD_DENSITY = 0.09
 MIN_LIST_WORD_COUNT = 7
 MAX_LISTED_WORD_SHARE = 0.35
-MIN_SUBSTANCE_DENSITY = 0.12
+# Good answers have about one generic word for each concrete one, however long they are.
+MAX_GENERIC_WORDS_PER_DETAIL = 3
 MAX_FILLER_DENSITY = 0.08
 MAX_DIGRESSION_DENSITY = 0.028
 # An answer with fewer concrete details than this has no particular case in it.
@@ -156,12 +157,11 @@ def _check_self_interest(context: DefectContext) -> Span | None:
 def _check_vagueness(context: DefectContext) -> Span | None:
     stock_phrase_count = context.count_signal(Signal.VAGUENESS) + context.count_signal(Signal.BUZZWORD)
     step_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.OWN_ACTION)
-    # Each stock phrase has to be outweighed by a detail or a step, and a longer answer needs more of them.
-    min_count = max(MIN_DETAIL_COUNT + stock_phrase_count, MIN_SUBSTANCE_DENSITY * len(context.answer.words))
-    is_vague = context.detail_count + step_count < min(
-        min_count, SUBSTANTIAL_DETAIL_COUNT + stock_phrase_count
-    )
-    return context.get_first_span(Signal.VAGUENESS, Signal.BUZZWORD) if is_vague else None
+    # Each stock phrase has to be outweighed by a detail or a step.
+    lacks_substance = context.detail_count + step_count < MIN_DETAIL_COUNT + stock_phrase_count
+    generic_count = sum(is_content_word(word.text) and is_generic_word(word) for word in context.answer.words)
+    is_padded = generic_count + stock_phrase_count > MAX_GENERIC_WORDS_PER_DETAIL * (context.detail_count + 1)
+    return context.get_first_span(Signal.VAGUENESS, Signal.BUZZWORD) if lacks_substance or is_padded else None
 
 
 def _check_action(context: DefectContext) -> Span | None:

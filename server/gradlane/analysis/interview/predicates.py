@@ -185,9 +185,11 @@ def _build_predicate(words: Sequence[Word], subject: Subject, start: int, verb_i
     else:
         tense = Tense.PAST if phrase & PAST_AUXILIARIES else Tense.PRESENT
     next_word = get_word_text(words, verb_index + 1)
-    # "Did" with an object is a main verb, as in "I did the count".
-    has_action_verb = verb.stem not in _get_stative_stems() or (
-        verb.text == "did" and next_word in grammar.determiners
+    # "I did the count" and "I got her talking" are actions, unlike "I did well" and "I got a first".
+    has_action_verb = (
+        verb.stem not in _get_stative_stems()
+        or (verb.text in {"did", "got"} and next_word in grammar.object_pronouns)
+        or (verb.text == "did" and next_word in grammar.determiners)
     )
     is_action = has_action_verb and not phrase & (NEGATIONS | FORMS_OF_BE)
     # "Where I worked" and "when I joined" give the setting.

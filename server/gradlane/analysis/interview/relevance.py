@@ -26,6 +26,10 @@ SECONDARY_TOPIC_WEIGHT = 0.4
 FULL_FIT = 3.5
 # Another topic is the answer's real subject when its score is this far above the fit.
 RIVAL_MARGIN = 2.3
+# No more than one hint.
+NEGLIGIBLE_FIT = 0.3
+MIN_CENTRAL_PERSON_COUNT = 3
+CENTRAL_PERSON_FIT = 0.4
 # An answer with less detail than this has no subject to compare. It is vague instead.
 MIN_DETAIL_COUNT = 7
 # Any first-person answer uses the cues of these topics.
@@ -68,13 +72,15 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     if main_topic is None or fit >= rubric.safe_topic_fit:
         return relevant
 
+    people_count = sum(word.text in OTHER_PEOPLE_WORDS for word in answer.words)
+    # Topics about people blur into each other, so any story with another person at its centre may fit.
+    if main_topic.needs_people and people_count >= MIN_CENTRAL_PERSON_COUNT:
+        fit += CENTRAL_PERSON_FIT
     has_rival = _score_rival(question.type, topic_ids, scores) >= fit + RIVAL_MARGIN
-    lacks_people = main_topic.needs_people and OTHER_PEOPLE_WORDS.isdisjoint(
-        word.text for word in answer.words
-    )
-    if has_rival and fit < rubric.min_topic_fit:
+    if has_rival and fit < NEGLIGIBLE_FIT:
         return OFF_TOPIC
-    return DOUBTFUL if has_rival or lacks_people or fit < rubric.min_topic_fit else relevant
+    is_doubtful = has_rival or fit < rubric.min_topic_fit or (main_topic.needs_people and not people_count)
+    return DOUBTFUL if is_doubtful else relevant
 
 
 def _get_main_topic(question_type: QuestionType, topic_ids: Sequence[str]) -> Topic | None:
@@ -125,13 +131,14 @@ def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: floa
         item.is_action and item.tense is Tense.PAST and item.subject is not Subject.OTHER
         for item in answer.predicates
     )
-    is_story = past_action_count >= 2 and 2 * count(Signal.PAST_EVENT) > len(answer.predicates)
+    is_past = 2 * count(Signal.PAST_EVENT) > len(answer.predicates)
+    is_story = is_past and past_action_count >= 2
     is_plan = count(Signal.PLANNED_STEP) >= 2 and count(Signal.PLANNED_STEP) > past_action_count
     is_pitch = _is_pitch(answer)
     is_essay = sum(word.text in {"i", "my", "me", "we", "our"} for word in answer.words) <= 1
     match question_type:
         case QuestionType.COMPETENCY:
-            return is_pitch or (not is_story and (is_essay or is_plan) and fit < WEAK_FIT)
+            return is_pitch or (not is_past and (is_essay or is_plan) and fit < WEAK_FIT)
         case QuestionType.SITUATIONAL:
             return not is_plan and (is_pitch or is_story or (is_essay and fit < WEAK_FIT))
         case QuestionType.MOTIVATIONAL:

@@ -2,131 +2,151 @@
 setting: >-
   when i was, when i worked, when i joined, when we, when our, when my, while i was, last year, last term,
   last summer, last month, last spring, last winter, last autumn, last week, last semester, first year,
-  second year, third year, final year, placement, internship, my dissertation, my thesis, part time, summer job,
-  in my job, volunteered, volunteering, society, at university, at uni, module, years ago, months ago, one day,
-  one night, one evening, shift, during my, during a, during our, where i worked, gap year
+  second year, third year, final year, placement, internship, my dissertation, my thesis, part time,
+  summer job, in my job, volunteered, volunteering, society, at university, at uni, module, years ago,
+  months ago, one day, one night, one evening, shift, during my, during a, during our, where i worked,
+  gap year
 reason: >-
-  because, so that, since it, since the, since they, since he, since she, since i, since a, since we, since people, since that, since there, since you, as i, as that, as this, as there, partly because, which would, so as, the point,
-  in case, rather than, instead of, otherwise, that is why, which is why, which is partly why, this is why,
-  the reason, for this reason, therefore, which means, which meant, that means, it means, this means, that meant,
-  that way, in order to, to avoid, to prevent, to find out, to see whether, to see if, to check, as it, as they,
-  as he, as she, as the, so i could, so i can, so i know, so we could, so we can, so we know, so he, so she,
-  so they, so it, so the, so there, so nobody, so everyone, so people, so you, so i chose, so i decided,
-  so i asked, so i would, due to, given that, depends on, depending on
+  because, so that, since it, since the, since they, since he, since she, since i, since a, since we,
+  since people, since that, since there, since you, as i, as that, as this, as there, partly because,
+  which would, so as, the point, in case, rather than, instead of, otherwise, that is why, which is why,
+  which is partly why, this is why, the reason, for this reason, therefore, which means, which meant,
+  that means, it means, this means, that meant, that way, in order to, to avoid, to prevent, to find out,
+  to see whether, to see if, to check, as it, as they, as he, as she, as the, so i could, so i can, so i know,
+  so we could, so we can, so we know, so he, so she, so they, so it, so the, so there, so nobody, so everyone,
+  so people, so you, so i chose, so i decided, so i asked, so i would, due to, given that, depends on,
+  depending on
 insight: >-
-  i realised, i realized, i realise, i noticed, i notice, i suspected, i could see, i saw that, and saw, i knew,
-  turned out, found that, found out, and found, and find, i found, and realised, and noticed, discovered,
-  the trouble was, the problem was, the cause, the real, it showed, i spotted, asked what, asked why,
-  asked her what, asked him what, asked her why, asked him why, asked them what, i thought, it was true, traced
+  i realised, i realized, i realise, i noticed, i notice, i suspected, i could see, i saw that, and saw,
+  i knew, turned out, found that, found out, and found, and find, i found, and realised, and noticed,
+  discovered, the trouble was, the problem was, the cause, the real, it showed, i spotted, asked what,
+  asked why, asked her what, asked him what, asked her why, asked him why, asked them what, i thought,
+  it was true, traced
 consequence: >-
   so, leads to, lead to, led to, results in, causes, cause, pushes, forces, drives, cuts, reduces, raises,
-  increases, lowers, makes it, that makes, which makes, which cuts, which gives, which gets, which creates, lets,
-  allows, stops, prevents, as a result, in turn, hence, thus, means, depends
+  increases, lowers, makes it, that makes, which makes, which cuts, which gives, which gets, which creates,
+  lets, allows, stops, prevents, as a result, in turn, hence, thus, means, depends
 result: >-
-  as a result, in the end, the result, result was, the outcome, which led to, this led to, ended up, eventually,
-  on time, ahead of schedule, under budget, went up, went down, fell, rose, dropped, doubled, halved, increased,
-  improved, reduced, saved, raised, grew, won, passed, scored, achieved, sold out, agreed, accepted, approved,
-  adopted, renewed, thanked, praised, promoted, awarded, still use, still uses, is still, are still, has since,
-  have since, is now, are now, now uses, a first, distinction, came second, came first, we got, i got, it got,
-  it worked, after that, by the end, ever since, no longer, disappeared, recovered, settled, nobody was,
-  for the first time, we finished, we submitted, we delivered, we launched, we closed, got better, was happy,
-  were happy, was pleased, went well, was able to, were able to, managed to
+  as a result, in the end, the result, result was, the outcome, which led to, this led to, ended up,
+  eventually, on time, ahead of schedule, under budget, went up, went down, fell, rose, dropped, doubled,
+  halved, increased, improved, reduced, saved, raised, grew, won, passed, scored, achieved, sold out, agreed,
+  accepted, approved, adopted, renewed, thanked, praised, promoted, awarded, still use, still uses, is still,
+  are still, has since, have since, is now, are now, now uses, a first, distinction, came second, came first,
+  we got, i got, it got, it worked, after that, by the end, ever since, no longer, disappeared, recovered,
+  settled, nobody was, for the first time, we finished, we submitted, we delivered, we launched, we closed,
+  got better, was happy, were happy, was pleased, went well, was able to, were able to, managed to
 reflection: >-
   i learned, i learnt, i learn that, i learn to, have learned, have learnt, taught me, teach me, showed me,
-  i now, now i, now when, and now, so now, since then, ever since, these days, nowadays, looking back, in hindsight,
-  with hindsight, on reflection, next time, in future, i should have, i would now, i took from, i took away,
-  the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since, i have found,
-  differently, i used to, from then on, that was when, since that, until now i, today i
+  i now, now i, now when, and now, so now, since then, ever since, these days, nowadays, looking back,
+  in hindsight, with hindsight, on reflection, next time, in future, i should have, i would now, i took from,
+  i took away, the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since,
+  i have found, differently, i used to, from then on, that was when, since that, until now i, today i
 contingency: >-
   if it, if they, if he, if she, if that, if not, if i could not, if i still, if there, if the, if neither,
-  if nothing, if things, if so, if needed, if necessary, if this, if someone, if only, if we, if both, if other,
-  if more, if i can not, if i was, unless, otherwise, failing that, depending on, in case, either way, whether
+  if nothing, if things, if so, if needed, if necessary, if this, if someone, if only, if we, if both,
+  if other, if more, if i can not, if i was, unless, otherwise, failing that, depending on, in case,
+  either way, whether
 follow_through: >-
-  afterwards, follow up, check in, check back, next time, in future, happen again, happening again, the same way twice,
-  repeat, record, document, write it down, write down, log, later, prevent, review, catch up, carried on,
-  kept happening, continued, keep a note, in writing, lesson, once it, after that, still
+  afterwards, follow up, check in, check back, next time, in future, happen again, happening again,
+  the same way twice, repeat, record, document, write it down, write down, log, later, prevent, review,
+  catch up, carried on, kept happening, continued, keep a note, in writing, lesson, once it, after that, still
 trade_off: >-
   however, although, whereas, on the other hand, the risk, the downside, the catch, the cost is, trade off,
   but, though, rather than, instead, unless, at the expense, in contrast, while, even if, yet
 opinion: >-
-  i think, i would, i believe, in my view, in my opinion, i expect, i suspect, the lesson, it suggests, should,
-  my view, i see, the winners, need to, needs to
+  i think, i would, i believe, in my view, in my opinion, i expect, i suspect, the lesson, it suggests,
+  should, my view, i see, the winners, need to, needs to
 employer_link: >-
   your, for you, you have, you are, you offer, you run, you own, you still, you let, you support, you work,
   this firm, this company, this department, this trust, this role, this scheme, this team, this school,
   this job, the bank, the firm, here
 research: >-
-  open day, open evening, insight day, insight evening, insight week, careers fair, spring week, vacation scheme,
-  i visited, i spoke to, i spoke with, i met, i attended, i read, told me, annual report, blog, your campaign,
-  your work on, your recent, advised on, i shadowed, i talked to, i chose, i applied, i apply, i choose, decided it
+  open day, open evening, insight day, insight evening, insight week, careers fair, spring week,
+  vacation scheme, i visited, i spoke to, i spoke with, i met, i attended, i read, told me, annual report,
+  blog, your campaign, your work on, your recent, advised on, i shadowed, i talked to, i chose, i applied,
+  i apply, i choose, decided it
 enthusiasm: >-
-  i enjoy, i enjoyed, i love, i loved, i like, i liked, enjoy, buzzing, hooked, a kick, satisfying, satisfaction,
-  fascinated, fascinates, curious, excites me, energises, energy, appeals to me, happiest, favourite, proud,
-  i prefer, lose track, lost track, i care about
+  i enjoy, i enjoyed, i love, i loved, i like, i liked, enjoy, buzzing, hooked, a kick, satisfying,
+  satisfaction, fascinated, fascinates, curious, excites me, energises, energy, appeals to me, happiest,
+  favourite, proud, i prefer, lose track, lost track, i care about
 aspiration: >-
-  i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, my goal, i want, i hope, appeals to me, appeal to me,
-  work towards, i learn best, suits me, what i want, i would learn, i would love
-illustration: for example, for instance, such as, e g, say, imagine, suppose, in my, on my, on our, when i, like a, in practice
+  i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, my goal, i want,
+  i hope, appeals to me, appeal to me, work towards, i learn best, suits me, what i want, i would learn,
+  i would love
+illustration: >-
+  for example, for instance, such as, e g, say, imagine, suppose, in my, on my, on our, when i, like a,
+  in practice
 
 vagueness: >-
-  a lot of things, lots of, a lot of, loads of, all sorts, various, many different, different things, and stuff,
-  and things, things like that, that sort of thing, a number of, many occasions, many times, my best, hard worker, wide range, the importance of, valuable skill, as possible, align with, perfect place, thrive, no matter,
-  work hard, worked hard, worked really hard, work too hard, never give up, never gave up, stay positive,
-  stayed positive, everyone happy, everyone was happy, went well, went pretty well, worked out, work out fine,
-  be fine, make a difference, making a difference, help people, people person, good fit, great fit,
-  good reputation, great reputation, leading global, an asset, high standard, kind of person, type of person,
-  sort of person, everything i do, gives everything, one hundred percent, perfectionist, work ethic, passionate,
-  really important, very important, is important, is key, the key to, best way possible, as much as possible,
-  pros and cons, it depends, hard to say, hard to predict, many factors, keep a close eye, high achiever, take ownership, important thing,
-  both sides, exciting time, keep an eye on, stay ahead, keep up,
-  fall behind, changing everything, many opportunities, many challenges, good things, always been, always wanted,
+  a lot of things, lots of, a lot of, loads of, all sorts, various, many different, different things,
+  and stuff, and things, things like that, that sort of thing, a number of, many occasions, many times,
+  my best, hard worker, wide range, the importance of, valuable skill, as possible, align with, perfect place,
+  thrive, no matter, work hard, worked hard, worked really hard, work too hard, never give up, never gave up,
+  stay positive, stayed positive, everyone happy, everyone was happy, went well, went pretty well, worked out,
+  work out fine, be fine, make a difference, making a difference, help people, people person, good fit,
+  great fit, good reputation, great reputation, leading global, an asset, high standard, kind of person,
+  type of person, sort of person, everything i do, gives everything, one hundred percent, perfectionist,
+  work ethic, passionate, really important, very important, is important, is key, the key to,
+  best way possible, as much as possible, pros and cons, it depends, hard to say, hard to predict,
+  a great deal, a great many, a large number, all kinds of, at all times, end of the day, valuable experience,
+  good question, full potential, transferable skills, opens doors, embrace change, left behind, move forward,
+  fair share, bumps, personally and professionally, since i was young, young age, all the time,
+  take on too much, extra mile, many factors, keep a close eye, high achiever, take ownership,
+  important thing, both sides, exciting time, keep an eye on, stay ahead, keep up, fall behind,
+  changing everything, many opportunities, many challenges, good things, always been, always wanted,
   have always, i always try, in general, somehow, whatever, appropriate, some issues, sorted it, sorted them,
   sort something, sets me apart, throughout my life, learn and grow, good communicator, good communication,
   learned a lot, learnt a lot, a few things, rewarding, no two days, amazing, fantastic, got used to, try to
 buzzword: >-
-  leverage, leveraged, leverages, leveraging, synergy, synergies, synergise, synergistic, stakeholder, stakeholders,
-  cross functional, results driven, results oriented, data driven, detail oriented, solutions focused,
-  solution oriented, goal oriented, customer centric, client centric, best practice, best in class, world class,
-  value add, add value, value chain, value proposition, self starter, go getter, team player, proactive,
-  proactively, dynamic, innovative, innovation, strategic, holistic, paradigm, paradigms, ecosystem, ecosystems,
-  disruptive, disruption, game changing, cutting edge, thought leader, thought leadership, growth mindset,
-  outside the box, above and beyond, hit the ground running, move the needle, moved the needle, circle back,
-  going forward, win win, buy in, alignment, deliverables, kpis, impactful, drive impact, transformational,
-  transformation, excellence, proven track record, highly motivated, fast paced, agile, agility, scalable,
-  seamless, robust, end to end, visionary, empower, empowers, empowered, utilise, utilised, utilising,
-  optimisation, future proof, star method, competencies, exceed expectations, exceeded all, deep dive,
-  low hanging fruit, actionable, blockchain, resilience, adaptability, commercial awareness, passionate,
-  spearheaded, core values, next level, blue sky, touch base, bandwidth, omnichannel, mission critical
+  leverage, leveraged, leverages, leveraging, synergy, synergies, synergise, synergistic, stakeholder,
+  stakeholders, cross functional, results driven, results oriented, data driven, detail oriented,
+  solutions focused, solution oriented, goal oriented, customer centric, client centric, best practice,
+  best in class, world class, value add, add value, value chain, value proposition, self starter, go getter,
+  team player, proactive, proactively, dynamic, innovative, innovation, strategic, holistic, paradigm,
+  paradigms, ecosystem, ecosystems, disruptive, disruption, game changing, cutting edge, thought leader,
+  thought leadership, growth mindset, outside the box, above and beyond, hit the ground running,
+  move the needle, moved the needle, circle back, going forward, win win, buy in, alignment, deliverables,
+  kpis, impactful, drive impact, transformational, transformation, excellence, proven track record,
+  highly motivated, fast paced, agile, agility, scalable, seamless, robust, end to end, visionary, empower,
+  empowers, empowered, utilise, utilised, utilising, optimisation, future proof, star method, competencies,
+  exceed expectations, exceeded all, deep dive, low hanging fruit, actionable, blockchain, resilience,
+  adaptability, commercial awareness, passionate, spearheaded, core values, next level, blue sky, touch base,
+  bandwidth, omnichannel, mission critical
 blame: >-
   pretty weak, got in my way, could barely, clearly i was right, without telling them, only there for,
-  not up to it, shambles, made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish, not care about, not as good as me, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
-  idiot, idiots, stupid, useless, lazy, clueless, hopeless, incompetent, moron, morons, pathetic, spineless,
-  ridiculous, was rubbish, were rubbish, is rubbish, are rubbish, were garbage,
-  waste of space, not very bright, not my fault, not my problem, not my job,
-  their fault, his fault, her fault, have a clue, no idea what she, no idea what he, no idea what they,
-  did nothing, never pulled their weight, could not be bothered, paid enough to care, everyone hated,
-  thanks to me, all me, rely on other people, better people, liar, snakes, was a joke, dumb, a nightmare to,
-  control freak, slackers, dead weight, deserve it, deserved it, served them right, serves them right,
-  shut up, crap, shit, fuck, fucking, bitch, bastard, never should have been hired, was terrible, were terrible,
-  so annoying, too dim, no patience for, out to get me, had it in for me
+  out of his depth, out of her depth, sucking up, drag me down, says it all, not up to it, shambles,
+  made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant,
+  ignorant, selfish, not care about, not as good as me, smarter than, the only one who did,
+  had to do everything, did all the work, nobody else did, idiot, idiots, stupid, useless, lazy, clueless,
+  hopeless, incompetent, moron, morons, pathetic, spineless, ridiculous, was rubbish, were rubbish,
+  is rubbish, are rubbish, were garbage, waste of space, not very bright, not my fault, not my problem,
+  not my job, their fault, his fault, her fault, have a clue, no idea what she, no idea what he,
+  no idea what they, did nothing, never pulled their weight, could not be bothered, paid enough to care,
+  everyone hated, thanks to me, all me, rely on other people, better people, liar, snakes, was a joke, dumb,
+  a nightmare to, control freak, slackers, dead weight, deserve it, deserved it, served them right,
+  serves them right, shut up, crap, shit, fuck, fucking, bitch, bastard, never should have been hired,
+  was terrible, were terrible, so annoying, too dim, no patience for, out to get me, had it in for me
 # Conduct that an interviewer would rule a candidate out for.
 misconduct: >-
-  i would lie, i lied, i would just ignore, i would ignore it, cover it up, covered it up, keep quiet, kept quiet about,
-  hope nobody, hope no one, hoped nobody, pretend i, pretend it, blame someone, i would blame, i blamed,
-  none of my business, not get involved, i would quit, i would just leave, make something up, made up the,
-  make up the numbers, nobody would know, no one would know, turn a blind eye, say nothing, i cheated
+  i would lie, i lied, i would just ignore, i would ignore it, cover it up, covered it up, keep quiet,
+  kept quiet about, hope nobody, hope no one, hoped nobody, pretend i, pretend it, blame someone,
+  i would blame, i blamed, none of my business, not get involved, i would quit, i would just leave,
+  make something up, made up the, make up the numbers, nobody would know, no one would know, turn a blind eye,
+  say nothing, i cheated
 digression: >-
-  anyway, or maybe, or it might, might have been, or no, or was it, well not, well it is, come to think, by the way,
-  i forget, can not remember, do not remember, where was i, at some point, at one point, if you remember,
-  so yeah, but yeah, but yes, my cousin, my mum, my uncle, my housemate, my flatmate, my sister, to be honest,
-  as well, actually, i suppose, i think it was, or something, another thing, is not there, funnily enough,
-  long story, what was the question, which reminds me, another story, originally, and there was
+  anyway, or maybe, or it might, might have been, or no, or was it, well not, well it is, come to think,
+  by the way, i forget, can not remember, do not remember, where was i, at some point, at one point,
+  if you remember, so yeah, but yeah, but yes, my cousin, my mum, my uncle, my housemate, my flatmate,
+  my sister, to be honest, as well, actually, i suppose, i think it was, or something, another thing,
+  is not there, funnily enough, long story, what was the question, which reminds me, another story,
+  originally, and there was
 filler: you know, i mean, sort of, kind of, basically, i guess, yeah, like, literally
 refusal: >-
-  do not know, no idea, not sure, can not think, can not really think, no clue, do not have any, have not got any,
-  do not have one, do not have an example, never had, never happened, has not happened, never been in,
-  nothing really, nothing comes, not much, not really, do not really, have not really, skip, pass, no comment,
-  next question, did not cover, not applicable, have not thought, have not read, have not done, have not looked
+  do not know, no idea, not sure, can not think, can not really think, no clue, do not have any,
+  have not got any, do not have one, do not have an example, never had, never happened, has not happened,
+  never been in, nothing really, nothing comes, not much, not really, do not really, have not really, skip,
+  pass, no comment, next question, did not cover, not applicable, have not thought, have not read,
+  have not done, have not looked
 self_interest: >-
   pays well, pay is good, good pay, good money, the money, the salary, good salary, high salary, the pension,
   company car, on a cv, on my cv, near my house, near where i live, close to home, need a job, any job,

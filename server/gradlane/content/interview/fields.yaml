@@ -3,8 +3,9 @@ software:
   label: Technology
   triggers: >-
     software, code, database, api, algorithm, server, thread, bug, programming, web, network, security,
-    encryption, cloud, sql, git, deployment, unit test, recursion, laptop, password, phishing, inner join, left join, query, python, java, javascript, compiler, inheritance, object oriented, stack, hash,
-    cache, http, container
+    encryption, cloud, sql, git, deployment, unit test, recursion, laptop, password, phishing, inner join,
+    left join, query, python, java, javascript, compiler, inheritance, object oriented, stack, hash, cache,
+    http, container
   cues: >-
     code, database, server, request, memory, function, test, api, query, table, row, index, key, array, hash,
     thread, process, log, deploy, user, network, cache, file, program, app, browser, password, attacker,

@@ -5,9 +5,9 @@ integrity:
   label: Integrity
   triggers: >-
     integrity, ethical, ethic, unethical, right thing, what was right, what is right, dishonest, honest,
-    honesty, moral, principles, confidential, in confidence, speak up, stand up, raise a concern, challenge
-    someone, challenge behaviour, break a rule, bend the rules, rules, gift, expenses, unfair, unfairly,
-    sensitive, discretion, your values, cut corners, inappropriate
+    honesty, moral, principles, confidential, in confidence, speak up, stand up, raise a concern,
+    challenge someone, challenge behaviour, break a rule, bend the rules, rules, gift, expenses, unfair,
+    unfairly, sensitive, discretion, your values, cut corners, inappropriate
   cues: >-
     honest, honesty, dishonest, unfair, unfairly, refuse, decline, rule, false, falsify, lie, lied, cheat,
     plagiarism, plagiarise, steal, stolen, theft, truth, admit, own up, uncomfortable, not comfortable,
@@ -15,8 +15,8 @@ integrity:
     disclose, bribe, independence, overcharge, cover up, discriminate, bully, conscience, ethical, unethical,
     integrity, right thing, not right, was wrong, not to tell, pass it on, safeguarding, racist, sexist,
     offensive, nobody would have, could have hidden, could have kept, was mine, my fault, reported,
-    whistleblow, anonymous, against policy, conflict of interest, data protection, locked, turn it down, hand
-    it in, pocket, inflate, exaggerate, made up, skip, sign off, concern, not allowed, inappropriate
+    whistleblow, anonymous, against policy, conflict of interest, data protection, locked, turn it down,
+    hand it in, pocket, inflate, exaggerate, made up, skip, sign off, concern, not allowed, inappropriate
   hints: >-
     wrong, fair, policy, copy, private, privately, raise, safe, risk, escalate, compliance, permission,
     consent, challenge, in charge, should not, manager, supervisor, insist, trust, personal, record, told,
@@ -25,18 +25,19 @@ conflict:
   label: Handling conflict
   needs_people: true
   triggers: >-
-    conflict, disagree, disagreement, argument, dispute, difficult person, difficult people, difficult
-    colleague, someone difficult, difficult conversation, find difficult, difficult team member, difficult to
-    work with, hard to work with, tension, tense, confrontation, clash, get on with, get along, fall out, eye
-    to eye, take the credit, difference of opinion, mediate, different opinion, awkward conversation, tough
-    conversation, difficult personality
+    conflict, disagree, disagreement, argument, dispute, difficult person, difficult people,
+    difficult colleague, someone difficult, difficult conversation, find difficult, difficult team member,
+    difficult to work with, hard to work with, tension, tense, confrontation, clash, get on with, get along,
+    fall out, eye to eye, take the credit, difference of opinion, mediate, different opinion,
+    awkward conversation, tough conversation, difficult personality
   cues: >-
-    disagree, disagreement, argue, argument, conflict, tension, tense, clash, compromise, privately, in
-    private, upset, angry, annoy, frustrate, calm, rude, shout, fall out, row, mediate, separately, common
-    ground, accuse, blame, refuse, insist, defensive, awkward, resent, interrupt, take aside, one to one,
-    point of view, both sides, each side, heated, stubborn, dominate, dismissive, snap, not speaking, stopped
-    speaking, clear the air, confront, fight, squared up, his side, her side, their side, talk
-    over, ignore, lazy, friction, at odds, deadlock, not contributing, missing meetings, not turning up, undid, object, criticise
+    disagree, disagreement, argue, argument, conflict, tension, tense, clash, compromise, privately,
+    in private, upset, angry, annoy, frustrate, calm, rude, shout, fall out, row, mediate, separately,
+    common ground, accuse, blame, refuse, insist, defensive, awkward, resent, interrupt, take aside,
+    one to one, point of view, both sides, each side, heated, stubborn, dominate, dismissive, snap,
+    not speaking, stopped speaking, clear the air, confront, fight, squared up, his side, her side,
+    their side, talk over, ignore, lazy, friction, at odds, deadlock, not contributing, missing meetings,
+    not turning up, took credit, paired with, undid, object, criticise
   hints: >-
     agree, side, view, opinion, listen, apologise, worry, concern, conversation, talk, speak, behaviour, vote,
     wanted, coffee, complain, hurt, thought, both, asked why, asked what, felt, late, explain, difficult
@@ -46,8 +47,8 @@ customers:
   triggers: customer, client, complaint, service, member of the public, guest, service user
   cues: >-
     customer, client, guest, complain, complaint, refund, replacement, patient, resident, passenger, caller,
-    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, sold, voucher, receipt,
-    came in, head office, her order, his order, their order
+    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, sold, voucher,
+    receipt, came in, head office, her order, his order, their order
   hints: >-
     order, apologise, shop, store, till, table, serve, service, exchange, booking, man, woman, review, tip,
     angry, upset, reception, parent, branch, relative, family, delivery, cafe, restaurant, hotel, bar, phone,
@@ -59,21 +60,22 @@ feedback:
   cues: >-
     feedback, criticism, criticise, comment, told me, tell me, said my, said i, said that, say my, say i,
     reviewer, pointed out, point out, defensive, sting, stung, hurt, painful, crit, appraisal, my review,
-    wrote that, hard to hear, was right, marker, manager said, supervisor said, tutor said, mentor said, lecturer said, boss said, told her, told him
+    wrote that, hard to hear, was right, marker, manager said, supervisor said, tutor said, mentor said,
+    lecturer said, boss said, told her, told him
   hints: >-
     review, mark, tutor, supervisor, mentor, manager, lecturer, advice, draft, observe, suggest, example,
     improve, rewrite, redo, user, said, too, honest
 mistakes:
   label: Learning from mistakes
   triggers: >-
-    mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong, something
-    wrong, went badly, regret, let someone down, let down, mess up, miss a target, miss a deadline, were
-    wrong, fell short, not succeed, unsuccessful, not achieve
+    mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong,
+    something wrong, went badly, regret, let someone down, let down, mess up, miss a target, miss a deadline,
+    were wrong, fell short, not succeed, unsuccessful, not achieve
   cues: >-
-    mistake, error, wrong, fail, failure, forget, forgotten, miss, my fault, apologise, apology, admit, own
-    up, accidentally, by accident, overlook, should have, assume, reject, resit, underestimate, overestimate,
-    typo, sorry, incorrect, mix up, flop, was mine, my call, felt sick, embarrass, came last, too late,
-    misread, misjudge, had not, not check, messed up, badly, disaster, mortified, short of, blame
+    mistake, error, wrong, fail, failure, forget, forgotten, miss, my fault, apologise, apology, admit,
+    own up, accidentally, by accident, overlook, should have, assume, reject, resit, underestimate,
+    overestimate, typo, sorry, incorrect, mix up, flop, was mine, my call, felt sick, embarrass, came last,
+    too late, misread, misjudge, had not, not check, messed up, badly, disaster, mortified, short of, blame
   hints: >-
     correct, fix, lose, realise, notice, did not, late, redo, spot, nobody, only, check, again, never, told,
     instead, could not, too
@@ -81,8 +83,8 @@ leadership:
   label: Leadership
   needs_people: true
   triggers: >-
-    lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team, manage
-    people, manage others, underperform, supervise
+    lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team,
+    manage people, manage others, underperform, supervise
   cues: >-
     lead a, lead the, lead our, lead my, was leading, i lead, leader, leadership, captain, president, chair,
     delegate, assign, allocate, split the, divide, motivate, encourage, morale, rota, supervise, in charge,
@@ -96,11 +98,12 @@ influence:
   needs_people: true
   triggers: >-
     persuade, convince, influence, negotiate, negotiation, change their mind, change someones mind, win over,
-    win support, buy in, sell, pitch, say no, push back, no for an answer, bring round, talk someone
+    win support, buy in, sell, pitch, say no, push back, no for an answer, bring round, make a case,
+    make the case, sceptical, talk someone
   cues: >-
     persuade, convince, agree, negotiate, propose, proposal, pitch, sceptical, reluctant, not keen, objection,
-    refuse, turn down, turned me down, trial, pilot, discount, compromise, approve, in return, resist, came
-    round, won over, talked into, business case, said no, said yes, showed her, showed him, showed them,
+    refuse, turn down, turned me down, trial, pilot, discount, compromise, approve, in return, resist,
+    came round, won over, talked into, business case, said no, said yes, showed her, showed him, showed them,
     against it, oppose, doubt, counter, give it a go, signed up, changed her mind, changed his mind
   hints: >-
     offer, case, evidence, show, deal, price, accept, concern, worry, benefit, suggest, present, vote,
@@ -110,14 +113,14 @@ communication:
   label: Communication
   needs_people: true
   triggers: >-
-    explain, communicate, communication, presentation, present, audience, bad news, difficult news, difficult
-    message, misunderstanding, non expert, non specialist, non technical, public speaking, speak in front,
-    plain words, listen, speech, get across
+    explain, communicate, communication, presentation, present, audience, bad news, difficult news,
+    difficult message, misunderstanding, non expert, non specialist, non technical, public speaking,
+    speak in front, plain words, listen, speech, get across
   cues: >-
     explain, explanation, presentation, presented, audience, slide, jargon, plain, simplify, analogy, diagram,
     drew, understand, rehearse, confuse, translate, leaflet, had to tell, break the news, the news, a talk,
-    speech, simple terms, in person, face to face, misunderstand, summarise, in her own words, in his own
-    words, like a, metaphor, baffled, technical terms, told her, told him, told them
+    speech, simple terms, in person, face to face, misunderstand, summarise, in her own words,
+    in his own words, like a, metaphor, baffled, technical terms, told her, told him, told them
   hints: >-
     talk, speak, simple, picture, chart, example, question, listen, word, language, summary, describe, show,
     tell, message, compare, write, follow, nervous, story, ring, phone, sorry, ask, clear
@@ -125,16 +128,16 @@ support:
   label: Supporting others
   needs_people: true
   triggers: >-
-    distress, upset, vulnerable, compassion, empathy, kindness, support, help someone, help a, help another,
-    care for, mentor, coach, teach someone, teach a, train someone, train somebody, trust, rapport,
-    relationship, included, inclusion, inclusive, diversity, diverse, background, culture, different from you,
-    struggling, bully, withdrawn, advocate, dignity, relative
+    distress, upset, vulnerable, compassion, empathy, kindness, support, help someone, encourage someone,
+    help a, help another, care for, mentor, coach, teach someone, teach a, train someone, train somebody,
+    trust, rapport, relationship, included, inclusion, inclusive, diversity, diverse, background, culture,
+    different from you, struggling, bully, withdrawn, advocate, dignity, relative
   cues: >-
     listen, sat with, sat down, sit with, cry, tears, upset, worry, scare, frighten, anxious, nervous,
     reassure, comfort, trust, helped her, helped him, helped them, help her, help him, support, confidence,
-    included, invite, welcome, culture, alone, lonely, mentor, tutor, privately, struggle, showed her, showed
-    him, show her, show him, taught, teach, new starter, opened up, asked her, asked him, ask her, ask him,
-    behind, overwhelmed, isolated, took her, took him, with her, with him, offered to
+    included, invite, welcome, culture, alone, lonely, mentor, tutor, privately, struggle, showed her,
+    showed him, show her, show him, taught, teach, new starter, opened up, asked her, asked him, ask her,
+    ask him, behind, overwhelmed, isolated, took her, took him, with her, with him, offered to
   hints: >-
     sit, calm, help, patient, pupil, child, student, boy, girl, lady, man, woman, family, talk, chat,
     practise, language, quiet, feel, session, permission, she, he, friend, together, tea, coffee
@@ -142,11 +145,11 @@ teamwork:
   label: Teamwork
   needs_people: true
   triggers: >-
-    team, teamwork, teammate, collaborate, collaboration, group, with others, other people, other
-    professionals, together, colleague, their share, their weight
+    team, teamwork, teammate, collaborate, collaboration, group, with others, other people,
+    other professionals, together, colleague, their share, their weight
   cues: >-
-    team, teammate, group, together, colleague, each other, partner, committee, crew, of us, we agree, we
-    split, we divide, we meet, we work, we decide, the others, coursemate, classmate
+    team, teammate, group, together, colleague, each other, partner, committee, crew, of us, we agree,
+    we split, we divide, we meet, we work, we decide, the others, coursemate, classmate
   hints: >-
     we, us, our, member, share, split, divide, meeting, everyone, role, cover, help, support, staff, pair,
     handover, them, workload, with
@@ -154,16 +157,17 @@ planning:
   label: Planning
   triggers: >-
     deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
-    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget, limited resources, few resources, schedule, on time, timescale, short of time, lot on
+    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
+    limited resources, few resources, schedule, on time, timescale, short of time, lot on
   cues: >-
     deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
-    in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight, milestone, juggle, to do list, a list,
-    days before, night before, day before, hours before, hours to, days to, weeks to, organise, rank, could
-    wait, gantt, clash, ahead of, cheapest, timeline, at once, same time, first because, most important, overnight, by friday, by monday,
-    booked
+    in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight,
+    milestone, juggle, to do list, a list, days before, night before, day before, hours before, hours to,
+    days to, weeks to, organise, rank, could wait, gantt, clash, ahead of, cheapest, timeline, at once,
+    same time, first because, most important, overnight, by friday, by monday, booked
   hints: >-
-    list, first, went to, other, both, next, order, late, early, cost, spreadsheet, task, swap, shift, exam, essay, wait, track, delay,
-    date, drop, finish, hours, minutes, week, money, submit, then, while
+    list, first, went to, other, both, next, order, late, early, cost, spreadsheet, task, swap, shift, exam,
+    essay, wait, track, delay, date, drop, finish, hours, minutes, week, money, submit, then, while
 detail:
   label: Attention to detail
   triggers: >-
@@ -171,7 +175,8 @@ detail:
   cues: >-
     check, double check, notice, spot, error, mistake, mismatch, not match, proofread, discrepancy, reconcile,
     duplicate, checklist, verify, typo, accurate, hazard, inspect, line by line, cross check, incorrect,
-    unsafe, add up, wrong, recount, inconsistent, trip, decimal, saw that, flagged, looked up, expired, out of date
+    unsafe, add up, wrong, recount, inconsistent, trip, decimal, saw that, flagged, looked up, expired,
+    out of date
   hints: >-
     match, figure, number, record, compare, correct, missing, label, trace, total, line, safe, risk, report,
     stop, dose, formula, find, saw, odd, every, each
@@ -189,7 +194,8 @@ improvement:
     took, time, now
 analysis:
   label: Analysis
-  triggers: data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers
+  triggers: >-
+    data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers
   cues: >-
     data, analyse, analysis, survey, spreadsheet, chart, figures, pattern, compare, sample, model, records,
     trend, evidence, source, regression, excel, research, responses, dissertation, calculate, tally,
@@ -200,12 +206,13 @@ analysis:
 learning:
   label: Learning
   triggers: >-
-    learn something, learn a, learn quickly, to learn, taught yourself, teach yourself, new skill, pick up, up
-    to speed, new technology, ask for help, get to grips
+    learn something, learn a, learn quickly, to learn, taught yourself, teach yourself, new skill, pick up,
+    up to speed, new technology, ask for help, get to grips
   cues: >-
-    tutorial, course, practise, video, documentation, shadow, taught myself, teach myself, never used, never
-    done, beginner, revise, flashcard, to learn, from scratch, stuck, textbook, manual, no experience,
-    youtube, picked up, the basics, lessons, asked for help, ruled out, get to grips
+    tutorial, course, practise, video, documentation, shadow, taught myself, teach myself, never used,
+    never done, beginner, revise, flashcard, to learn, from scratch, stuck, textbook, manual, no experience,
+    youtube, picked up, the basics, lessons, asked for help, notebook, by myself, showed me, ruled out,
+    get to grips
   hints: >-
     learn, read, notes, ask, question, study, understand, help, never, new, online, watch, explain, research,
     first, small, week, evening
@@ -214,16 +221,16 @@ creativity:
   triggers: >-
     creative, creativity, idea, innovative, innovation, original, outside the box, new approach, new way
   cues: >-
-    idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into, came up
-    with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
+    idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into,
+    came up with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
   hints: video, thought, different, new, made, built, competition, story, fun, bored, try, film, wrote
 adaptability:
   label: Adaptability
   is_open: true
   triggers: >-
     adapt, flexible, change, unexpected, last minute, short notice, on your feet, unfamiliar, unclear,
-    ambiguity, ambiguous, uncertainty, comfort zone, go to plan, go as planned, go according to plan, plans
-    changed
+    ambiguity, ambiguous, uncertainty, comfort zone, go to plan, go as planned, go according to plan,
+    plans changed
   cues: >-
     adapt, switch, instead, cancel, suddenly, adjust, replan, rearrange, unexpected, swap, alternative,
     clarify, change, pulled out, dropped out, last minute
@@ -248,7 +255,8 @@ problem_solving:
   label: Problem solving
   is_open: true
   triggers: >-
-    problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, resourceful, fault, not work, went wrong
+    problem, solve, solution, root cause, bug, fix, challenge, troubleshoot, resourceful, fault, not work,
+    went wrong
   cues: >-
     problem, cause, trace, fix, solve, solution, debug, crash, bug, fault, investigate, reproduce, diagnose
   hints: test, try, check
@@ -270,22 +278,23 @@ motivation:
   triggers: career, apply, join, attract
   cues: >-
     apply, career, want to, would like, hope to, appeal, attract, interest, admire, impress, your, scheme,
-    programme, rotation, graduate, trainee, qualify, qualification, chartership, reputation, open day, careers
-    fair, passion, motivate, salary, profession, enjoy, love, i want, suit, inspire, rewarding, fascinate,
-    secondment, right for me
+    programme, rotation, graduate, trainee, qualify, qualification, chartership, reputation, open day,
+    careers fair, passion, motivate, salary, profession, enjoy, love, i want, suit, inspire, rewarding,
+    fascinate, secondment, right for me
   hints: >-
     training, join, firm, company, role, job, opportunity, values, culture, contribute, chose, pay, like,
     learn, work, you, why, degree, help, always
 weakness:
   label: Self-awareness
   triggers: >-
-    weakness, weak, area for development, development area, drain, put off, find hard, find hardest, find difficult, like least, struggle with, enjoy
-    least, to do list, like to improve, need to improve, to work on, frustrate, dislike, bad at, not good at
+    weakness, weak, area for development, development area, drain, put off, find hard, find hardest,
+    find difficult, like least, struggle with, enjoy least, to do list, like to improve, need to improve,
+    to work on, frustrate, dislike, bad at, not good at
   cues: >-
     weakness, hard, difficult, struggle, tend to, used to, too, nervous, bad at, not good, avoid, put off,
     improve, working on, trying, drain, boring, dull, tiring, repetitive, impatient, perfectionist, frustrate,
-    habit, hate, procrastinate, dread, shy, not enjoy, not like, annoy, confidence, can be, overthink, not
-    great, not naturally
+    habit, hate, procrastinate, dread, shy, not enjoy, not like, annoy, confidence, can be, overthink,
+    not great, not naturally
   hints: >-
     better, practise, now, learn, myself, slow, feedback, still, sometimes, so i, started, worry, leave,
     forget
