@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { TestDraftSync } from '@/components/practice/TestDraftSync';
 import { TrackerProvider } from '@/components/tracker/TrackerProvider';
 import { useDailyReminderSchedule } from '@/hooks/useDailyReminderSchedule';
 import { usePaywallOnLimit } from '@/hooks/usePaywallOnLimit';
@@ -19,6 +20,7 @@ export default function AppLayout() {
 
   return (
     <TrackerProvider>
+      <TestDraftSync />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
