@@ -4,8 +4,11 @@ Werkzeug's own server closes the connection after each response, which gunicorn 
 """
 
 from collections.abc import Callable, Iterable
+from threading import Thread
+from types import FrameType
 
 from gunicorn.app.base import BaseApplication
+from gunicorn.workers.gthread import ThreadWorker
 from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from dev.app import create_app
@@ -13,10 +16,22 @@ from dev.mail_sink import MailSink
 from dev.seeds import SEED_FUNCTIONS
 from dev.seeds.accounts import load_dev_accounts
 from dev.settings import DevSettings, find_lan_host
+from gradlane.extensions import socketio
 
 # Each open WebSocket holds a thread.
 THREAD_COUNT = 100
 KEEP_ALIVE_SECONDS = 75
+
+
+class DevWorker(ThreadWorker):
+    """Closes open WebSockets on shutdown; their threads would keep the worker alive until it is killed."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        engine_server = socketio.server.eio  # type: ignore[attr-defined]  # The stubs omit `server`.
+        Thread(target=engine_server.disconnect, daemon=True).start()
+        super().handle_exit(sig, frame)
+
+    handle_quit = handle_exit
 
 
 class DevServer(BaseApplication):
@@ -28,12 +43,12 @@ class DevServer(BaseApplication):
         options = {
             "bind": f"{self.settings.host}:{self.settings.port}",
             "workers": 1,
-            "worker_class": "gthread",
+            "worker_class": DevWorker,
             "threads": THREAD_COUNT,
             "keepalive": KEEP_ALIVE_SECONDS,
             # Migrating and seeding happen while the worker starts, and may take a while.
             "timeout": 0,
-            "graceful_timeout": 1,
+            "graceful_timeout": 5,
             "loglevel": "warning",
             "control_socket_disable": True,
         }
