@@ -65,14 +65,37 @@ def is_unheaded_sidebar(side: list[TextBlock], main: list[TextBlock]) -> bool:
     return side[0].left < main[0].left and aligned_count < len(side) * MAX_SIDEBAR_ALIGNED_SHARE
 
 
-def are_independent(left: list[TextBlock], right: list[TextBlock]) -> bool:
+def are_independent(split: ColumnSplit) -> bool:
+    left, right = split.left, split.right
     if not left or not right:
         return False
-    has_left_heading, has_right_heading = has_heading(left), has_heading(right)
-    if has_left_heading and has_right_heading:
+    if has_heading(left) and has_heading(right):
         is_side_by_side = left[0].baseline <= right[-1].baseline and right[0].baseline <= left[-1].baseline
         return is_side_by_side and has_content(left) and has_content(right)
-    return is_unheaded_sidebar(right, left) if has_left_heading else is_unheaded_sidebar(left, right)
+    if has_heading(split.above):
+        return False
+    return is_unheaded_sidebar(right, left) if has_heading(left) else is_unheaded_sidebar(left, right)
+
+
+def split_band(blocks: list[TextBlock], start: int, end: int, x: int) -> ColumnSplit:
+    band = blocks[start:end]
+    left = [block for block in band if block.left < x]
+    right = [block for block in band if block.left >= x]
+    return ColumnSplit(blocks[:start], left, right, blocks[end:])
+
+
+def find_paired_heading(split: ColumnSplit) -> TextBlock | None:
+    """Return the left heading at which the columns start, if only right-aligned dates precede the right's."""
+    index = find_first_section_index(split.right)
+    lead = split.right[:index]
+    if (
+        index == len(split.right)
+        or sum(is_date_cell(block.text) for block in lead) <= len(lead) * MAX_SIDEBAR_DATE_SHARE
+    ):
+        return None
+    baseline = split.right[index].baseline
+    pairs = (block for block in split.left if abs(block.baseline - baseline) < ALIGNMENT_TOLERANCE)
+    return next((block for block in pairs if block.is_section_start), None)
 
 
 def find_gutter_candidates(blocks: list[TextBlock]) -> list[int]:
@@ -99,13 +122,12 @@ def find_column_split(blocks: list[TextBlock]) -> ColumnSplit | None:
     bands = [(start, end, x) for x in find_gutter_candidates(blocks) for start, end in find_bands(blocks, x)]
     bands.sort(key=lambda band: band[0] - band[1])
     for start, end, x in bands:
-        band = blocks[start:end]
-        if not has_heading(band):
+        if not has_heading(blocks[start:end]):
             continue
-        left = [block for block in band if block.left < x]
-        right = [block for block in band if block.left >= x]
-        if are_independent(left, right):
-            return ColumnSplit(blocks[:start], left, right, blocks[end:])
+        split = split_band(blocks, start, end, x)
+        if are_independent(split):
+            heading = find_paired_heading(split)
+            return split_band(blocks, blocks.index(heading), end, x) if heading else split
     return None
 
 

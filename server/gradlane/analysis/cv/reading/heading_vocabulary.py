@@ -120,11 +120,11 @@ def load_subject_letters() -> tuple[str, ...]:
     return tuple(term.letters for term in terms if term.kind and len(term.letters) >= MIN_MISSPELT_LENGTH)
 
 
-def find_subject(word: str) -> Term | None:
-    """Return the term that `word` spells or misspells."""
-    letters = extract_letters(word)
+def find_term(text: str) -> Term | None:
+    """Return the term that `text` spells, or the subject that it misspells."""
+    letters = extract_letters(text)
     if term := load_terms().get(letters):
-        return None if term.is_fallback and term.kind is not SectionName.SUMMARY else term
+        return term
     max_distance = len(letters) // MIN_MISSPELT_LENGTH
     match = process.extractOne(
         letters, load_subject_letters(), scorer=OSA.distance, score_cutoff=max_distance
@@ -133,6 +133,25 @@ def find_subject(word: str) -> Term | None:
 
 
 def match_heading_words(text: str) -> tuple[SectionKind, ...]:
-    """Return the kinds named in a heading that also has unknown words, as in "Veterinary experience"."""
+    """Return the kinds named in a heading with unknown or misspelt words, as in "Veterinary experience"."""
+    whole_term = find_term(text)
     words = CONJUNCTION_PATTERN.sub(f" {CONJUNCTION} ", text).split()
-    return resolve_kinds(list(filter(None, map(find_subject, words))))
+    terms = [whole_term] if whole_term else filter(None, map(find_term, words))
+    return resolve_kinds(
+        [
+            term
+            for term in terms
+            if term.kind is SectionName.SUMMARY or not (term.is_fallback or term.is_category)
+        ]
+    )
+
+
+def is_wrapped_heading(first_line: str, second_line: str) -> bool:
+    """Two stacked headings, such as "Skills" above "Languages", are not one wrapped heading."""
+    if not match_heading(f"{first_line} {second_line}"):
+        return False
+    first_terms, second_terms = split_terms(first_line), split_terms(second_line)
+    is_joined = CONJUNCTION in [term.letters for term in first_terms[-1:] + second_terms[:1]]
+    return is_joined or not all(
+        any(term.kind and not term.is_fallback for term in terms) for terms in (first_terms, second_terms)
+    )

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
-from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock, TextStyle, exclude_blocks
+from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock, TextStyle
 from gradlane.analysis.cv.reading.heading_vocabulary import (
     is_skill_category,
     match_heading,
@@ -134,9 +134,9 @@ def mark_unknown_heading(block: TextBlock, is_reserved_style: bool) -> None:
 
 def find_title_blocks(blocks: Sequence[TextBlock]) -> Sequence[TextBlock]:
     """Return the blocks down to the tagline under the name, which often borrows the heading style."""
-    leading_blocks = blocks[:MAX_NAME_INDEX]
-    name_index = max(range(len(leading_blocks)), key=lambda index: leading_blocks[index].style.size)
-    return blocks[: name_index + TITLE_BLOCK_COUNT]
+    sizes = [block.style.size for block in blocks[:MAX_NAME_INDEX]]
+    name_index = sizes.index(max(sizes))
+    return blocks[:1] if blocks[name_index].heading else blocks[: name_index + TITLE_BLOCK_COUNT]
 
 
 class HeadingMarker:
@@ -165,11 +165,18 @@ class HeadingMarker:
             if is_as_prominent(appearance, main) or is_secondary_heading_group(
                 appearance, group, get_kinds(main_group), self._body_style
             ):
-                self._mark_heading_style(appearance, group, main_group)
+                self._mark_heading_style(appearance, group)
 
-    def _mark_heading_style(
-        self, appearance: Appearance, group: list[Candidate], main_group: list[Candidate]
-    ) -> None:
+    def _has_skills_heading(self) -> bool:
+        headings = (heading for group in self._groups.values() for _, heading in group)
+        return any(
+            heading.kinds[0] is SectionName.SKILLS
+            and not heading.content
+            and not is_skill_category(heading.title)
+            for heading in headings
+        )
+
+    def _mark_heading_style(self, appearance: Appearance, group: list[Candidate]) -> None:
         """Promote the labels of one style to headings.
 
         Where job titles share the style, a recurring title ("Key achievements") and a category beside
@@ -186,18 +193,16 @@ class HeadingMarker:
         known_share = len(group) / max(len(group) + len(lookalikes), 1)
         is_reserved_style = emphasis > 1 and len(group) > 1 and known_share >= MIN_KNOWN_HEADING_SHARE
         titles = [heading.title for _, heading in group]
-        has_skills_heading = not is_reserved_style and any(
-            heading.kinds[0] is SectionName.SKILLS and not is_skill_category(heading.title)
-            for _, heading in main_group + group
-        )
+        has_skills_heading = not is_reserved_style and self._has_skills_heading()
         for block, heading in group:
             is_category = has_skills_heading and is_skill_category(heading.title)
             is_recurring = titles.count(heading.title) > 1 and heading.kinds[0] not in KIND_WEIGHTS
             if is_reserved_style or not (is_category or is_recurring):
                 block.heading = heading
         if len(group) > 1 and not appearance.is_inline:
-            for block in exclude_blocks(lookalikes, find_title_blocks(self._blocks)):
-                mark_unknown_heading(block, is_reserved_style)
+            title_blocks = find_title_blocks(self._blocks)
+            for block in lookalikes:
+                mark_unknown_heading(block, is_reserved_style and block not in title_blocks)
 
 
 def mark_headings(blocks: Sequence[TextBlock]) -> None:

@@ -3,9 +3,11 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
+from itertools import chain, takewhile
 
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
 from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock
+from gradlane.analysis.cv.reading.contact import NAME_PATTERN
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, YEAR_PATTERN, find_email, is_date_cell
 
@@ -13,6 +15,7 @@ from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, YEAR_PATTERN, 
 MIN_SUMMARY_WORD_COUNT = 10
 MIN_SENTENCE_WORD_COUNT = 7
 MIN_SUMMARY_LOWERCASE_SHARE = 0.4
+MIN_NAME_SIZE_RATIO = 1.2
 OPENING_QUOTES = ("“", "‘", '"')
 
 # Sections made of entries, in which "Skills" or "Summary" labels one entry.
@@ -34,14 +37,23 @@ class SectionPart:
         return "\n".join(line.text for line in self.lines)
 
 
-def has_entry_after(lines: Sequence[TextBlock], index: int) -> bool:
-    """Return whether a dated entry follows `index` before the next section heading."""
-    for line in lines[index + 1 :]:
-        if line.is_section_start:
-            return False
-        if YEAR_PATTERN.search(line.text):
-            return True
-    return False
+def is_inside_entry(lines: Sequence[TextBlock], index: int) -> bool:
+    """Return whether the line at `index` directly follows an entry's title or precedes another entry."""
+    following_lines = takewhile(lambda line: not line.is_section_start, lines[index + 1 :])
+    neighbours = chain(lines[index - 1 : index], following_lines)
+    return any(not line.is_bullet and YEAR_PATTERN.search(line.text) for line in neighbours)
+
+
+def find_displaced_name(lines: Sequence[TextBlock]) -> TextBlock | None:
+    """Return the name if it is read after a heading, as when a sidebar precedes it."""
+    largest = max(lines, key=lambda line: line.style.size)
+    heading_sizes = [line.style.size for line in lines[: lines.index(largest)] if line.is_section_start]
+    is_name = not largest.heading and NAME_PATTERN.fullmatch(largest.text)
+    return (
+        largest
+        if is_name and heading_sizes and largest.style.size > max(heading_sizes) * MIN_NAME_SIZE_RATIO
+        else None
+    )
 
 
 def find_unheaded_kinds(lines: Sequence[TextBlock]) -> set[SectionKind]:
@@ -55,14 +67,13 @@ def find_unheaded_kinds(lines: Sequence[TextBlock]) -> set[SectionKind]:
     }
 
 
-def is_label_promoted(heading: Heading, current: SectionPart, is_followed_by_entry: bool) -> bool:
+def is_label_promoted(heading: Heading, current_kind: SectionKind, is_in_entry: bool) -> bool:
     """Decide whether a label for a section that has no other heading starts that section."""
     kind = heading.kinds[0]
-    if current.kinds[0] not in ENTRY_KINDS:
-        return kind is not SectionName.CONTACT and current.kinds[0] is not kind
+    if current_kind not in ENTRY_KINDS:
+        return kind is not SectionName.CONTACT and current_kind is not kind
     if kind is SectionName.SKILLS:
-        is_last_line_of_job = bool(heading.content) and current.kinds[0] is not SectionName.EDUCATION
-        return not is_followed_by_entry and not is_last_line_of_job
+        return current_kind is SectionName.EDUCATION or not (is_in_entry or heading.content)
     return kind in ENTRY_KINDS and not heading.content
 
 
@@ -76,25 +87,27 @@ def is_ordinary_line(line: TextBlock, kind: SectionKind, current: SectionPart) -
 def split_parts(lines: Sequence[TextBlock]) -> list[SectionPart]:
     """Split `lines` at their headings. The first part is the text above the first heading."""
     unheaded_kinds = find_unheaded_kinds(lines)
-    parts = [SectionPart(None, (SectionName.CONTACT,))]
+    displaced_name = find_displaced_name(lines)
+    current = SectionPart(None, (SectionName.CONTACT,))
+    parts = [current]
     for index, line in enumerate(lines):
-        heading, current = line.heading, parts[-1]
+        heading = line.heading
+        if line is displaced_name:
+            current = parts[0]
         if heading is None:
-            current.lines.append(line)
-            continue
-        if heading.is_label:
+            is_start = False
+        elif heading.is_label:
             is_start = heading.kinds[0] in unheaded_kinds and is_label_promoted(
-                heading, current, has_entry_after(lines, index)
+                heading, current.kinds[0], is_inside_entry(lines, index)
             )
         else:
             is_start = not is_ordinary_line(line, heading.kinds[0], current)
-        if not is_start:
-            current.lines.append(line)
-        elif heading.content:
+        if heading and is_start:
             content = replace(line, text=heading.content, style=line.style._replace(is_bold=False))
-            parts.append(SectionPart(heading.title, heading.kinds, [content]))
+            current = SectionPart(heading.title, heading.kinds, [content] if heading.content else [])
+            parts.append(current)
         else:
-            parts.append(SectionPart(heading.title, heading.kinds))
+            current.lines.append(line)
     return parts
 
 
@@ -131,10 +144,12 @@ def split_preamble(preamble: SectionPart, has_summary: bool) -> list[SectionPart
     return [contact, summary, *entries]
 
 
-def is_substitute(part: SectionPart, kind: SectionName) -> bool:
+def is_substitute(part: SectionPart, kind: SectionName, is_first: bool) -> bool:
     """Decide whether `part` holds the content of a section that has no heading of its own."""
     if kind in part.kinds:
         return True
+    if part.kinds[0] is OtherSectionName.MISCELLANEOUS and kind is SectionName.SUMMARY:
+        return is_first and all(map(is_prose, part.lines))
     if part.kinds[0] is OtherSectionName.MISCELLANEOUS and kind is SectionName.EDUCATION:
         return has_education_term(part.text) and YEAR_PATTERN.search(part.text) is not None
     if part.kinds[0] in (OtherSectionName.MISCELLANEOUS, SectionName.SUMMARY):
@@ -145,12 +160,13 @@ def is_substitute(part: SectionPart, kind: SectionName) -> bool:
 def group_sections(lines: Sequence[TextBlock]) -> dict[SectionKind, SectionPart]:
     """Return one merged part for each kind that has any lines, in reading order."""
     preamble, *parts = split_parts(lines)
+    first_part = next((part for part in parts if part.kinds[0] is not SectionName.CONTACT), None)
     has_summary = any(part.kinds[0] is SectionName.SUMMARY and part.lines for part in parts)
     parts = [part for part in split_preamble(preamble, has_summary) + parts if part.lines]
 
     for kind in (SectionName.EDUCATION, SectionName.EXPERIENCE, SectionName.SKILLS, SectionName.SUMMARY):
         if all(part.kinds[0] is not kind for part in parts):
-            for part in [part for part in parts if is_substitute(part, kind)]:
+            for part in [part for part in parts if is_substitute(part, kind, part is first_part)]:
                 if kind in part.kinds:
                     parts.append(replace(part, kinds=(kind,)))
                 else:

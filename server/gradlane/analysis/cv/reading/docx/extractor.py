@@ -88,8 +88,9 @@ def read_link_targets(part: XmlPart) -> list[str]:
     return targets + HYPERLINK_FIELD_PATTERN.findall(instructions)
 
 
-def find_page_level(roots: list[Element]) -> int | None:
-    if any(map(has_backdrop, roots)):
+def find_page_level(roots: list[Element], *, is_in_text_box: bool) -> int | None:
+    """Return the grey level behind unshaded text, or None if shapes make it unknown."""
+    if any(has_backdrop(root, includes_text_boxes=is_in_text_box) for root in roots):
         return None
     gray_level = parse_gray_level(get_child_value(roots[0], "background", "color"))
     return WHITE_GRAY_LEVEL if gray_level is None else gray_level
@@ -146,8 +147,10 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     parts: list[XmlPart] = [document.part, *find_margin_parts(document)]
     roots: list[Element] = [part.element for part in parts]
     styles = StyleSheet(document.styles.element)
-    walker = DocumentWalker(styles, find_page_level(roots))
-    body_nodes, *margin_nodes = (walker.read_container(root, styles.defaults) for root in roots)
+    body_defaults = styles.defaults._replace(background_level=find_page_level(roots, is_in_text_box=False))
+    box_defaults = styles.defaults._replace(background_level=find_page_level(roots, is_in_text_box=True))
+    walker = DocumentWalker(styles, box_defaults)
+    body_nodes, *margin_nodes = (walker.read_container(root, body_defaults) for root in roots)
 
     blocks = list(iterate_blocks(body_nodes))
     letter = set(find_cover_letter(blocks))

@@ -15,6 +15,8 @@ MIN_BOX_LAYOUT_SHARE = 0.7
 BOX_TEXT_WIDTH_SHARE = 0.6
 # Far less than a line, so that the lines of one box stay together when sorted from top to bottom.
 BOX_LINE_STEP = 0.01
+# In points. A box that holds only a heading is often drawn over the top of its content.
+HEADING_BOX_OVERLAP = 14
 MAX_LABEL_CELL_LINE_COUNT = 3
 
 
@@ -57,9 +59,11 @@ class NodeOrderer:
         self.format_risks.add(FormatRisk.TEXT_BOXES)
         lines = []
         for box in boxes:
-            for index, line in enumerate(self._order_nodes(box.nodes)):
+            box_lines = self._order_nodes(box.nodes)
+            top = box.top - HEADING_BOX_OVERLAP * all(line.is_section_start for line in box_lines)
+            for index, line in enumerate(box_lines):
                 line.left, line.right = box.left, box.left + box.width * BOX_TEXT_WIDTH_SHARE
-                line.baseline = box.top + index * BOX_LINE_STEP + box.left * BOX_LINE_STEP
+                line.baseline = top + index * BOX_LINE_STEP + box.left * BOX_LINE_STEP
                 lines.append(line)
         return ColumnOrderer(list).order_blocks(sorted(lines, key=lambda line: line.baseline))
 

@@ -5,7 +5,7 @@ from collections import defaultdict
 from typing import NamedTuple
 
 from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, is_photo_size
-from gradlane.analysis.cv.reading.docx.markup import EMUS_PER_POINT, WP, A, Element, V, parse_number
+from gradlane.analysis.cv.reading.docx.markup import EMUS_PER_POINT, WP, A, Element, V, W, parse_number
 from gradlane.analysis.cv.reading.docx.styles import parse_gray_level
 
 # A4 with Word's default margin, in points. Only the relative order of boxes depends on these.
@@ -119,10 +119,13 @@ def locate_text_box(content: Element, page_index: int, paragraph_top: float) -> 
     return Frame(frame.left + inner.left, frame.top + inner.top, inner.width) if inner else frame
 
 
-def has_backdrop(root: Element) -> bool:
+def has_backdrop(root: Element, *, includes_text_boxes: bool) -> bool:
     """Return whether a floating shape or picture could be the background of white text."""
     for anchor in root.iter(WP + "anchor"):
-        if min(read_extent(anchor, WP + "extent")) < MIN_BACKDROP_SIDE:
+        is_text_box = len(anchor.findall(".//{*}spPr")) == 1 and anchor.find(f".//{W}t") is not None
+        if min(read_extent(anchor, WP + "extent")) < MIN_BACKDROP_SIDE or (
+            is_text_box and not includes_text_boxes
+        ):
             continue
         if anchor.get("behindDoc") == "1" or anchor.find(f".//{A}fillRef") is not None:
             return True

@@ -3,7 +3,11 @@
 import re
 from typing import NamedTuple
 
-from gradlane.analysis.cv.reading.blocks import calculate_gray_level
+from gradlane.analysis.cv.reading.blocks import (
+    MIN_VISIBLE_CONTRAST,
+    MIN_VISIBLE_FONT_SIZE,
+    calculate_gray_level,
+)
 from gradlane.analysis.cv.reading.docx.markup import (
     TWIPS_PER_POINT,
     Element,
@@ -34,6 +38,14 @@ class Formatting(NamedTuple):
     space_after: float = 0.0
     line_spacing: float = 1.0
 
+    @property
+    def is_hidden(self) -> bool:
+        if self.is_vanished or self.size < MIN_VISIBLE_FONT_SIZE:
+            return True
+        if self.gray_level is None or self.background_level is None:
+            return False
+        return abs(self.gray_level - self.background_level) < MIN_VISIBLE_CONTRAST
+
 
 def parse_gray_level(color: str | None) -> int | None:
     """Return None for "auto", which Word draws in a colour that contrasts with the background."""
@@ -61,7 +73,7 @@ def apply_run_properties(formatting: Formatting, properties: Element | None) -> 
         elif child.tag == W + "color":
             formatting = formatting._replace(gray_level=parse_gray_level(value))
         elif child.tag == W + "highlight" and value not in ("white", "none"):
-            formatting = formatting._replace(background_level=0)
+            formatting = formatting._replace(background_level=0 if value == "black" else None)
     return apply_shading(formatting, properties)
 
 

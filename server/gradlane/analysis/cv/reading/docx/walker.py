@@ -6,9 +6,6 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.reading.blocks import (
-    MIN_VISIBLE_CONTRAST,
-    MIN_VISIBLE_FONT_SIZE,
-    WHITE_GRAY_LEVEL,
     TextBlock,
     TextStyle,
 )
@@ -78,11 +75,9 @@ def build_block(line: PendingLine, is_list_item: bool) -> TextBlock | None:
 
 
 class DocumentWalker:
-    """`page_level` is the page's grey level, or None when shapes make the background unknown."""
-
-    def __init__(self, styles: StyleSheet, page_level: int | None) -> None:
+    def __init__(self, styles: StyleSheet, text_box_defaults: Formatting) -> None:
         self._styles = styles
-        self._page_level = page_level
+        self._text_box_defaults = text_box_defaults
         self._character_count = 0
         self._page_index = 0
         self._paragraph_top = PAGE_MARGIN
@@ -101,7 +96,7 @@ class DocumentWalker:
         properties = table.find(W + "tblPr")
         inherited = apply_shading(inherited, properties)
         if self._styles.has_shading(get_child_value(properties, "tblStyle")):
-            inherited = inherited._replace(background_level=WHITE_GRAY_LEVEL // 2)
+            inherited = inherited._replace(background_level=None)
         rows = []
         for row in iterate_children(table, W + "tr"):
             column = int(parse_number(get_child_value(row.find(W + "trPr"), "gridBefore")))
@@ -119,16 +114,6 @@ class DocumentWalker:
             self._page_index, self._paragraph_top = row_end
             rows.append(cells)
         return Table(rows)
-
-    def _is_hidden(self, formatting: Formatting) -> bool:
-        if formatting.is_vanished or formatting.size < MIN_VISIBLE_FONT_SIZE:
-            return True
-        background_level = (
-            self._page_level if formatting.background_level is None else formatting.background_level
-        )
-        if formatting.gray_level is None or background_level is None:
-            return False
-        return abs(formatting.gray_level - background_level) < MIN_VISIBLE_CONTRAST
 
     def _start_page(self) -> None:
         """Word records a typed page break twice: as typed, and again where it last rendered it."""
@@ -149,7 +134,7 @@ class DocumentWalker:
         for content in iterate_children(run, W + "txbxContent"):
             position = self._page_index, self._paragraph_top
             frame = locate_text_box(content, *position)
-            nodes = self.read_container(content, self._styles.defaults)
+            nodes = self.read_container(content, self._text_box_defaults)
             if first_block := next(iterate_blocks(nodes), None):
                 blank_height = max(first_block.baseline - position[1], 0)
                 yield TextBox(frame.left, frame.top + blank_height, frame.width, nodes)
@@ -168,7 +153,7 @@ class DocumentWalker:
             nodes += self._read_text_boxes(run)
             text = self._read_run_text(run)
             formatting = self._styles.resolve_run(run, paragraph_formatting)
-            if text.strip() and self._is_hidden(formatting):
+            if text.strip() and formatting.is_hidden:
                 self.hidden_texts.append(text)
                 continue
             for index, piece in enumerate(text.split("\n")):

@@ -3,7 +3,7 @@
 from operator import attrgetter
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
-from gradlane.analysis.cv.reading.heading_vocabulary import match_heading
+from gradlane.analysis.cv.reading.heading_vocabulary import is_wrapped_heading
 from gradlane.analysis.cv.reading.headings import find_body_style
 from gradlane.analysis.cv.reading.pdf.words import BASELINE_TOLERANCE_EM, MAX_WORD_GAP_EM, MIN_WORD_GAP_EM
 from gradlane.analysis.cv.reading.text import clean_text, split_bullet
@@ -91,10 +91,3 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
                 merged_pieces.add(second)
                 break
     return exclude_blocks(blocks, merged_pieces)
-
-
-def is_wrapped_heading(first_text: str, second_text: str) -> bool:
-    """Two stacked headings, such as "Skills" above "Languages", are not one wrapped heading."""
-    kinds = match_heading(f"{first_text} {second_text}")
-    first_kinds = match_heading(first_text)
-    return bool(kinds) and (not first_kinds or kinds[0] == first_kinds[0] or first_text.isupper())

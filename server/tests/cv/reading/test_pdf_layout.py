@@ -1,0 +1,126 @@
+import pytest
+
+from gradlane.analysis.cv.document import FormatRisk
+from gradlane.analysis.cv.reading.reader import read_cv
+from tests.cv.factories import CONTACT, CV_LINES, EDUCATION, EXPERIENCE, SKILLS, SUMMARY, build_cv_pdf
+from tests.cv.pdf_builder import Text, build_column, build_pdf
+from tests.cv.reading.support import COVER_LETTER, EXPECTED_SECTIONS, read_sections
+
+MAIN_COLUMN = SUMMARY + EXPERIENCE + EDUCATION
+
+
+def test_single_column_has_no_format_risks():
+    assert read_sections(build_cv_pdf()) == EXPECTED_SECTIONS
+    assert read_cv(build_cv_pdf()).format_risks == set()
+
+
+@pytest.mark.parametrize(("sidebar_x", "main_x"), [(20, 210), (420, 20)], ids=["left", "right"])
+def test_sidebar_is_read_apart_from_the_main_column(sidebar_x, main_x):
+    content = build_pdf(build_column(CONTACT + SKILLS, sidebar_x) + build_column(MAIN_COLUMN, main_x))
+
+    assert read_sections(content) == EXPECTED_SECTIONS
+    assert read_cv(content).format_risks == {FormatRisk.COLUMNS}
+
+
+def test_columns_stored_row_by_row_are_separated():
+    items = build_column(CONTACT + SKILLS, 20) + build_column(MAIN_COLUMN, 210)
+
+    assert read_sections(build_pdf(sorted(items, key=lambda item: item.y))) == EXPECTED_SECTIONS
+
+
+def test_text_above_the_main_columns_first_heading_does_not_join_the_sidebar():
+    main_column = build_column(CONTACT + SUMMARY[1:] + EXPERIENCE + EDUCATION, 210)
+
+    assert read_sections(build_pdf(build_column(SKILLS, 20) + main_column)) == EXPECTED_SECTIONS
+
+
+def test_sidebar_without_headings_is_the_contact_block():
+    sidebar = build_column([*CONTACT, "York"], 20, y=100)
+
+    sections = read_sections(build_pdf(sidebar + build_column([*MAIN_COLUMN, *SKILLS, *EXPERIENCE], 210)))
+
+    assert sections["contact"] == EXPECTED_SECTIONS["contact"] + "\nYork"
+
+
+def test_section_flows_from_the_left_column_to_the_right():
+    left = build_column([*SKILLS, *EXPERIENCE[:3]], 40, y=100)
+    right = build_column([EXPERIENCE[3], "• Trained two interns", "# Education", "BSc, York"], 320, y=100)
+
+    sections = read_sections(build_pdf(build_column(CONTACT) + left + right))
+
+    assert sections["experience"] == EXPECTED_SECTIONS["experience"] + "\n• Trained two interns"
+
+
+def test_side_by_side_sections_leave_the_dates_above_in_their_section():
+    top = [*build_column([*CONTACT, "# Experience", "Data Intern"]), Text("2024 - 2025", 480, 92)]
+    bottom = build_column(["# Education", "BSc Economics"], y=130) + build_column(SKILLS, 320, y=130)
+
+    sections = read_sections(build_pdf(top + bottom))
+
+    assert (sections["experience"], sections["education"]) == ("Data Intern\t2024 - 2025", "BSc Economics")
+
+
+def test_headings_in_a_left_column_label_the_text_beside_them():
+    items = build_column(CONTACT)
+    for index, (heading, *lines) in enumerate([SUMMARY, EXPERIENCE, EDUCATION, SKILLS], start=2):
+        items += build_column([heading], y=60 * index) + build_column(lines, 160, y=60 * index)
+
+    assert read_sections(build_pdf(items)) == EXPECTED_SECTIONS
+
+
+def test_heading_that_wraps_in_a_left_column_is_one_heading():
+    entry = build_column(["# Work", "# Experience"], y=200) + build_column(EXPERIENCE[1:], 160, y=200)
+
+    sections = read_sections(build_pdf(build_column(CONTACT + EDUCATION + SKILLS) + entry))
+
+    assert sections["experience"] == EXPECTED_SECTIONS["experience"]
+
+
+@pytest.mark.parametrize(
+    ("date_x", "expected_line"), [(480, "Data Intern\t2024 - 2025"), (50, "2024 - 2025\tData Intern")]
+)
+def test_dates_in_a_side_column_stay_on_their_entrys_line(date_x, expected_line):
+    entry = [Text("Data Intern", 150, 200), Text("2024 - 2025", date_x, 200)]
+
+    sections = read_sections(build_pdf(build_column([*CONTACT, *EDUCATION, "# Experience"]) + entry))
+
+    assert sections["experience"] == expected_line
+
+
+def test_section_continues_over_pages_without_repeated_headers_and_footers():
+    header, footer = Text("Maya Lindqvist", y=20), Text("Confidential", y=790)
+    first_page = [
+        header,
+        *build_column(CONTACT[1:] + SUMMARY + EXPERIENCE[:3]),
+        footer,
+        Text("Page 1 of 2", y=810),
+    ]
+    second_page = [
+        header,
+        *build_column(EXPERIENCE[3:] + EDUCATION + SKILLS),
+        footer,
+        Text("Page 2 of 2", y=810),
+    ]
+
+    assert read_sections(build_pdf(first_page, second_page)) == EXPECTED_SECTIONS
+
+
+def test_each_column_continues_on_the_next_page():
+    first_page = build_column(CONTACT + SKILLS, 20) + build_column(SUMMARY + EXPERIENCE[:3], 210)
+    second_page = build_column(["Excel"], 20) + build_column(EXPERIENCE[3:] + EDUCATION, 210)
+
+    sections = read_sections(build_pdf(first_page, second_page))
+
+    assert sections == EXPECTED_SECTIONS | {"skills": "Python, SQL, Tableau\nExcel"}
+
+
+@pytest.mark.parametrize(
+    "pages", [(COVER_LETTER, CV_LINES), (CV_LINES, COVER_LETTER)], ids=["before", "after"]
+)
+def test_attached_cover_letter_is_left_out(pages):
+    content = build_pdf(*map(build_column, pages))
+
+    cv = read_cv(content)
+
+    assert read_sections(content) == EXPECTED_SECTIONS
+    assert (cv.page_count, cv.format_risks) == (1, {FormatRisk.COVER_LETTER})
