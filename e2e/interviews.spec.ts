@@ -93,3 +93,15 @@ test('a finished drill is marked as done on Coach', async ({ page, signIn }) => 
   await expect(page.getByText('Daily drill · done')).toBeVisible();
   await expectNoAccessibilityViolations(page);
 });
+
+test("an interview started from a role is for that role's title", async ({ page, signIn }) => {
+  const { api } = await signIn();
+  const [role] = (await (await api.get('/matches')).json()).items;
+  await page.goto(`/roles/${role.id}`);
+
+  await clickButton(page, /^Practise for this role/);
+  await clickButton(page, 'Start interview');
+
+  await expect(page.getByRole('heading', { name: 'Question 1 of 5' })).toBeVisible();
+  expect((await (await api.get('/interviews')).json()).items).toMatchObject([{ role: role.title }]);
+});

@@ -38,9 +38,13 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
  * Posts a call that counts towards a monthly limit, and retries once after a timeout or a server failure.
  * Both attempts share an idempotency key, so a lost reply is not counted twice.
  */
-export async function postCountedRequest<Reply>(url: string, body?: unknown): Promise<Reply> {
+export async function postCountedRequest<Reply>(
+  url: string,
+  body?: unknown,
+  timeout = REQUEST_TIMEOUT_MS,
+): Promise<Reply> {
   const headers = { 'Idempotency-Key': randomUUID(), Authorization: getAuthorizationHeader() };
-  const sendRequest = async () => (await apiClient.post<Reply>(url, body, { headers })).data;
+  const sendRequest = async () => (await apiClient.post<Reply>(url, body, { headers, timeout })).data;
   try {
     return await sendRequest();
   } catch (error) {

@@ -40,10 +40,12 @@ export function submitAnswer(id: string, body: Schemas['TurnRequest']): Promise<
 
 export async function transcribeRecording(id: string, file: LocalFile): Promise<string> {
   const form = await buildFileForm('audio', file);
-  const { data } = await apiClient.post<Interview>(`/interviews/${id}/turn`, form, {
-    timeout: RECORDING_TIMEOUT_MS,
-  });
-  return data.transcript ?? '';
+  const { transcript } = await postCountedRequest<Interview>(
+    `/interviews/${id}/turn`,
+    form,
+    RECORDING_TIMEOUT_MS,
+  );
+  return transcript ?? '';
 }
 
 export function finishInterview(id: string): Promise<Interview> {

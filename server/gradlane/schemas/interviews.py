@@ -25,7 +25,12 @@ SpokenSeconds = Annotated[float, Field(ge=1, le=MAX_SPOKEN_SECONDS)]
 class InterviewRequest(RequestSchema):
     kind: InterviewKind
     mode: InterviewMode
-    question_count: int | None = Field(default=None, ge=MIN_QUESTION_COUNT, le=MAX_QUESTION_COUNT)
+    question_count: int | None = Field(
+        default=None,
+        ge=1,
+        le=MAX_QUESTION_COUNT,
+        description=f"At least {MIN_QUESTION_COUNT}, unless `customQuestions` is given.",
+    )
     role_id: UUID | None = None
     application_id: UUID | None = None
     custom_questions: list[QuestionText] | None = Field(
@@ -40,6 +45,12 @@ class InterviewRequest(RequestSchema):
         has_options = any([self.question_count, self.role_id, self.application_id, self.custom_questions])
         if self.kind is InterviewKind.DRILL and has_options:
             raise ValueError("kind=drill takes no questionCount, roleId, applicationId or customQuestions")
+        return self
+
+    @model_validator(mode="after")
+    def require_min_question_count(self) -> Self:
+        if self.question_count and self.question_count < MIN_QUESTION_COUNT and not self.custom_questions:
+            raise ValueError(f"questionCount={self.question_count} is below {MIN_QUESTION_COUNT}")
         return self
 
 

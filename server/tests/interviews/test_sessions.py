@@ -98,7 +98,7 @@ def test_follow_ups_count_towards_question_count(client, override_dependencies):
 def test_custom_questions_are_asked_as_given_without_follow_ups(client, override_dependencies):
     override_dependencies(interview_coach=FollowUpCoach())
 
-    session = answer_interview(client, customQuestions=CUSTOM_QUESTIONS)
+    session = answer_interview(client, customQuestions=CUSTOM_QUESTIONS, questionCount=2)
 
     assert list_questions(session) == CUSTOM_QUESTIONS
 

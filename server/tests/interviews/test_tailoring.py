@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.applications.factories import build_application, format_time, put_applications
 from tests.cv.factories import upload_cv
 from tests.interviews.support import RecordingCoach, post_interview, start_interview
 from tests.roles.factories import create_role
@@ -34,3 +35,35 @@ def test_questions_for_role_use_its_title_and_advert(client, coach):
 
 def test_unknown_role_returns_404(client):
     assert post_interview(client, roleId=str(uuid4())).status_code == 404
+
+
+def test_questions_for_application_use_its_roles_advert(client, coach):
+    role = create_role(description="You will audit charities using Excel.")
+    application = build_application(roleId=str(role.id))
+    put_applications(client, application)
+
+    start_interview(client, applicationId=application["id"])
+
+    assert coach.question_request.advert_text == "You will audit charities using Excel."
+
+
+@pytest.mark.parametrize("role_id", [None, "not-a-uuid", "00000000-0000-4000-8000-000000000000"])
+def test_application_without_known_role_uses_its_title(client, role_id):
+    application = build_application(title="Trainee Solicitor", roleId=role_id)
+    put_applications(client, application)
+
+    assert start_interview(client, applicationId=application["id"])["role"] == "Trainee Solicitor"
+
+
+def test_deleted_application_returns_404(client):
+    application = build_application(deletedAt=format_time())
+    put_applications(client, application)
+
+    assert post_interview(client, applicationId=application["id"]).status_code == 404
+
+
+def test_other_users_application_returns_404(client, elite_client):
+    application = build_application()
+    put_applications(client, application)
+
+    assert post_interview(elite_client, applicationId=application["id"]).status_code == 404

@@ -9,8 +9,8 @@ export function PractiseRoleRow(params: PractiseRoleRowProps) {
   return (
     <ListRow
       title="Practise for this role"
-      subtitle="A mock interview tailored to it"
-      leading={<IconDisc icon="mic" />}
+      subtitle={'roleId' in params ? 'Questions from this advert' : 'Questions tailored to this job'}
+      leading={<IconDisc icon="mic" tone="pink" />}
       onPress={() => router.push({ pathname: '/interviews/new', params })}
     />
   );

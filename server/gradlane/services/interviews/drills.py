@@ -9,7 +9,8 @@ from gradlane.analysis.interview.selection import select_drill_question
 from gradlane.extensions import db
 from gradlane.models import InterviewSession, User
 from gradlane.models.interviews import InterviewKind, InterviewMode
-from gradlane.services.interviews.questions import get_target_role, plan_questions
+from gradlane.services.interviews.questions import plan_questions
+from gradlane.services.interviews.targets import get_target_role
 from gradlane.services.profiles import get_local_date
 from gradlane.services.records import acquire_transaction_lock
 

@@ -13,23 +13,19 @@ from gradlane.errors import ApiError, ErrorCode
 from gradlane.extensions import db
 from gradlane.models import InterviewSession, InterviewTurn, User
 from gradlane.services.cv_scans import find_latest_scan
+from gradlane.services.interviews.targets import InterviewTarget
 
 QUESTION_ADAPTER = TypeAdapter(Question)
-DEFAULT_TARGET_ROLE = "Graduate"
 
 
-def get_target_role(user: User) -> str:
-    return user.profile.target_role if user.profile else DEFAULT_TARGET_ROLE
-
-
-def select_questions(user: User, role_title: str, advert_text: str, question_count: int) -> list[Question]:
+def select_questions(user: User, target: InterviewTarget, question_count: int) -> list[Question]:
     request = QuestionRequest(
-        target_role=role_title,
+        target_role=target.title,
         question_count=question_count,
         seed=secrets.randbits(32),
         cv_experience_lines=list_cv_experience_lines(user),
         cv_skills=user.profile.skills if user.profile else (),
-        advert_text=advert_text,
+        advert_text=target.advert_text,
         asked_question_ids=list_asked_question_ids(user),
     )
     try:

@@ -13,15 +13,10 @@ from gradlane.models.usage import UsageCounter
 from gradlane.schemas.interviews import InterviewListQuery, InterviewRequest, TurnRequest
 from gradlane.services.idempotency import create_once
 from gradlane.services.interviews.drills import start_drill
-from gradlane.services.interviews.questions import (
-    ask_next_question,
-    get_target_role,
-    plan_questions,
-    select_questions,
-)
+from gradlane.services.interviews.questions import ask_next_question, plan_questions, select_questions
+from gradlane.services.interviews.targets import get_interview_target
 from gradlane.services.pagination import Page, paginate
 from gradlane.services.records import acquire_transaction_lock, get_owned_record
-from gradlane.services.roles import get_role
 from gradlane.services.usage import ensure_within_limit
 
 DEFAULT_QUESTION_COUNT = 5
@@ -35,30 +30,23 @@ def start_interview(user: User, options: InterviewRequest, idempotency_key: str 
 
 def build_mock_interview(user: User, options: InterviewRequest) -> InterviewSession:
     ensure_within_limit(user, UsageCounter.INTERVIEWS)
-    role_title, advert_text = get_role_title_and_advert(user, options)
+    target = get_interview_target(user, options)
     if options.custom_questions:
         questions = [create_custom_question(text) for text in options.custom_questions]
     else:
         question_count = options.question_count or DEFAULT_QUESTION_COUNT
-        questions = select_questions(user, role_title, advert_text, question_count)
+        questions = select_questions(user, target, question_count)
 
     abandon_active_mock_interview(user)
     session = InterviewSession(
         user_id=user.id,
         kind=InterviewKind.MOCK,
         mode=options.mode,
-        role=role_title,
+        role=target.title,
         allows_follow_ups=not options.custom_questions,
     )
     plan_questions(session, questions)
     return session
-
-
-def get_role_title_and_advert(user: User, options: InterviewRequest) -> tuple[str, str]:
-    if options.role_id is None:
-        return get_target_role(user), ""
-    role = get_role(options.role_id)
-    return role.title, role.advert.description
 
 
 def abandon_active_mock_interview(user: User) -> None:

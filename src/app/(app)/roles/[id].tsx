@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { PractiseRoleRow } from '@/components/interviews/PractiseRoleRow';
 import { GraduateRouteNote } from '@/components/matches/GraduateRouteNote';
 import { MatchCard } from '@/components/matches/MatchCard';
 import { RoleDescription } from '@/components/matches/RoleDescription';
@@ -27,6 +28,7 @@ export default function RoleScreen() {
               <VisaSalaryNote role={role} />
               <GraduateRouteNote role={role} />
             </SponsorCheckCard>
+            <PractiseRoleRow roleId={role.id} title={role.title} />
             <RoleDescription role={role} />
           </>
         )}
