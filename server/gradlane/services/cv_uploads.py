@@ -16,6 +16,7 @@ from gradlane.analysis.cv.scoring.result import CvScore, SectionStatus
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
 from gradlane.models import CvDocument, CvScan, Fix, User
+from gradlane.models.base import JsonObject
 from gradlane.models.cv import JsonObject
 from gradlane.models.plans import TaskKind
 from gradlane.models.usage import UsageCounter
