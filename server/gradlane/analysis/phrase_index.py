@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, field
 from itertools import compress, count, islice
 from typing import Generic, NamedTuple, TypeVar
 
@@ -43,33 +44,46 @@ def get_character_span(text: str, start: int, end: int) -> tuple[int, int]:
     return tokens[0].start(), tokens[-1].end()
 
 
+@dataclass(slots=True)
+class _TrieNode(Generic[ValueT]):
+    children: dict[str, "_TrieNode[ValueT]"] = field(default_factory=dict)
+    # The values of the phrases that end at this node.
+    values: list[ValueT] = field(default_factory=list)
+
+
 class PhraseIndex(Generic[ValueT]):
     """Maps phrases to values. Of two equal phrases, the first is kept."""
 
     def __init__(self, entries: Iterable[tuple[str, ValueT]]) -> None:
-        self._values: dict[tuple[str, ...], ValueT] = {}
+        self._root: _TrieNode[ValueT] = _TrieNode()
         for phrase, value in entries:
-            self._values.setdefault(tuple(split_lowercase_tokens(phrase)), value)
-        self._lengths_by_first_token: dict[str, list[int]] = {}
-        for tokens in sorted(self._values, key=len, reverse=True):
-            lengths = self._lengths_by_first_token.setdefault(tokens[0], [])
-            if len(tokens) not in lengths:
-                lengths.append(len(tokens))
+            node = self._root
+            for token in split_lowercase_tokens(phrase):
+                node = node.children.setdefault(token, _TrieNode())
+            node.values.append(value)
 
     def match_at(self, lowercase_tokens: Sequence[str], start: int) -> PhraseMatch[ValueT] | None:
         """Return the longest phrase that begins at index `start`."""
-        for length in self._lengths_by_first_token.get(lowercase_tokens[start], ()):
-            phrase = tuple(lowercase_tokens[start : start + length])
-            if phrase in self._values:
-                return PhraseMatch(start, start + len(phrase), self._values[phrase])
-        return None
+        match = None
+        end = start
+        node = self._root
+        while end < len(lowercase_tokens) and (child := node.children.get(lowercase_tokens[end])):
+            node = child
+            end += 1
+            if node.values:
+                match = PhraseMatch(start, end, node.values[0])
+        return match
 
     def find_matches(self, lowercase_tokens: Sequence[str]) -> list[PhraseMatch[ValueT]]:
         """Return the longest phrase at each index, except phrases that lie inside an earlier match."""
+        first_nodes = self._root.children
+        last_index = len(lowercase_tokens) - 1
         matches: list[PhraseMatch[ValueT]] = []
-        is_first_token = map(self._lengths_by_first_token.__contains__, lowercase_tokens)
-        for start in compress(count(), is_first_token):
-            match = self.match_at(lowercase_tokens, start)
-            if match and (not matches or match.end > matches[-1].end):
-                matches.append(match)
+        for start in compress(count(), map(first_nodes.__contains__, lowercase_tokens)):
+            node = first_nodes[lowercase_tokens[start]]
+            # Most candidates are words such as "the" that fail on the next token, so they skip the call.
+            if node.values or (start < last_index and lowercase_tokens[start + 1] in node.children):
+                match = self.match_at(lowercase_tokens, start)
+                if match and (not matches or match.end > matches[-1].end):
+                    matches.append(match)
         return matches

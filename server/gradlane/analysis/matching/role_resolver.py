@@ -9,7 +9,7 @@ from rapidfuzz.distance import OSA
 
 from gradlane.analysis.matching.role_profiles import GENERAL_ROLE_ID, RoleProfile, load_role_profiles
 from gradlane.analysis.matching.terms import load_matching_terms
-from gradlane.analysis.phrase_index import PhraseIndex, split_lowercase_tokens
+from gradlane.analysis.phrase_index import PhraseIndex
 
 # One edit turns a shorter word into too many other words ("tax", "taxi").
 MIN_CORRECTED_WORD_LENGTH = 4
@@ -18,7 +18,7 @@ MIN_TWO_EDIT_WORD_LENGTH = 9
 # Advert titles repeat heavily, so an import resolves each distinct title once.
 TITLE_CACHE_SIZE = 20_000
 
-TITLE_WORD_PATTERN = re.compile(r"[\w&.+#]*\w[+#]*")
+TITLE_WORD_PATTERN = re.compile(r"\w+(?:&\w+)?")
 
 
 class _Title(NamedTuple):
@@ -60,8 +60,10 @@ def _find_title(words: list[str]) -> _Title | None:
 def split_title_words(text: str) -> list[str]:
     """Return the words of `text` in one spelling, without level words such as "graduate"."""
     spellings = load_matching_terms().title_word_spellings
-    words = " ".join(spellings.get(word, word) for word in TITLE_WORD_PATTERN.findall(text.lower()))
-    return _remove_ignored_words(split_lowercase_tokens(words))
+    words = TITLE_WORD_PATTERN.findall(text.lower())
+    if not spellings.keys().isdisjoint(words):
+        words = " ".join(spellings.get(word, word) for word in words).split()
+    return _remove_ignored_words(words)
 
 
 def _remove_ignored_words(words: list[str]) -> list[str]:

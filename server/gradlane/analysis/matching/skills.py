@@ -83,15 +83,13 @@ def find_skills(text: str) -> list[str]:
 
 def add_implied_skills(names: Iterable[str]) -> set[str]:
     """Return `names` with the broader skills that they imply. Unknown names are kept."""
-    skills = load_skills()
-    expanded_names: set[str] = set()
-    pending_names = list(names)
-    while pending_names:
-        name = pending_names.pop()
-        if name not in expanded_names and name in skills:
-            pending_names.extend(skills[name].implies)
-        expanded_names.add(name)
-    return expanded_names
+    expanded_names = set(names)
+    return expanded_names.union(*map(_find_implied_skills, expanded_names & load_skills().keys()))
+
+
+@cache
+def _find_implied_skills(name: str) -> set[str]:
+    return add_implied_skills(load_skills()[name].implies)
 
 
 @cache

@@ -2,14 +2,16 @@
 
 from collections.abc import Iterable, Sequence, Set
 from dataclasses import dataclass
+from functools import lru_cache
 
 from gradlane.analysis.matching.role_profiles import GENERAL_ROLE_ID, RoleProfile
-from gradlane.analysis.matching.role_resolver import resolve_role_or_general
+from gradlane.analysis.matching.role_resolver import resolve_role_or_general, split_title_words
 from gradlane.analysis.matching.skills import SkillKind, load_skills
 from gradlane.analysis.writing.rewrites import get_first_sentence, lowercase_first_letter, rewrite_as_action
 from gradlane.analysis.writing.statements import Statement
 
 UNKNOWN_SUBJECT = "[Your subject]"
+TARGET_ROLE_CACHE_SIZE = 1000
 # More than three skills in one sentence read as a list.
 SENTENCE_SKILL_COUNT = 3
 
@@ -19,14 +21,14 @@ class TargetRole:
     # The user's words, in the case that they take inside a sentence.
     name: str
     profile: RoleProfile
+    # The core skills, then the supporting ones.
+    skills: tuple[str, ...]
+    # The words of each name by which a text may refer to the role.
+    name_word_sets: tuple[frozenset[str], ...]
 
     @property
     def is_known(self) -> bool:
         return self.profile.id != GENERAL_ROLE_ID
-
-    @property
-    def skills(self) -> tuple[str, ...]:
-        return self.profile.core_skills + self.profile.supporting_skills
 
     def select_skills(self, names: Set[str]) -> list[str]:
         """Return the role's skills that are among `names`, most important first."""
@@ -44,11 +46,19 @@ class Candidate:
     description: str
 
 
+@lru_cache(maxsize=TARGET_ROLE_CACHE_SIZE)
 def resolve_target_role(text: str) -> TargetRole:
     words = [word.lower() if word.istitle() else word for word in text.split()]
     # Rewrites already call the user a graduate, so the role's name does not repeat it.
     name = " ".join(words).removeprefix("graduate ") if "scheme" not in words else " ".join(words)
-    return TargetRole(name or "graduate", resolve_role_or_general(text))
+    profile = resolve_role_or_general(text)
+    names = (name,) if profile.id == GENERAL_ROLE_ID else (name, profile.title)
+    return TargetRole(
+        name=name or "graduate",
+        profile=profile,
+        skills=profile.core_skills + profile.supporting_skills,
+        name_word_sets=tuple(frozenset(split_title_words(item)) for item in names),
+    )
 
 
 def write_summary(candidate: Candidate) -> str:

@@ -76,7 +76,7 @@ def build_fixes(
 ) -> tuple[Fix, ...]:
     """Return the fixes for a part that is worth `weight` points of the overall score, costliest first."""
     findings_by_group: dict[str, list[Finding]] = {}
-    for finding in sorted(findings, key=lambda finding: -_sum_penalties([finding], penalties)):
+    for finding in sorted(findings, key=lambda finding: -penalties[finding.check_id] * finding.severity):
         findings_by_group.setdefault(load_advice()[finding.check_id].group or finding.check_id, []).append(
             finding
         )

@@ -42,8 +42,7 @@ def run_summary_checks(
 def is_role_named(text: str, role: TargetRole) -> bool:
     """Accept any title of the role's profile, or the words of its name in any order."""
     words = split_title_words(text)
-    names = (role.name, role.profile.title) if role.is_known else (role.name,)
-    if any(set(split_title_words(name)).issubset(words) for name in names):
+    if any(name_words.issubset(words) for name_words in role.name_word_sets):
         return True
     return role.profile.id in find_mentioned_role_ids(words)
 
