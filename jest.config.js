@@ -1,3 +1,6 @@
+// Date tests rely on one time zone and its clock changes.
+process.env.TZ = 'Europe/London';
+
 function buildProject(platform) {
   return {
     displayName: platform,

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+
+import type { Schemas } from '@/api/types';
+import { Card } from '@/components/ui/Card';
+import { ChangeBadge } from '@/components/ui/ChangeBadge';
+import type { IconName } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { TrendChart } from '@/components/ui/TrendChart';
+import type { Tone } from '@/constants/theme';
+import { formatDate } from '@/utils/format';
+
+type TrendCardProps = {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+  points: Schemas['ProgressPointResponse'][];
+  /** Follows the latest value, such as "%" or " out of 5". */
+  unit: string;
+  minRange: number;
+  /** How to get a first result, and where. */
+  start: { message: string; path: string };
+};
+
+export function TrendCard({ title, icon, tone, points, unit, minRange, start }: TrendCardProps) {
+  const [first] = points;
+  const latest = points.at(-1);
+  const disc = <IconDisc icon={icon} tone={tone} />;
+  if (!first || !latest) {
+    return <ListRow leading={disc} title={title} subtitle={start.message} onPress={() => router.navigate(start.path)} />;
+  }
+
+  return (
+    <Card>
+      <Row>
+        {disc}
+        <Column gap="none" isFlexible>
+          <Text variant="small" tone="muted">
+            {title}
+          </Text>
+          <Text variant="subheading">{`${latest.value}${unit}`}</Text>
+        </Column>
+        {points.length > 1 && <ChangeBadge change={latest.value - first.value} />}
+      </Row>
+      {points.length > 1 && <TrendChart label={title} values={points.map(({ value }) => value)} minRange={minRange} tone={tone} />}
+      <Text variant="caption" tone="muted">
+        {points.length > 1 ? `${points.length} results since ${formatDate(first.at)}` : 'Your next result will start the trend.'}
+      </Text>
+    </Card>
+  );
+}
