@@ -14,6 +14,7 @@ for (const platform of ['ios', 'android', 'web']) {
     throw new Error(`The source map for platform=${platform} does not list /src/registerApp.tsx.`);
   }
   const devSources = sources.filter((source) => source.startsWith('/dev/'));
-  if (devSources.length > 0) throw new Error(`The bundle for platform=${platform} contains ${devSources.join(', ')}.`);
+  if (devSources.length > 0)
+    throw new Error(`The bundle for platform=${platform} contains ${devSources.join(', ')}.`);
   console.log(`${platform}: ${sources.length} modules, none from dev/`);
 }

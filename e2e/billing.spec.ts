@@ -1,6 +1,9 @@
 import { clickButton, expect, test } from './support/fixtures';
 
-test('acceptance check 12: buying Pro in the sandbox updates the tier and limits without a restart', async ({ page, signIn }) => {
+test('acceptance check 12: buying Pro in the sandbox updates the tier and limits without a restart', async ({
+  page,
+  signIn,
+}) => {
   await signIn();
   await page.goto('/settings');
   await expect(page.getByRole('progressbar', { name: 'CV scans: 0 of 1' })).toBeAttached();

@@ -3,7 +3,11 @@ import { clickButton, expect, test } from './support/fixtures';
 
 const MEGABYTE = 1024 * 1024;
 
-test('acceptance check 2: a valid 1 MB PDF gets a score, sections and fixes ranked by impact', async ({ page, browser, signIn }) => {
+test('acceptance check 2: a valid 1 MB PDF gets a score, sections and fixes ranked by impact', async ({
+  page,
+  browser,
+  signIn,
+}) => {
   await signIn();
   const file = await buildCvPdf(browser, MEGABYTE);
   expect(file.buffer.length / MEGABYTE).toBeCloseTo(1, 0);
@@ -12,14 +16,26 @@ test('acceptance check 2: a valid 1 MB PDF gets a score, sections and fixes rank
   await chooseFile(page, 'Upload your CV', file);
 
   await expect(page.getByRole('img', { name: /^CV score (100|\d{1,2}) out of 100$/ })).toBeVisible();
-  const impacts = (await page.getByText(/^Impact \d+$/).allTextContents()).map((text) => Number(text.split(' ')[1]));
+  const impacts = (await page.getByText(/^Impact \d+$/).allTextContents()).map((text) =>
+    Number(text.split(' ')[1]),
+  );
   expect(impacts.length).toBeGreaterThan(1);
   expect(impacts).toEqual([...impacts].sort((first, second) => second - first));
   await page.getByRole('radio', { name: 'Sections' }).click();
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText(['Contact', 'Summary', 'Experience', 'Education', 'Skills']);
+  await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Contact',
+    'Summary',
+    'Experience',
+    'Education',
+    'Skills',
+  ]);
 });
 
-test('acceptance check 3: a second upload by a free user opens the paywall and makes no scan', async ({ page, browser, signIn }) => {
+test('acceptance check 3: a second upload by a free user opens the paywall and makes no scan', async ({
+  page,
+  browser,
+  signIn,
+}) => {
   const { api } = await signIn();
   const file = await buildCvPdf(browser);
   await api.post('/cv', { multipart: { file } });
@@ -31,13 +47,20 @@ test('acceptance check 3: a second upload by a free user opens the paywall and m
   expect((await (await api.get('/cv/scans')).json()).items).toHaveLength(1);
 });
 
-test('acceptance check 4: a 7 MB file is rejected with a size message and nothing is uploaded', async ({ page, signIn }) => {
+test('acceptance check 4: a 7 MB file is rejected with a size message and nothing is uploaded', async ({
+  page,
+  signIn,
+}) => {
   await signIn();
   const requestedPaths: string[] = [];
   await page.goto('/cv');
   page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
 
-  await chooseFile(page, 'Upload your CV', { name: 'cv.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(7 * MEGABYTE) });
+  await chooseFile(page, 'Upload your CV', {
+    name: 'cv.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(7 * MEGABYTE),
+  });
 
   await expect(page.getByText('That file is 7.0 MB. Choose one that is 5 MB or smaller.')).toBeVisible();
   expect(requestedPaths).not.toContain('/cv');

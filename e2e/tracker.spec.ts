@@ -3,7 +3,11 @@ import { createApplication, fetchApplications } from './support/applications';
 import { API_URL } from './support/environment';
 import { clickButton, expect, test } from './support/fixtures';
 
-test('acceptance check 8: Apply opens the browser and tracks one Applied item', async ({ page, context, signIn }) => {
+test('acceptance check 8: Apply opens the browser and tracks one Applied item', async ({
+  page,
+  context,
+  signIn,
+}) => {
   const { api } = await signIn();
   const [role] = (await (await api.get('/matches')).json()).items;
   await context.route(role.url, (route) => route.fulfill({ body: 'The posting' }));
@@ -20,7 +24,10 @@ test('acceptance check 8: Apply opens the browser and tracks one Applied item', 
   await expect.poll(() => fetchApplications(api)).toMatchObject([{ roleId: role.id, status: 'applied' }]);
 });
 
-test('acceptance check 9: deleting an application removes it and both of its rounds', async ({ page, signIn }) => {
+test('acceptance check 9: deleting an application removes it and both of its rounds', async ({
+  page,
+  signIn,
+}) => {
   const { api } = await signIn();
   const rounds = ['Online test', 'Final'].map((type) => ({ type, date: '2030-03-01T10:00:00Z' }));
   await createApplication(api, { rounds });
@@ -36,7 +43,12 @@ test('acceptance check 9: deleting an application removes it and both of its rou
   expect((await (await api.get('/me/export')).json()).records.interview_rounds).toEqual([]);
 });
 
-test('acceptance check 10: a status changed offline persists on the server and on the web', async ({ page, context, browser, signIn }) => {
+test('acceptance check 10: a status changed offline persists on the server and on the web', async ({
+  page,
+  context,
+  browser,
+  signIn,
+}) => {
   const account = await signIn();
   await createApplication(account.api, { status: 'applied' });
   const webContext = await browser.newContext();
@@ -84,5 +96,7 @@ test('a round is stored as the instant that was picked in local summer time', as
 
   await clickButton(page, 'Save');
 
-  await expect.poll(() => fetchApplications(api)).toMatchObject([{ rounds: [{ date: '2030-07-01T13:30:00Z' }] }]);
+  await expect
+    .poll(() => fetchApplications(api))
+    .toMatchObject([{ rounds: [{ date: '2030-07-01T13:30:00Z' }] }]);
 });

@@ -48,7 +48,9 @@ class Device {
   edit(choice: number) {
     for (const { id, status } of this.pickApplication(choice)) {
       const statuses = listAllowedStatuses(status);
-      const rounds = [{ id: randomUUID(), type: 'Phone', date: '2030-01-01T10:00:00Z', outcome: 'pending' as const }];
+      const rounds = [
+        { id: randomUUID(), type: 'Phone', date: '2030-01-01T10:00:00Z', outcome: 'pending' as const },
+      ];
       this.client.edit(id, { notes: randomUUID(), status: statuses[choice % statuses.length], rounds });
       this.recordEdit(id);
     }
@@ -95,7 +97,8 @@ class Device {
     return new TrackerClient({
       storage: new TrackerStorage(this.store, 'tracker'),
       sendChanges: (items) => this.sendRequest(() => api.put('/applications', { data: { items } })),
-      fetchChanges: (afterRevision) => this.sendRequest(() => api.get('/applications/changes', { params: { afterRevision, limit: 2 } })),
+      fetchChanges: (afterRevision) =>
+        this.sendRequest(() => api.get('/applications/changes', { params: { afterRevision, limit: 2 } })),
       isActive: () => true,
       generateId: randomUUID,
       getTime: () => (this.scenario.time += 1000),
@@ -118,16 +121,31 @@ const ACTIONS = {
 };
 
 // Repeated names make edits and syncs more frequent than faults.
-const ACTION_NAMES = [...Object.keys(ACTIONS), 'edit', 'edit', 'edit', 'sync', 'sync', 'connect'] as (keyof typeof ACTIONS)[];
+const ACTION_NAMES = [
+  ...Object.keys(ACTIONS),
+  'edit',
+  'edit',
+  'edit',
+  'sync',
+  'sync',
+  'connect',
+] as (keyof typeof ACTIONS)[];
 
 const stepsArbitrary = fc.array(
-  fc.record({ deviceIndex: fc.constantFrom(0 as const, 1 as const), action: fc.constantFrom(...ACTION_NAMES), choice: fc.nat(30) }),
+  fc.record({
+    deviceIndex: fc.constantFrom(0 as const, 1 as const),
+    action: fc.constantFrom(...ACTION_NAMES),
+    choice: fc.nat(30),
+  }),
   { minLength: 40, maxLength: 60 },
 );
 
 function summarizeApplications(applications: ApplicationVersion[]) {
   return Object.fromEntries(
-    applications.map(({ id, status, notes, rounds }) => [id, { status, notes, roundIds: rounds.map((round) => round.id) }]),
+    applications.map(({ id, status, notes, rounds }) => [
+      id,
+      { status, notes, roundIds: rounds.map((round) => round.id) },
+    ]),
   );
 }
 
@@ -144,7 +162,9 @@ test('after random edits, faults and retries, two devices and the server hold th
       await device.startSync();
     }
 
-    const expected = summarizeApplications([...scenario.lastEdits.values()].filter(({ deletedAt }) => !deletedAt));
+    const expected = summarizeApplications(
+      [...scenario.lastEdits.values()].filter(({ deletedAt }) => !deletedAt),
+    );
     expect(summarizeApplications(await fetchApplications(api))).toEqual(expected);
     expect(devices.map((device) => summarizeApplications(device.listShown()))).toEqual([expected, expected]);
   });

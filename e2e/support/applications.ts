@@ -4,9 +4,18 @@ import type { APIRequestContext } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
-export async function createApplication(api: APIRequestContext, fields: Partial<Schemas['ApplicationRequest']> = {}): Promise<string> {
+export async function createApplication(
+  api: APIRequestContext,
+  fields: Partial<Schemas['ApplicationRequest']> = {},
+): Promise<string> {
   const id = randomUUID();
-  const item = { id, company: 'Northbank', title: 'Insight Analyst', updatedAt: new Date().toISOString(), ...fields };
+  const item = {
+    id,
+    company: 'Northbank',
+    title: 'Insight Analyst',
+    updatedAt: new Date().toISOString(),
+    ...fields,
+  };
   await api.put('/applications', { data: { items: [item] } });
   return id;
 }

@@ -55,7 +55,14 @@ test('the three answers are saved with the time zone and lead to Today', async (
 
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
   expect(server.getRequests('put', '/profile')).toMatchObject([
-    { body: { targetRole: 'Trainee Solicitor', visaRoute: 'skilled_worker', dailyMinutes: 10, timeZone: 'Europe/London' } },
+    {
+      body: {
+        targetRole: 'Trainee Solicitor',
+        visaRoute: 'skilled_worker',
+        dailyMinutes: 10,
+        timeZone: 'Europe/London',
+      },
+    },
   ]);
 });
 

@@ -68,7 +68,10 @@ test.each([
 });
 
 test('a refused receipt keeps the tier and shows the reason', async () => {
-  server.replyWithError('post', '/billing/verify', 422, { code: 'invalid_receipt', message: 'Refused receipt.' });
+  server.replyWithError('post', '/billing/verify', 422, {
+    code: 'invalid_receipt',
+    message: 'Refused receipt.',
+  });
   await openPaywall();
 
   await pressControl('Get Pro');

@@ -17,7 +17,9 @@ function serveScans(items: CvScan[]) {
 }
 
 async function uploadFile(name = 'cv.pdf', sizeBytes = 1000) {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cv', name, lastModified: 0 }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///cv', name, lastModified: 0 }] });
   jest.mocked(getFileSize).mockReturnValue(sizeBytes);
   serveScans([]);
   await renderApp('/cv');
@@ -75,12 +77,18 @@ test('a server error is not shown as an empty CV', async () => {
 });
 
 test('fixes are ranked across sections', async () => {
-  const fixes = [buildFix({ id: 'a', rank: 2, impact: 3, section: 'contact' }), buildFix({ id: 'b', rank: 1, impact: 9 })];
+  const fixes = [
+    buildFix({ id: 'a', rank: 2, impact: 3, section: 'contact' }),
+    buildFix({ id: 'b', rank: 1, impact: 9 }),
+  ];
   serveScans([buildScan({}, fixes)]);
 
   await renderApp('/cv');
 
-  expect((await screen.findAllByText(/^Impact/)).map((badge) => badge.props.children)).toEqual(['Impact 9', 'Impact 3']);
+  expect((await screen.findAllByText(/^Impact/)).map((badge) => badge.props.children)).toEqual([
+    'Impact 9',
+    'Impact 3',
+  ]);
 });
 
 test('What we read shows the text of each section', async () => {
@@ -93,7 +101,9 @@ test('What we read shows the text of each section', async () => {
 });
 
 test('an advert match lists the missing skills', async () => {
-  serveScans([buildScan({ advertMatch: { matchPct: 50, matchedSkills: ['Excel'], missingSkills: ['SQL'] } })]);
+  serveScans([
+    buildScan({ advertMatch: { matchPct: 50, matchedSkills: ['Excel'], missingSkills: ['SQL'] } }),
+  ]);
 
   await renderApp('/cv');
 
@@ -131,5 +141,7 @@ test('an earlier scan is deleted after confirmation', async () => {
 
   await pressControl('Delete');
 
-  expect(server.getRequests('delete', '/cv/scans/{scan_id}')).toMatchObject([{ url: `/cv/scans/${SCAN_ID}` }]);
+  expect(server.getRequests('delete', '/cv/scans/{scan_id}')).toMatchObject([
+    { url: `/cv/scans/${SCAN_ID}` },
+  ]);
 });

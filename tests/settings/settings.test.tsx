@@ -96,7 +96,10 @@ test('the data export is shared as a JSON file', async () => {
 
   await pressControl(/^Download your data/);
 
-  expect(shareJsonFile).toHaveBeenCalledWith('gradlane-data.json', expect.stringContaining('user@example.com'));
+  expect(shareJsonFile).toHaveBeenCalledWith(
+    'gradlane-data.json',
+    expect.stringContaining('user@example.com'),
+  );
 });
 
 test('deleting the account clears the session, stored data and reminders', async () => {

@@ -25,7 +25,14 @@ export function buildApplication(overrides: Partial<Application> = {}): Applicat
 
 export function buildRound(overrides: Partial<Schemas['RoundResponse']> = {}): Schemas['RoundResponse'] {
   const date = new Date(Date.now() + 5 * 24 * 60 * 60 * 1000).toISOString();
-  return { id: 'round-1', applicationId: APPLICATION_ID, type: 'Video interview', date, outcome: 'pending', ...overrides };
+  return {
+    id: 'round-1',
+    applicationId: APPLICATION_ID,
+    type: 'Video interview',
+    date,
+    outcome: 'pending',
+    ...overrides,
+  };
 }
 
 export function readChanges(body: unknown): Change[] {

@@ -44,7 +44,14 @@ export function buildScan(overrides: Partial<CvScan> = {}, fixes = [buildFix()])
     formatRisks: [],
     resolvedFixes: [],
     advertMatch: null,
-    document: { id: 'cv-1', fileName: 'cv.pdf', mimeType: 'application/pdf', sizeBytes: 1000, pageCount: 1, uploadedAt: '2027-01-04T09:00:00Z' },
+    document: {
+      id: 'cv-1',
+      fileName: 'cv.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 1000,
+      pageCount: 1,
+      uploadedAt: '2027-01-04T09:00:00Z',
+    },
     createdAt: '2027-01-04T09:00:00Z',
     ...overrides,
   };

@@ -3,7 +3,17 @@ import type { Plan, PlanTask } from '@/api/plan';
 import { USER_ID } from './accountFixtures';
 
 export function buildTask(overrides: Partial<PlanTask> = {}): PlanTask {
-  return { id: 'task-1', planId: 'plan-1', kind: 'cv_upload', refId: null, title: 'Upload your CV', detail: 'CV', minutes: 5, done: false, ...overrides };
+  return {
+    id: 'task-1',
+    planId: 'plan-1',
+    kind: 'cv_upload',
+    refId: null,
+    title: 'Upload your CV',
+    detail: 'CV',
+    minutes: 5,
+    done: false,
+    ...overrides,
+  };
 }
 
 export function buildPlan(overrides: Partial<Plan> = {}): Plan {

@@ -18,7 +18,9 @@ test.each([
 ])('a round at %s, around the clock change, is announced at 09:00 local time', (date, expectedTime) => {
   const reminders = buildReminders([buildApplication({ rounds: [buildRound({ date })] })], NOW);
 
-  expect(reminders).toMatchObject([{ title: 'Video interview tomorrow at 10:00', time: new Date(expectedTime) }]);
+  expect(reminders).toMatchObject([
+    { title: 'Video interview tomorrow at 10:00', time: new Date(expectedTime) },
+  ]);
 });
 
 test('a closing date is announced the day before', () => {
@@ -32,7 +34,10 @@ test('a closing date stays upcoming until its day ends', () => {
 });
 
 test('a withdrawn application has no reminders', () => {
-  const application = buildApplication({ status: 'withdrawn', rounds: [buildRound({ date: '2027-04-01T09:00:00Z' })] });
+  const application = buildApplication({
+    status: 'withdrawn',
+    rounds: [buildRound({ date: '2027-04-01T09:00:00Z' })],
+  });
 
   expect(buildReminders([application], NOW)).toEqual([]);
 });
@@ -40,7 +45,10 @@ test('a withdrawn application has no reminders', () => {
 test('a duplicate is found despite case and a legal suffix', () => {
   const tracked = { ...buildApplication(), isPending: false };
 
-  const duplicate = findDuplicate([tracked], buildApplication({ company: 'ACME analytics Ltd.', title: 'insight analyst' }));
+  const duplicate = findDuplicate(
+    [tracked],
+    buildApplication({ company: 'ACME analytics Ltd.', title: 'insight analyst' }),
+  );
 
   expect(duplicate).toBe(tracked);
 });

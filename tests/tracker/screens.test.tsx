@@ -1,6 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { APPLICATION_ID, buildApplication, buildRound, listSentChanges, serveApplications } from '../support/applicationFixtures';
+import {
+  APPLICATION_ID,
+  buildApplication,
+  buildRound,
+  listSentChanges,
+  serveApplications,
+} from '../support/applicationFixtures';
 import { advanceTime, fillField, pressControl, renderApp, setOnline } from '../support/renderApp';
 import { buildRoleDetail, ROLE_ID } from '../support/roleFixtures';
 import { scheduledNotifications } from '../support/standInNotifications';
@@ -32,7 +38,10 @@ test('a failed first load is an error, not an empty tracker', async () => {
 });
 
 test('search keeps only the matching applications', async () => {
-  await openScreen('/tracker', [buildApplication(), buildApplication({ id: 'other', title: 'Pricing Analyst', revision: 2 })]);
+  await openScreen('/tracker', [
+    buildApplication(),
+    buildApplication({ id: 'other', title: 'Pricing Analyst', revision: 2 }),
+  ]);
 
   await fillField('Search applications', 'pricing');
 
@@ -40,7 +49,10 @@ test('search keeps only the matching applications', async () => {
 });
 
 test('a list of 1,000 applications renders only the rows near the screen', async () => {
-  await openScreen('/tracker', Array.from({ length: 1000 }, (_, index) => buildApplication({ id: `id-${index}`, revision: index + 1 })));
+  await openScreen(
+    '/tracker',
+    Array.from({ length: 1000 }, (_, index) => buildApplication({ id: `id-${index}`, revision: index + 1 })),
+  );
 
   expect((await screen.findAllByText('Insight Analyst')).length).toBeLessThan(50);
 });
@@ -98,7 +110,9 @@ test('a round is added from a suggested type', async () => {
 
   await pressControl('Save');
 
-  expect(await getLastSentChange()).toMatchObject({ rounds: [{ type: 'Assessment centre', outcome: 'pending' }] });
+  expect(await getLastSentChange()).toMatchObject({
+    rounds: [{ type: 'Assessment centre', outcome: 'pending' }],
+  });
 });
 
 test('a reminder follows its application', async () => {

@@ -7,7 +7,14 @@ import type { TrackerClient } from '@/stores/tracker/TrackerClient';
 import { listApplications } from '@/utils/tracker/selectors';
 
 import { buildUser, OTHER_USER_ID, USER_ID } from '../support/accountFixtures';
-import { acceptChanges, APPLICATION_ID, buildApplication, listSentChanges, readChanges, serveApplications } from '../support/applicationFixtures';
+import {
+  acceptChanges,
+  APPLICATION_ID,
+  buildApplication,
+  listSentChanges,
+  readChanges,
+  serveApplications,
+} from '../support/applicationFixtures';
 import { server } from '../support/standInServer';
 
 const CONTENT = { company: 'Northbank', title: 'Analyst' };
@@ -108,13 +115,18 @@ test('a queued deletion keeps no content on the device', async () => {
   client.remove(APPLICATION_ID);
   await waitForWrites();
 
-  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('secret');
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(
+    'secret',
+  );
 });
 
 test('a rejected item leaves the queue and the user is told', async () => {
   const client = await startSyncedClient();
   const id = client.add(CONTENT);
-  server.reply('put', '/applications', { items: [], rejected: [{ id, code: 'invalid_transition', message: 'Not allowed.' }] });
+  server.reply('put', '/applications', {
+    items: [],
+    rejected: [{ id, code: 'invalid_transition', message: 'Not allowed.' }],
+  });
 
   await client.sync();
 

@@ -22,7 +22,12 @@ export function StageBars({ stages }: { stages: Schemas['StageCountResponse'][] 
   return (
     <Card>
       {stages.map(({ status, count }) => (
-        <Meter key={status} {...STATUS_STYLES[status]} valueText={String(count)} fraction={count / highestCount} />
+        <Meter
+          key={status}
+          {...STATUS_STYLES[status]}
+          valueText={String(count)}
+          fraction={count / highestCount}
+        />
       ))}
     </Card>
   );

@@ -29,7 +29,14 @@ export function TrendCard({ title, icon, tone, points, unit, minRange, start }: 
   const latest = points.at(-1);
   const disc = <IconDisc icon={icon} tone={tone} />;
   if (!first || !latest) {
-    return <ListRow leading={disc} title={title} subtitle={start.message} onPress={() => router.navigate(start.path)} />;
+    return (
+      <ListRow
+        leading={disc}
+        title={title}
+        subtitle={start.message}
+        onPress={() => router.navigate(start.path)}
+      />
+    );
   }
 
   return (
@@ -44,9 +51,13 @@ export function TrendCard({ title, icon, tone, points, unit, minRange, start }: 
         </Column>
         {points.length > 1 && <ChangeBadge change={latest.value - first.value} />}
       </Row>
-      {points.length > 1 && <TrendChart label={title} values={points.map(({ value }) => value)} minRange={minRange} tone={tone} />}
+      {points.length > 1 && (
+        <TrendChart label={title} values={points.map(({ value }) => value)} minRange={minRange} tone={tone} />
+      )}
       <Text variant="caption" tone="muted">
-        {points.length > 1 ? `${points.length} results since ${formatDate(first.at)}` : 'Your next result will start the trend.'}
+        {points.length > 1
+          ? `${points.length} results since ${formatDate(first.at)}`
+          : 'Your next result will start the trend.'}
       </Text>
     </Card>
   );

@@ -23,12 +23,10 @@ export function buildTextSchema(maxLength: number) {
 export const applicationSchema = object({
   company: buildTextSchema(LIMITS.nameLength).required('Enter the company.'),
   title: buildTextSchema(LIMITS.nameLength).required('Enter the job title.'),
-  url: buildTextSchema(LIMITS.urlLength)
-    .transform(addUrlScheme)
-    .matches(WEB_URL_PATTERN, {
-      message: 'Enter a web address like https://example.com/job.',
-      excludeEmptyString: true,
-    }),
+  url: buildTextSchema(LIMITS.urlLength).transform(addUrlScheme).matches(WEB_URL_PATTERN, {
+    message: 'Enter a web address like https://example.com/job.',
+    excludeEmptyString: true,
+  }),
 });
 
 export function convertToContent({

@@ -8,6 +8,7 @@ import { RoleHeader } from '@/components/matches/RoleHeader';
 import { SponsorshipEvidence } from '@/components/matches/SponsorshipEvidence';
 import { VisaSalaryNote } from '@/components/matches/VisaSalaryNote';
 import { SponsorCheckCard } from '@/components/sponsors/SponsorCheckCard';
+import { RoleActions } from '@/components/tracker/RoleActions';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -17,7 +18,11 @@ export default function RoleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const roleQuery = useRole(id);
   return (
-    <Screen exit="back" onRefresh={roleQuery.refetch}>
+    <Screen
+      exit="back"
+      onRefresh={roleQuery.refetch}
+      footer={roleQuery.data && <RoleActions role={roleQuery.data} />}
+    >
       <QueryState query={roleQuery} skeleton={<Skeleton shapes={[52, 160, 180, 'row']} />}>
         {(role) => (
           <>
