@@ -40,7 +40,7 @@ test('acceptance check 9: deleting an application removes it and both of its rou
 
   await expect(page.getByText('Keep every application in one place')).toBeVisible();
   await expect.poll(() => fetchApplications(api)).toEqual([]);
-  expect((await (await api.get('/me/export')).json()).records.interview_rounds).toEqual([]);
+  expect((await (await api.get('/me/export')).json()).records.interviewRounds).toEqual([]);
 });
 
 test('acceptance check 10: a status changed offline persists on the server and on the web', async ({
