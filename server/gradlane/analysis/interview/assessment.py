@@ -27,6 +27,9 @@ MIN_MET_SCORE = 0.5
 MIN_STARTED_SCORE = 0.2
 # Subtracted from the weighted score for each stock phrase or aside, since they dilute the evidence.
 DILUTION_PENALTY = 0.025
+# Counts of evidence grow with length. This favours the answer that gives the same in fewer words.
+CONCRETE_SHARE_WEIGHT = 0.25
+TYPICAL_CONCRETE_SHARE = 0.55
 DILUTING_SIGNALS = (Signal.VAGUENESS, Signal.BUZZWORD, Signal.DIGRESSION)
 
 
@@ -65,6 +68,7 @@ class Assessment:
     @property
     def weighted_score(self) -> float:
         score = sum(criterion.weight * score for criterion, score in self.criterion_scores)
+        score += CONCRETE_SHARE_WEIGHT * (self.answer.concrete_share - TYPICAL_CONCRETE_SHARE)
         return score - DILUTION_PENALTY * sum(map(self.answer.count_signal, DILUTING_SIGNALS))
 
     @property

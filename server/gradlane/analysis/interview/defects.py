@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 
 from gradlane.analysis.interview.content import DefectName, Signal, load_grammar
 from gradlane.analysis.interview.relevance import Relevance
-from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
+from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Span, is_content_word, split_words
 
@@ -22,8 +22,9 @@ MIN_NEW_WORD_SHARE = 0.34
 MAX_BUZZWORD_DENSITY = 0.09
 MIN_LIST_WORD_COUNT = 7
 MAX_LISTED_WORD_SHARE = 0.35
-# Good answers have about one generic word for each concrete one, however long they are.
-MAX_GENERIC_WORDS_PER_DETAIL = 3
+# In a short answer, a few generic words would swing the share.
+MIN_CONCRETE_SHARE = 0.23
+MIN_PADDED_WORD_COUNT = 50
 MAX_FILLER_DENSITY = 0.08
 MAX_DIGRESSION_DENSITY = 0.028
 # An answer with fewer concrete details than this has no particular case in it.
@@ -159,8 +160,10 @@ def _check_vagueness(context: DefectContext) -> Span | None:
     step_count = context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.OWN_ACTION)
     # Each stock phrase has to be outweighed by a detail or a step.
     lacks_substance = context.detail_count + step_count < MIN_DETAIL_COUNT + stock_phrase_count
-    generic_count = sum(is_content_word(word.text) and is_generic_word(word) for word in context.answer.words)
-    is_padded = generic_count + stock_phrase_count > MAX_GENERIC_WORDS_PER_DETAIL * (context.detail_count + 1)
+    is_padded = (
+        len(context.answer.words) >= MIN_PADDED_WORD_COUNT
+        and context.answer.concrete_share < MIN_CONCRETE_SHARE
+    )
     return context.get_first_span(Signal.VAGUENESS, Signal.BUZZWORD) if lacks_substance or is_padded else None
 
 

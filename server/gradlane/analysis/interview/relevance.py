@@ -32,13 +32,15 @@ MIN_CENTRAL_PERSON_COUNT = 3
 CENTRAL_PERSON_FIT = 0.4
 # An answer with less detail than this has no subject to compare. It is vague instead.
 MIN_DETAIL_COUNT = 7
+WEAKNESS_TOPIC_ID = "weakness"
 # Any first-person answer uses the cues of these topics.
-UNIVERSAL_TOPIC_IDS = frozenset({"self_description", "weakness"})
+UNIVERSAL_TOPIC_IDS = frozenset({"self_description", WEAKNESS_TOPIC_ID})
 OTHER_PEOPLE_WORDS = frozenset({"we", "us", "our", "he", "him", "his", "she", "her", "they", "them", "their"})
 # An answer in an unexpected form is off topic below one of these, depending on how unexpected the form is.
 WEAK_FIT = 1.0
 MODERATE_FIT = 2.0
 STORY_OPENING_WORDS = frozenset({"i", "we", "when", "while", "last", "in", "during", "at", "on", "as", "our"})
+MOTIVE_SIGNALS = (Signal.ASPIRATION, Signal.ENTHUSIASM, Signal.SELF_INTEREST)
 MIN_RELEVANT_SCORE = 0.6
 
 
@@ -58,7 +60,8 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     rubric = load_rubrics()[question.type]
     question_words = split_words(question.text)
     topic_ids = find_question_topics(question_words)
-    if rubric.topic and "weakness" not in topic_ids:
+    is_about_weakness = question.type is QuestionType.STRENGTHS and WEAKNESS_TOPIC_ID in topic_ids
+    if rubric.topic and not is_about_weakness:
         topic_ids.insert(0, rubric.topic)
     scores = score_answer_topics(answer.words)
     fit = _calculate_topic_fit(question.type, topic_ids, scores) + _calculate_word_fit(question_words, answer)
@@ -74,7 +77,8 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
 
     people_count = sum(word.text in OTHER_PEOPLE_WORDS for word in answer.words)
     # Topics about people blur into each other, so any story with another person at its centre may fit.
-    if main_topic.needs_people and people_count >= MIN_CENTRAL_PERSON_COUNT:
+    has_central_person = question.type is QuestionType.COMPETENCY and people_count >= MIN_CENTRAL_PERSON_COUNT
+    if main_topic.needs_people and has_central_person:
         fit += CENTRAL_PERSON_FIT
     has_rival = _score_rival(question.type, topic_ids, scores) >= fit + RIVAL_MARGIN
     if has_rival and fit < NEGLIGIBLE_FIT:
@@ -142,9 +146,7 @@ def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: floa
         case QuestionType.SITUATIONAL:
             return not is_plan and (is_pitch or is_story or (is_essay and fit < WEAK_FIT))
         case QuestionType.MOTIVATIONAL:
-            has_motive = _addresses_employer(answer) or count(Signal.ASPIRATION) + count(
-                Signal.ENTHUSIASM
-            ) + count(Signal.SELF_INTEREST)
+            has_motive = _addresses_employer(answer) or any(map(count, MOTIVE_SIGNALS))
             return not has_motive and (is_story or is_plan or is_essay)
         case QuestionType.STRENGTHS:
             is_bare_story = is_story and _opens_with_story(answer)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 
 from gradlane.analysis.interview.content import Signal, load_cues, load_generic_words, load_grammar
 from gradlane.analysis.interview.phrase_tagger import PhraseTagger
@@ -44,6 +44,13 @@ class ParsedAnswer:
 
     def count_signal(self, signal: Signal) -> int:
         return len(self.evidence[signal])
+
+    @cached_property
+    def concrete_share(self) -> float:
+        """The share of the content that is concrete, which unlike a count does not grow with length."""
+        generic_count = sum(is_content_word(word.text) and is_generic_word(word) for word in self.words)
+        detail_count = self.count_signal(Signal.CONCRETE_DETAIL)
+        return detail_count / max(detail_count + generic_count, 1)
 
     def calculate_density(self, signal: Signal) -> float:
         """Return the occurrences of `signal` per word."""

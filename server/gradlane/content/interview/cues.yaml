@@ -59,7 +59,8 @@ opinion: >-
 employer_link: >-
   your, for you, you have, you are, you offer, you run, you own, you still, you let, you support, you work,
   this firm, this company, this department, this trust, this role, this scheme, this team, this school,
-  this job, the bank, the firm, here
+  this job, the bank, the firm, here, you build, you make, you test, you train, you give, you send,
+  you specialise, you focus, you invest, you put, you take, you do
 research: >-
   open day, open evening, insight day, insight evening, insight week, careers fair, spring week,
   vacation scheme, i visited, i spoke to, i spoke with, i met, i attended, i read, told me, annual report,
@@ -72,7 +73,7 @@ enthusiasm: >-
 aspiration: >-
   i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, my goal, i want,
   i hope, appeals to me, appeal to me, work towards, i learn best, suits me, what i want, i would learn,
-  i would love
+  i would love, where i would, i care more, i care most
 illustration: >-
   for example, for instance, such as, e g, say, imagine, suppose, in my, on my, on our, when i, like a,
   in practice
@@ -96,7 +97,9 @@ vagueness: >-
   changing everything, many opportunities, many challenges, good things, always been, always wanted,
   have always, i always try, in general, somehow, whatever, appropriate, some issues, sorted it, sorted them,
   sort something, sets me apart, throughout my life, learn and grow, good communicator, good communication,
-  learned a lot, learnt a lot, a few things, rewarding, no two days, amazing, fantastic, got used to, try to
+  learned a lot, learnt a lot, a few things, rewarding, no two days, amazing, fantastic, got used to, try to,
+  extremely important, highest standards, very seriously, think carefully, at the heart of, than ever,
+  well placed, real value, whatever steps, number of, in the circumstances
 buzzword: >-
   leverage, leveraged, leverages, leveraging, synergy, synergies, synergise, synergistic, stakeholder,
   stakeholders, cross functional, results driven, results oriented, data driven, detail oriented,
@@ -139,7 +142,8 @@ digression: >-
   if you remember, so yeah, but yeah, but yes, my cousin, my mum, my uncle, my housemate, my flatmate,
   my sister, to be honest, as well, actually, i suppose, i think it was, or something, another thing,
   is not there, funnily enough, long story, what was the question, which reminds me, another story,
-  originally, and there was
+  originally, and there was, or possibly, or perhaps, i can not recall, i am trying to think, apparently,
+  that is funny, or somewhere, was called, as it happens, incidentally
 filler: you know, i mean, sort of, kind of, basically, i guess, yeah, like, literally
 refusal: >-
   do not know, no idea, not sure, can not think, can not really think, no clue, do not have any,

@@ -47,11 +47,11 @@ rules:
       bad day, track of time, spare time, free time, outside work, hobbies, for development, development area,
       put off, to do list, you find easy, you find difficult, you find hard, you find hardest, rely on you,
       you find most, comes naturally, naturally, frustrates you, annoys you, happiest, at your best,
-      best work, work best, learn best, stand out, sets you apart, how do you respond to
-     
+      best work, work best, learn best, stand out, sets you apart, how do you respond to,
       you satisfaction, mean to you, how do you feel, how do you cope, handle stress, handle pressure,
-      how do you stay, keep yourself, how do you react, proud of about, come to you, your habits, like to improve,
-      good job, do you usually, you tend to, working style, leadership style, out of bed, kind of person, manage your time
+      how do you stay, keep yourself, how do you react, proud of about, come to you, your habits,
+      like to improve, good job, do you usually, you tend to, working style, leadership style, out of bed,
+      kind of person, manage your time
     openings: are you
   - type: competency
     phrases: >-
@@ -72,7 +72,8 @@ rules:
       name a company, a company you, recent deal, recent development, which recent, net zero, chief executive,
       ceo, been following, the nhs, businesses, employers, regulation, hybrid working, cost of living, ai,
       artificial intelligence, social media, the future of, profession, firms, retailers, should a business,
-      affect, affecting, affected, changing
+      affect, affecting, affected, changing, like us, mean for, what challenges, struggling
+    openings: should the, should we, should a
 
 # "Tell me about a project you led" asks for an experience: one of these openings, then "you" and a past tense.
 experience_openings: >-

@@ -6,7 +6,7 @@
 competency:
   label: Your experience
   opening: "This happened when [where you were and what your role was]."
-  rating_thresholds: [0.26, 0.48, 0.8]
+  rating_thresholds: [0.26, 0.48, 0.82]
   min_topic_fit: 0.5
   safe_topic_fit: 1.5
   outline: >-
@@ -57,9 +57,9 @@ competency:
 motivational:
   label: Motivation
   opening: "What draws me to this work is [the part of it that interests you most]."
-  rating_thresholds: [0.25, 0.58, 0.8]
-  min_topic_fit: 0.7
-  safe_topic_fit: 1.5
+  rating_thresholds: [0.18, 0.52, 0.82]
+  min_topic_fit: 0.5
+  safe_topic_fit: 1.2
   topic: motivation
   outline: >-
     My interest began when I [an experience of your own], and what I enjoyed most was [the part that drew you
@@ -107,7 +107,7 @@ motivational:
 strengths:
   label: Strengths
   opening: "For me, it is [your honest answer, in a few words]."
-  rating_thresholds: [0.11, 0.5, 0.78]
+  rating_thresholds: [0.08, 0.48, 0.8]
   min_topic_fit: 0.35
   safe_topic_fit: 1.0
   topic: self_description
@@ -149,7 +149,7 @@ strengths:
 situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
-  rating_thresholds: [0.14, 0.52, 0.8]
+  rating_thresholds: [0.12, 0.54, 0.76]
   min_topic_fit: 0
   safe_topic_fit: 0.7
   outline: >-
@@ -199,7 +199,7 @@ situational:
 commercial_awareness:
   label: Commercial awareness
   opening: "I would pick [one named company, event or trend]."
-  rating_thresholds: [0.12, 0.45, 0.8]
+  rating_thresholds: [0.12, 0.46, 0.76]
   min_topic_fit: 0.7
   safe_topic_fit: 1.5
   topic: business
@@ -244,7 +244,7 @@ commercial_awareness:
 technical:
   label: Role knowledge
   opening: "In short, [the answer in one plain sentence]."
-  rating_thresholds: [0.17, 0.45, 0.68]
+  rating_thresholds: [0.1, 0.38, 0.72]
   min_topic_fit: 0
   safe_topic_fit: 1.0
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.

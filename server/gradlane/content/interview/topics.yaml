@@ -6,8 +6,10 @@ integrity:
   triggers: >-
     integrity, ethical, ethic, unethical, right thing, what was right, what is right, dishonest, honest,
     honesty, moral, principles, confidential, in confidence, speak up, stand up, raise a concern,
-    challenge someone, challenge behaviour, break a rule, bend the rules, rules, gift, expenses, unfair,
-    unfairly, sensitive, discretion, your values, cut corners, inappropriate
+    challenge someone, challenge behaviour, break a rule, bend the rules, gift, expenses, unfair, unfairly,
+    sensitive, discretion, your values, cut corners, inappropriate, impartial, discreet, whistleblow,
+    under pressure to, tempted, stand by, stood by, uphold, against your, accountable for,
+    follow the rules, breaking the rules
   cues: >-
     honest, honesty, dishonest, unfair, unfairly, refuse, decline, rule, false, falsify, lie, lied, cheat,
     plagiarism, plagiarise, steal, stolen, theft, truth, admit, own up, uncomfortable, not comfortable,
@@ -29,12 +31,14 @@ conflict:
     difficult colleague, someone difficult, difficult conversation, find difficult, difficult team member,
     difficult to work with, hard to work with, tension, tense, confrontation, clash, get on with, get along,
     fall out, eye to eye, take the credit, difference of opinion, mediate, different opinion,
-    awkward conversation, tough conversation, difficult personality
+    awkward conversation, tough conversation, difficult personality, enforce, confront, challenging colleague,
+    challenging person, difficult relationship, opposed, did not agree, not like, personality clash, defuse, angry person,
+    de escalate, calm someone
   cues: >-
     disagree, disagreement, argue, argument, conflict, tension, tense, clash, compromise, privately,
     in private, upset, angry, annoy, frustrate, calm, rude, shout, fall out, row, mediate, separately,
     common ground, accuse, blame, refuse, insist, defensive, awkward, resent, interrupt, take aside,
-    one to one, point of view, both sides, each side, heated, stubborn, dominate, dismissive, snap,
+    one to one, point of view, both sides, each side, heated, scream, yell, furious, stubborn, dominate, dismissive, snap,
     not speaking, stopped speaking, clear the air, confront, fight, squared up, his side, her side,
     their side, talk over, ignore, lazy, friction, at odds, deadlock, not contributing, missing meetings,
     not turning up, took credit, paired with, undid, object, criticise
@@ -44,7 +48,9 @@ conflict:
 customers:
   label: Customer focus
   needs_people: true
-  triggers: customer, client, complaint, service, member of the public, guest, service user
+  triggers: >-
+    customer, client, complaint, service, member of the public, guest, service user, unhappy,
+    dissatisfied, rude, the public
   cues: >-
     customer, client, guest, complain, complaint, refund, replacement, patient, resident, passenger, caller,
     tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, sold, voucher,
@@ -70,7 +76,8 @@ mistakes:
   triggers: >-
     mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong,
     something wrong, went badly, regret, let someone down, let down, mess up, miss a target, miss a deadline,
-    were wrong, fell short, not succeed, unsuccessful, not achieve
+    were wrong, fell short, not succeed, unsuccessful, not achieve, apologise, own up, take the blame,
+    go badly, disappointed yourself, not proud, misjudge, slip up
   cues: >-
     mistake, error, wrong, fail, failure, forget, forgotten, miss, my fault, apologise, apology, admit,
     own up, accidentally, by accident, overlook, should have, assume, reject, resit, underestimate,
@@ -84,7 +91,8 @@ leadership:
   needs_people: true
   triggers: >-
     lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team,
-    manage people, manage others, underperform, supervise
+    manage people, manage others, underperform, supervise, take the lead, led others, others through,
+    responsible for others, role model, set an example
   cues: >-
     lead a, lead the, lead our, lead my, was leading, i lead, leader, leadership, captain, president, chair,
     delegate, assign, allocate, split the, divide, motivate, encourage, morale, rota, supervise, in charge,
@@ -99,7 +107,8 @@ influence:
   triggers: >-
     persuade, convince, influence, negotiate, negotiation, change their mind, change someones mind, win over,
     win support, buy in, sell, pitch, say no, push back, no for an answer, bring round, make a case,
-    make the case, sceptical, talk someone
+    make the case, sceptical, talk someone, consensus, get agreement, gain agreement, get someone to,
+    get others to, get people to, on board, won someone, advocate for an
   cues: >-
     persuade, convince, agree, negotiate, propose, proposal, pitch, sceptical, reluctant, not keen, objection,
     refuse, turn down, turned me down, trial, pilot, discount, compromise, approve, in return, resist,
@@ -115,7 +124,8 @@ communication:
   triggers: >-
     explain, communicate, communication, presentation, present, audience, bad news, difficult news,
     difficult message, misunderstanding, non expert, non specialist, non technical, public speaking,
-    speak in front, plain words, listen, speech, get across
+    speak in front, plain words, listen, speech, get across, simple terms, complex idea,
+    complex information, technical concept, written, jargon
   cues: >-
     explain, explanation, presentation, presented, audience, slide, jargon, plain, simplify, analogy, diagram,
     drew, understand, rehearse, confuse, translate, leaflet, had to tell, break the news, the news, a talk,
@@ -131,7 +141,8 @@ support:
     distress, upset, vulnerable, compassion, empathy, kindness, support, help someone, encourage someone,
     help a, help another, care for, mentor, coach, teach someone, teach a, train someone, train somebody,
     trust, rapport, relationship, included, inclusion, inclusive, diversity, diverse, background, culture,
-    different from you, struggling, bully, withdrawn, advocate, dignity, relative
+    different from you, struggling, bully, withdrawn, advocate, dignity, relative, empathise, comfort someone,
+    reassure, looked after, welcome, new starter, someone in need, develop someone, develop others
   cues: >-
     listen, sat with, sat down, sit with, cry, tears, upset, worry, scare, frighten, anxious, nervous,
     reassure, comfort, trust, helped her, helped him, helped them, help her, help him, support, confidence,
@@ -146,7 +157,8 @@ teamwork:
   needs_people: true
   triggers: >-
     team, teamwork, teammate, collaborate, collaboration, group, with others, other people,
-    other professionals, together, colleague, their share, their weight
+    other professionals, together, colleague, their share, their weight, cooperate, team player, partnership,
+    alongside
   cues: >-
     team, teammate, group, together, colleague, each other, partner, committee, crew, of us, we agree,
     we split, we divide, we meet, we work, we decide, the others, coursemate, classmate
@@ -158,7 +170,8 @@ planning:
   triggers: >-
     deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
     several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
-    limited resources, few resources, schedule, on time, timescale, short of time, lot on
+    limited resources, few resources, schedule, on time, timescale, short of time, lot on, multitask,
+    against the clock, limited time, under time, coordinate, many things, several projects, several things
   cues: >-
     deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
     in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight,
@@ -171,7 +184,8 @@ planning:
 detail:
   label: Attention to detail
   triggers: >-
-    detail, accuracy, accurate, spot, error, thorough, quality, notice, safety, hazard, high standards
+    detail, accuracy, accurate, spot, error, thorough, quality, notice, safety, hazard, high standards,
+    careful, precise, overlooked, meticulous, proofread
   cues: >-
     check, double check, notice, spot, error, mistake, mismatch, not match, proofread, discrepancy, reconcile,
     duplicate, checklist, verify, typo, accurate, hazard, inspect, line by line, cross check, incorrect,
@@ -184,7 +198,7 @@ improvement:
   label: Improving things
   triggers: >-
     improve, improvement, efficient, efficiency, inefficiency, process, automate, streamline, waste, quicker,
-    better way
+    better way, optimise, save time, saved money, simplify a process, made something better
   cues: >-
     process, system, automate, quicker, quickly, faster, slow, manual, by hand, template, save, waste, reduce,
     script, checklist, queue, improve, efficient, easier, instead of, macro, reorganise, redesign, bottleneck,
@@ -207,7 +221,8 @@ learning:
   label: Learning
   triggers: >-
     learn something, learn a, learn quickly, to learn, taught yourself, teach yourself, new skill, pick up,
-    up to speed, new technology, ask for help, get to grips
+    up to speed, new technology, ask for help, get to grips, unfamiliar subject, new subject, new tool,
+    new system, self taught
   cues: >-
     tutorial, course, practise, video, documentation, shadow, taught myself, teach myself, never used,
     never done, beginner, revise, flashcard, to learn, from scratch, stuck, textbook, manual, no experience,
@@ -219,7 +234,8 @@ learning:
 creativity:
   label: Creativity
   triggers: >-
-    creative, creativity, idea, innovative, innovation, original, outside the box, new approach, new way
+    creative, creativity, idea, innovative, innovation, original, outside the box, new approach, new way,
+    imaginative, inventive, novel, think differently
   cues: >-
     idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into,
     came up with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
@@ -280,7 +296,8 @@ motivation:
     apply, career, want to, would like, hope to, appeal, attract, interest, admire, impress, your, scheme,
     programme, rotation, graduate, trainee, qualify, qualification, chartership, reputation, open day,
     careers fair, passion, motivate, salary, profession, enjoy, love, i want, suit, inspire, rewarding,
-    fascinate, secondment, right for me
+    fascinate, secondment, right for me, i care, i found i, i realised i, i would learn, learn from,
+    matters to me, drew me, sparked, hooked, convinced me, decided
   hints: >-
     training, join, firm, company, role, job, opportunity, values, culture, contribute, chose, pay, like,
     learn, work, you, why, degree, help, always
