@@ -7,13 +7,14 @@ from uuid import UUID, uuid5
 
 from gradlane.analysis.adverts.dates import UK_TIME_ZONE
 from gradlane.analysis.adverts.posting import Posting
+from gradlane.analysis.adverts.requirements import find_required_skills
 from gradlane.analysis.adverts.seniority import estimate_seniority
 from gradlane.analysis.adverts.sponsorship import find_sponsorship_statement
 from gradlane.analysis.matching.company_names import normalize_company_name
 from gradlane.analysis.matching.match_criteria import list_skill_ids
 from gradlane.analysis.matching.role_resolver import resolve_role
 from gradlane.analysis.matching.search_terms import build_search_vector, list_title_terms, split_search_words
-from gradlane.analysis.matching.skills import add_implied_skills, find_skills
+from gradlane.analysis.matching.skills import add_implied_skills
 
 ROLE_ID_NAMESPACE = UUID("6f1d3c0e-52b7-4a8e-9c41-7d2a90b5e318")
 
@@ -39,7 +40,7 @@ def derive_role_id(posting: Posting) -> UUID:
 def build_role_rows(role_id: UUID, posting: Posting) -> RoleRows:
     role_profile = resolve_role(posting.title)
     company_key = normalize_company_name(posting.company)
-    skills = find_skills(f"{posting.title}\n{posting.description}")
+    skills = find_required_skills(posting.title, posting.description)
     statement = find_sponsorship_statement(f"{posting.description}\n\n{posting.title}")
     posted_at = posting.posted_at.astimezone(UK_TIME_ZONE).date() if posting.posted_at else None
     role_values: dict[str, object] = {

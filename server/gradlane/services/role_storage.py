@@ -91,6 +91,10 @@ def remove_listings(source: str, role_ids: Collection[UUID]) -> int:
     db.session.execute(
         delete(RoleListing).where(RoleListing.source == source, RoleListing.role_id == match_any_id(role_ids))
     )
+    # The stored advert may be this feed's, so the feeds that remain write theirs at their next import.
+    db.session.execute(
+        update(RoleListing).where(RoleListing.role_id == match_any_id(role_ids)).values(content_hash="")
+    )
     withdrawal = (
         update(Role)
         .where(Role.id == match_any_id(role_ids), ~exists().where(RoleListing.role_id == Role.id))

@@ -8,6 +8,7 @@ from gradlane.analysis.adverts.dates import parse_advert_date
 from gradlane.analysis.adverts.location import is_in_uk
 from gradlane.analysis.adverts.plain_text import convert_to_plain_text
 from gradlane.analysis.adverts.posting import parse_posting
+from gradlane.analysis.adverts.requirements import find_required_skills
 from gradlane.analysis.adverts.salary import parse_salary
 from gradlane.analysis.adverts.seniority import Seniority, estimate_seniority
 from tests.roles.factories import build_raw_posting
@@ -138,6 +139,12 @@ def test_seniority_comes_from_title_and_required_years(title, description, expec
 def test_posting_without_web_link_is_rejected(url):
     with pytest.raises(ValueError, match="not an http"):
         parse_posting(build_raw_posting(url=url))
+
+
+def test_benefits_are_not_required_skills():
+    description = "What we offer\n• Mentoring\n• Python training\n\nAbout you\n• SQL"
+
+    assert find_required_skills("Trainee", description) == ["SQL"]
 
 
 def test_company_link_that_is_not_http_is_dropped():

@@ -115,6 +115,17 @@ def test_role_stays_while_another_feed_lists_it(client):
     assert len(list_matches(client)) == 1
 
 
+def test_remaining_feed_restores_its_own_link(client):
+    first_feed = Feed([build_raw_posting(url="https://example.com/first")])
+    import_feed("first", first_feed)
+    import_feed("second", Feed([build_raw_posting(url="https://example.com/second")]))
+    import_feed("second", Feed())
+
+    import_feed("first", first_feed)
+
+    assert list_match_values(client, "url") == ["https://example.com/first"]
+
+
 def test_incomplete_feed_withdraws_nothing(client):
     import_feed("feed", Feed([build_raw_posting(title="Nurse")]))
 

@@ -11,7 +11,7 @@ const CLOSING_SOON_DAY_COUNT = 7;
 
 const SHORTFALL_LABELS: Record<Schemas['SalaryShortfall'], string> = {
   below_new_entrant_minimum: 'Pay under visa minimum',
-  below_general_minimum: 'New entrant pay only',
+  below_general_minimum: 'Pay under standard visa rate',
 };
 
 export type RoleNotice = { label: string; tone: Tone };

@@ -10,6 +10,10 @@ LINE_TAGS = ("div", "li", "tr", "dt", "dd")
 INVISIBLE_TAGS = ("script", "style", "template", "head", "iframe", "svg")
 OTHER_TAGS = ("a", "b", "i", "u", "em", "strong", "span", "font", "img", "br", "hr", "html", "body")
 
+BULLET_CHARACTERS = "•·*-– "
+# "Is visa sponsorship available for this role?" is about as long as labels get.
+MAX_LABEL_WORD_COUNT = 8
+
 TAG_NAME = "|".join(PARAGRAPH_TAGS + LINE_TAGS + INVISIBLE_TAGS + OTHER_TAGS)
 # Only known tags mark text as HTML, so that plain text keeps "List<String>" and "<jobs@example.com>".
 HTML_TAG = re.compile(rf"</?(?:{TAG_NAME})(?:\s[^<>]*)?/?>", re.IGNORECASE)
@@ -36,6 +40,11 @@ def convert_to_plain_text(markup: str) -> str:
 
 def convert_to_single_line(markup: str) -> str:
     return " ".join(convert_to_plain_text(markup).split())
+
+
+def is_label(text: str) -> bool:
+    """Tell a heading or a field name from a sentence."""
+    return len(text.split()) <= MAX_LABEL_WORD_COUNT and not text.endswith((".", "!"))
 
 
 def render_html(markup: str) -> str:

@@ -11,16 +11,14 @@ from dataclasses import dataclass
 from enum import StrEnum
 from itertools import pairwise
 
+from gradlane.analysis.adverts.plain_text import BULLET_CHARACTERS, MAX_LABEL_WORD_COUNT, is_label
 from gradlane.analysis.adverts.sponsorship_patterns import load_patterns
 
 # Longer runs without punctuation are truncated around the topic, to bound the quote and matching time.
 MAX_SENTENCE_LENGTH = 400
-# A label such as "Visa sponsorship available" may have its value on the next line.
-MAX_LABEL_WORD_COUNT = 8
 
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!U\.K\.)\s+")
 WRAPPED_LINE_BREAK = re.compile(r"(?<=[\w,])\n(?=[a-z])")
-BULLET_CHARACTERS = "•·*-– "
 CONTRACTIONS = {
     "can't": "can not",
     "cannot": "can not",
@@ -56,7 +54,9 @@ def iterate_statements(description: str) -> Iterator[SponsorshipStatement]:
     if not may_mention_topic(description):
         return
     for sentence, next_sentence in pairwise([*split_sentences(description), ""]):
-        if not may_mention_topic(sentence) or not is_about_candidate_visa(text := normalize_sentence(sentence)):
+        if not may_mention_topic(sentence) or not is_about_candidate_visa(
+            text := normalize_sentence(sentence)
+        ):
             continue
         if stance := classify_reply(text, normalize_sentence(next_sentence)):
             yield SponsorshipStatement(stance, f"{sentence} {next_sentence}")
@@ -79,10 +79,6 @@ def split_sentences(description: str) -> Iterator[str]:
         elif heading and len(text.split()) <= MAX_LABEL_WORD_COUNT:
             text = f"{heading.rstrip(':')}: {text}"
         yield from map(truncate_sentence, SENTENCE_BOUNDARY.split(text))
-
-
-def is_label(text: str) -> bool:
-    return len(text.split()) <= MAX_LABEL_WORD_COUNT and not text.endswith((".", "!"))
 
 
 def truncate_sentence(sentence: str) -> str:
@@ -131,12 +127,15 @@ def classify_sentence(text: str) -> SponsorshipStance | None:
         return None
     if patterns.refusal.search(text):
         return SponsorshipStance.REFUSED
+    is_reassurance = bool(patterns.reassurance.search(text))
     text = " ".join(patterns.harmless_negation.sub(" ", text).split())
     if has_refusing_clause(text):
         return SponsorshipStance.REFUSED
-    if patterns.negation.search(text) or patterns.non_committal.search(text):
+    if any(
+        pattern.search(text) for pattern in (patterns.negation, patterns.uncertainty, patterns.limitation)
+    ):
         return None
-    return SponsorshipStance.OFFERED if patterns.offer.search(text) else None
+    return SponsorshipStance.OFFERED if is_reassurance or patterns.offer.search(text) else None
 
 
 def has_refusing_clause(text: str) -> bool:
@@ -145,7 +144,7 @@ def has_refusing_clause(text: str) -> bool:
     is_topic_raised = False
     for clause in patterns.clause_boundary.split(text):
         is_topic_raised = is_topic_raised or bool(patterns.topic.search(clause))
-        is_denial = patterns.negation.search(clause) and not patterns.non_committal.search(clause)
+        is_denial = patterns.negation.search(clause) and not patterns.uncertainty.search(clause)
         if is_denial and (is_topic_raised or patterns.back_reference.search(clause)):
             return True
     return False

@@ -29,9 +29,11 @@ class SponsorshipPatterns:
     negation: re.Pattern[str]
     harmless_negation: re.Pattern[str]
     back_reference: re.Pattern[str]
-    non_committal: re.Pattern[str]
+    uncertainty: re.Pattern[str]
+    limitation: re.Pattern[str]
     refusal: re.Pattern[str]
     offer: re.Pattern[str]
+    reassurance: re.Pattern[str]
     role_exception: re.Pattern[str]
     negative_reply: re.Pattern[str]
     positive_reply: re.Pattern[str]
@@ -45,7 +47,7 @@ def load_patterns() -> SponsorshipPatterns:
         **{
             name: re.compile(expand_phrases(phrases, content.terms))
             for name, phrases in content.patterns.items()
-        }
+        },
     )
 
 

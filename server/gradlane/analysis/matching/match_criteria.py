@@ -23,7 +23,7 @@ SKILL_POINTS = 40
 # Before a CV, the target role's usual skills stand in. They count for less because they are unproven.
 ASSUMED_SKILL_POINTS = 25
 # A role in the target's sector, such as data engineer for a data analyst.
-RELATED_TITLE_FIT = 0.4
+RELATED_TITLE_FIT = 0.5
 # Coverage counts one extra skill held to this degree (times title fit), so 1 of 1 scores below 6 of 6.
 SKILL_PRIOR = 0.5
 

@@ -36,7 +36,9 @@ def iterate_objects(value: JsonValue) -> Iterator[JsonObject]:
 
 
 def is_job_posting(item: JsonObject) -> bool:
-    return any(get_text(type_name).lower().endswith("jobposting") for type_name in get_list(item.get("@type")))
+    return any(
+        get_text(type_name).lower().endswith("jobposting") for type_name in get_list(item.get("@type"))
+    )
 
 
 def resolve_references(posting: JsonObject, objects_by_id: dict[str, JsonObject]) -> JsonObject:

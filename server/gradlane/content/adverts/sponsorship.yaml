@@ -7,7 +7,7 @@ topic_substrings: [sponsor, visa, permit, skilled worker, tier, cos, immigration
 
 terms:
   visa:
-    - (?<!to )(?<!with )(?<!at )visa(?! (cards?|debit|credit|and mastercard))
+    - (?<!to )(?<!with )(?<!at )visa(?! (cards?|debit|credit|network|payments?|inc|europe|and mastercard))
     - visa(?= (sponsor|support|application|costs|fees|process))
     - visas|work(ing)? permits?|skilled worker|tier (2|two)|cos
   sponsorship:
@@ -37,7 +37,7 @@ terms:
   provide:
     - (offer|support|consider|cover|fund|assist|grant|assign|obtain|extend)(s|ed|ing)?
     - (provid|arrang|issu|handl|includ|facilitat|organis|secur|accommodat)(e|es|ed|ing)
-    - pay|pays|paid|give|gives|given|takes? care of|sort(ed)?|apply for|take (on|over)|transfer
+    - pay|pays|paid|give|gives|given|takes? care of|sort(ed)?|apply for|take (on|over)|transfer|(move|switch) you
     - help(s|ing)? (with|you|<candidate>)
   employer:
     - we
@@ -91,7 +91,7 @@ patterns:
     - (responsible for|duties|responsibilities|the role involves)(?!.*\bown\b)
     - (advis|help|support|guid|assist)\w* (\w+ ){0,2}(clients|customers|employers|businesses|companies) ... <topic_word>
     - <topic_word> ... (to|for) (our )?(clients|customers|employers|businesses|companies)
-    - <topic_word> (advice|queries|enquiries|compliance|law|casework|records|team|officer|checks?)
+    - <topic_word> (advice|rules|queries|enquiries|compliance|law|casework|records|team|officer|checks?)
 
   clause_boundary:
     - '[,;()]| [-–—] '
@@ -108,7 +108,7 @@ patterns:
     - (below|under|beneath|short of|less than) (the |a )?([\w'-]+ ){0,4}(threshold|minimum|going rate|salary|level)
     - too (low|short|small|junior|costly|expensive)|beyond (our|us|the)
     - outside (of )?(our|the) (?!uk|united)
-    - unfortunately|regrettably|sadly|regret|sorry|afraid|wish we|if only|except|apart from|other than|rather than
+    - unfortunately|regrettably|sadly|regret|sorry|afraid|wish we|if only|except|exempt|(an|the) exception|apart from|other than|rather than
     - '[❌✗✘]'
 
   # Negations that do not deny sponsorship. They are removed before the sentence is classified.
@@ -116,9 +116,10 @@ patterns:
     - (is |are |will )?(no|not an?|not be an?|never an?) <obstacle>
     - (do not|no) (need to |have to )?(worry|panic|be put off|hesitate|let (that|this|it) (stop you|put you off))
     - (at no|without( any)?|with no|no) (extra |additional )?(cost|charge|fees?|clawback)( to you)?
+    - no (cap|limit|quota|restrictions?)
     - not only|not just|no matter|whether or not|with or without|(but )?not limited to
     - no (\w+ )?experience( is)?( (needed|required|necessary))?
-    - (will|does|do|would|should) not (affect|count against|disadvantage|stop|prevent|exclude|hold (you )?back|rule (you )?out|discriminate|pay (a penny|anything))
+    - (will|does|do|would|should) not (affect|count against|disadvantage|stop|prevent|exclude|hold (you )?back|rule (you )?out|discriminate|pay (a penny|anything|any|the|for))
     - (never|not) (be )?(turn(ed)? (\w+ )?(down|away)|reject(ed)?|ruled? out|disadvantaged|excluded)
     - (no need|not need|not have to|not necessary|not required to) ((?!sponsor)\w+ ){0,5}(<right_to_work>|visa(?! sponsor)|work permit|citizen|national|british)
     - (if|where|who|that) (\w+ ){0,2}(do|does|are|is) not (yet |already |currently )?(have|hold|possess|an? (uk|british)|eligible to work)
@@ -132,12 +133,24 @@ patterns:
     - (not|unable)( to| be)? (apply|considered|consider|accept|progress|proceed|shortlist|help|available|possible|offered)
     - ^\W*(not|unable)
 
-  non_committal:
+  # Neither an offer nor, when negated, a refusal.
+  uncertainty:
     - guarantee[ds]?(?! n?or)
     - (tell us|let us know|state|indicate|confirm|declare|specify|asks?|asked) ... (if|whether)
     - (may|might) or may not
     - not (all|every)
-    - previously|used to|in the past
+
+  # Sponsorship for other people or at another time, which is no offer.
+  limitation:
+    - previously|used to|in the past|until (recently|last|20\d\d)|formerly|last year
+    - (hope|hoping|plan|planning|aim|intend|working|would (love|like)) to|in (the )?future|one day|if we could
+    - rarely|seldom|hardly|(have|has) yet to
+    - only|solely|exclusively
+    - (some|certain|selected|many|most|several|a few) (of our )?(\w+ )?(<role>|teams|offices)
+    - <topic_word>.*(but|though|however|whereas|yet) ... <this_role>
+    - (although|while|whilst|though|despite) ... <topic_word>
+    - (normally|usually|ordinarily|typically)
+    - other (employers|companies|firms|teams|offices|<role>)|elsewhere
 
   # A refusal in any context, even beside a duty or a harmless negation.
   refusal:
@@ -154,6 +167,8 @@ patterns:
     - (?<!not )(only|solely|exclusively) ... sponsor\w* ... <experienced>
     - sponsor\w* ... (only|solely|exclusively|reserved|limited|restricted) ... <experienced>
     - sponsor\w* ... <experienced> (\w+ ){0,3}only
+    - sponsorship (is|will be) (\w+ )?(restricted|reserved|confined) (to|for)(?! <this_role>)
+    - sponsor\w* ... (in|for) our (\w+ ){1,3}only
     - <need> ... <topic_word> ... (look elsewhere|refrain)
     - refrain ... <topic_word>
     - (non-|un)sponsor\w*
@@ -168,7 +183,7 @@ patterns:
     - (<sponsorship>|<visa>) ... (available|offered|provided|on offer|included|arranged|supported|covered|sponsored|paid|reimbursed|funded|on us|taken care of)
     - <sponsorship> ... (possible|considered|given|granted|issued|assigned|an option|on the table|part of|comes with|comes as|guaranteed|obtained|discussed|yours)
     - (<sponsorship>|sponsors?)( \w+)?\W+(yes|true|[✓✔✅])
-    - (be|are|is|get|fully) sponsored
+    - (be|are|is|get|fully|is a) sponsored
     - (eligible|qualif(y|ies)|suitable|considered|approved|open) (for|to) ... <sponsorship>
     - <this_role> ... (eligible|qualif(y|ies)) ... <visa>
     - (meets?|satisf(y|ies)) ... (requirements?|criteria|threshold) ... <sponsorship>
@@ -182,12 +197,21 @@ patterns:
     - with sponsorship (for|if|where|when)
     - ^(full |uk )*(<visa> )+<sponsorship>( (and|&|for|where|if) [\w ]+)?\.?$
     - (will|would|can) (receive|get|benefit from) ... <sponsorship>
-    - <visa> ... we <willing> sponsor
+    - <topic_word> ... we (are )?<willing> (sponsor|<provide>)
+    - (be|are|is) (offered|given|provided|issued|granted|supported) ... (<sponsorship>|<visa>)
+    - <visa> ... (obtained|secured|sorted) for you
+    - we have (\w+ ){0,2}(certificates? of sponsorship|cos)
+
+  # An offer made of a harmless negation, so it is looked for before those are removed.
+  reassurance:
+    - sponsorship ... (no|not (be )?an?) <obstacle>
 
   role_exception:
     - ^((however|unfortunately|sadly|but),? )?<this_role> ... (not (eligible|qualify|one of|included|covered|meet)|ineligible|excluded|an exception)
     - ^((however|unfortunately|sadly|but),? )?(we )?(can not|are unable to|are not able to|do not) (do so|offer (it|this|that|one)|extend (it|this|that))
     - ^((however|unfortunately|sadly|but|just),? )?((it|this|that) (is|does) )?not (\w+ )?(for|to|on) <this_role>
+    - ^(however|unfortunately|sadly|but|just) ... not ... (graduates?|trainees?|interns?|<this_role>)
+    - ^(graduate|entry.level|junior|trainee) <role> ... (not (eligible|qualify|included|covered)|ineligible|excluded)
     - ^(that|this|it) (has (now )?(ended|stopped|changed)|is no longer)|^we no longer do
 
   negative_reply:

@@ -1,0 +1,12 @@
+# Lower-case phrases that mark a heading as the start of a list of benefits.
+- benefits
+- perks
+- we offer
+- we can offer
+- our offer
+- in return
+- in it for you
+- you'll get
+- you will get
+- what you get
+- why join
