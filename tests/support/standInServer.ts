@@ -5,10 +5,12 @@ import type { Schemas } from '@/api/types';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-type JsonBody<Response> = Response extends { content: { 'application/json': infer Body } } ? Body : undefined;
+type ResponseBody<Response> = Response extends { content: infer Content }
+  ? Content[keyof Content]
+  : undefined;
 
 type SuccessBody<Operation> = Operation extends { responses: infer Responses }
-  ? JsonBody<Responses[keyof Responses & (200 | 201 | 204)]>
+  ? ResponseBody<Responses[keyof Responses & (200 | 201 | 204)]>
   : never;
 
 export type RecordedRequest = {
