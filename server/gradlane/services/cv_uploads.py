@@ -1,5 +1,6 @@
 """Turns an uploaded file into a stored scan, or into an error that names the cause."""
 
+from concurrent.futures import Future
 from dataclasses import asdict
 from pathlib import PureWindowsPath
 from uuid import UUID
@@ -17,7 +18,6 @@ from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
 from gradlane.models import CvDocument, CvScan, Fix, User
 from gradlane.models.base import JsonObject
-from gradlane.models.cv import JsonObject
 from gradlane.models.plans import TaskKind
 from gradlane.models.usage import UsageCounter
 from gradlane.services.activity import record_activity
@@ -88,7 +88,10 @@ def create_scan(
 
     def scan_upload() -> CvScan:
         target_role = user.profile.target_role if user.profile else DEFAULT_TARGET_ROLE
-        analysis = analyze_upload(content, target_role, job_description)
+        future = get_dependencies().cv_pool.submit_task(analyze_cv, content, target_role, job_description)
+        # Loaded while the worker reads the file.
+        previous_scan = find_latest_scan(user)
+        analysis = wait_for_analysis(future)
         document = CvDocument(
             user_id=user.id,
             file_name=clean_file_name(file.filename),
@@ -98,7 +101,7 @@ def create_scan(
             text=analysis.cv.text,
         )
         scan = build_scan(document, analysis, target_role)
-        compare_scans(scan, find_latest_scan(user))
+        compare_scans(scan, previous_scan)
         set_profile_skills(user, scan.skills)
         record_activity(user, TaskKind.CV_UPLOAD)
         return scan
@@ -106,9 +109,9 @@ def create_scan(
     return create_counted_record(user, UsageCounter.CV_SCANS, CvScan, idempotency_key, scan_upload)
 
 
-def analyze_upload(content: bytes, target_role: str, job_description: str | None) -> CvAnalysis:
+def wait_for_analysis(future: Future[CvAnalysis]) -> CvAnalysis:
     try:
-        return get_dependencies().cv_pool.run_task(analyze_cv, content, target_role, job_description)
+        return get_dependencies().cv_pool.wait_for_result(future)
     except CvReadError as error:
         raise ApiError(*READ_ERRORS[error.failure]) from error
     except PoolBusyError as error:

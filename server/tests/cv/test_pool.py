@@ -31,12 +31,17 @@ def pool():
 
 @pytest.mark.parametrize(("function", "argument"), FAULTS)
 def test_worker_fault_fails_only_its_own_task(pool, function, argument):
-    with ThreadPoolExecutor() as executor:
-        faulty_task = executor.submit(pool.run_task, function, argument)
-        cvs = list(executor.map(pool.run_task, [read_cv] * 4, [build_cv_pdf()] * 4))
+    faulty_future = pool.submit_task(function, argument)
+    concurrent_future = pool.submit_task(read_cv, build_cv_pdf())
 
-    assert faulty_task.exception().failure is ReadFailure.TOO_COMPLEX
-    assert {cv.name for cv in [*cvs, pool.run_task(read_cv, build_cv_pdf())]} == {"Maya Lindqvist"}
+    with pytest.raises(CvReadError) as raised:
+        pool.wait_for_result(faulty_future)
+
+    later_future = pool.submit_task(read_cv, build_cv_pdf())
+    assert raised.value.failure is ReadFailure.TOO_COMPLEX
+    assert {pool.wait_for_result(future).name for future in (concurrent_future, later_future)} == {
+        "Maya Lindqvist"
+    }
 
 
 def test_concurrent_tasks_each_get_their_own_result(pool):
@@ -44,13 +49,13 @@ def test_concurrent_tasks_each_get_their_own_result(pool):
     contents = [build_cv_pdf([email, *CV_LINES]) for email in emails]
 
     with ThreadPoolExecutor(8) as executor:
-        cvs = executor.map(pool.run_task, [read_cv] * len(contents), contents)
+        cvs = executor.map(lambda content: pool.wait_for_result(pool.submit_task(read_cv, content)), contents)
 
     assert [cv.contact.email for cv in cvs] == emails
 
 
 def test_read_error_keeps_its_failure_across_processes(pool):
     with pytest.raises(CvReadError) as raised:
-        pool.run_task(read_cv, b"plain text")
+        pool.wait_for_result(pool.submit_task(read_cv, b"plain text"))
 
     assert raised.value.failure is ReadFailure.UNSUPPORTED_TYPE

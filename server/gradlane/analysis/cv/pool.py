@@ -4,7 +4,7 @@ import multiprocessing
 import resource
 import sys
 from collections.abc import Callable
-from concurrent.futures import wait
+from concurrent.futures import Future, wait
 from threading import Lock
 from typing import ParamSpec, TypeVar
 
@@ -58,19 +58,23 @@ class AnalysisPool:
                 self._pool = ProcessPool(self._worker_count, initializer=initialize_worker, context=context)
             return self._pool
 
-    def run_task(
+    def submit_task(
         self, function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
-    ) -> ResultT:
-        """Call `function` in a worker. A crash, a timeout or exhausted memory fails only this call."""
-        future = self._get_active_pool().schedule(function, args, kwargs, self._task_timeout_seconds)
+    ) -> Future[ResultT]:
+        future: Future[ResultT] = self._get_active_pool().schedule(
+            function, args, kwargs, self._task_timeout_seconds
+        )
+        return future
+
+    def wait_for_result(self, future: Future[ResultT]) -> ResultT:
+        """A crash, a timeout or exhausted memory in the worker fails only this task."""
         if not wait([future], self._deadline_seconds).done:
             future.cancel()
             raise PoolBusyError(f"no result within deadline_seconds={self._deadline_seconds}")
         try:
-            result: ResultT = future.result()
+            return future.result()
         except (TimeoutError, MemoryError, RecursionError, ProcessExpired) as error:
             raise CvReadError(ReadFailure.TOO_COMPLEX, f"the worker raised {type(error).__name__}") from error
-        return result
 
     def stop(self) -> None:
         if self._pool is not None:

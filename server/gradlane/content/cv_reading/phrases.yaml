@@ -23,6 +23,13 @@ connectives:
   [a, an, the, and, or, of, in, "on", at, to, for, with, by, from, using, including, across, into, as, via, through,
    over, within, that, "&"]
 
+# Capitalised, these start a new statement, as does any word that ends in "ed".
+statement_openers:
+  [Built, Wrote, Led, Ran, Made, Won, Took, Taught, Gave, Grew, Cut, Set, Sold, Drove, Kept, Met, Dealt, Held, Spoke,
+   Brought, Oversaw, Undertook, Rebuilt, Rewrote, Put, Did, Was, Responsible, Duties, Any, The, This, My, Good, Able,
+   Strong, Excellent, Proficient, Manage, Support, Assist, Provide, Work, Lead, Develop, Maintain, Prepare, Serve,
+   Ensure, Create, Help, Handle, Deal]
+
 # Parts of font names.
 bold_font_markers: [bold, black, heavy, demi, cmbx, sfbx, sfsx, cmssbx, -medi, -bd]
 icon_font_markers: [awesome, icons, icomoon, octicon, glyphicon, marvosym, webding, emoji, materialsymbols, phosphor]

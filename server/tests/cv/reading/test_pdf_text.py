@@ -111,6 +111,27 @@ def test_wrapped_bullet_is_one_line(ending):
     assert read_experience(items) == f"• {LONG_LINE} {ending}\n• Trained staff"
 
 
+def test_justified_line_has_no_cells():
+    items = build_pieces([(word, {}) for word in ["Organised", "a", "careers", "fair"]], y=134, gap=16)
+
+    assert read_experience(items) == "Organised a careers fair"
+
+
+def test_statement_after_a_full_line_is_not_joined_to_it():
+    assert (
+        read_experience(build_column([LONG_LINE, "Built a dashboard"], y=134))
+        == f"{LONG_LINE}\nBuilt a dashboard"
+    )
+
+
+def test_date_that_wraps_in_a_narrow_column_is_one_cell():
+    items = build_column(["Jun 2024 - Sep", "2025"], y=150) + build_column(
+        ["Barista", "Copper Kettle"], 150, 150
+    )
+
+    assert read_experience(items) == "Jun 2024 - Sep 2025\tBarista\nCopper Kettle"
+
+
 def test_indented_lines_without_bullet_glyphs_are_bullets():
     items = build_column(["Trained five new starters", f"{LONG_LINE}."], x=68, y=134)
 

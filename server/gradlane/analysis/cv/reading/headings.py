@@ -115,7 +115,8 @@ def is_secondary_heading_group(
     new_kinds = {kind for kind in kinds - main_kinds if isinstance(kind, SectionName)}
     emphasis = calculate_emphasis(appearance, body_style)
     has_repeats = len({candidate.heading.title for candidate in group}) < len(group)
-    return bool(new_kinds) and not has_repeats and emphasis >= (1 if len(kinds) > 1 else 2)
+    is_distinct = emphasis > 0 or (appearance.style != body_style and not appearance.is_inline)
+    return bool(new_kinds) and not has_repeats and (is_distinct if len(kinds) > 1 else emphasis > 1)
 
 
 def mark_unknown_heading(block: TextBlock, is_reserved_style: bool) -> None:

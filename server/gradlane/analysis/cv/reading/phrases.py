@@ -12,6 +12,7 @@ class Phrases(ContentModel):
     advert_phrases: tuple[str, ...]
     education_terms: tuple[str, ...]
     connectives: frozenset[str]
+    statement_openers: frozenset[str]
     bold_font_markers: tuple[str, ...]
     icon_font_markers: tuple[str, ...]
     bullet_font_markers: tuple[str, ...]

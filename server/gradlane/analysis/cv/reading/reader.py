@@ -13,6 +13,7 @@ from gradlane.analysis.cv.document import (
 )
 from gradlane.analysis.cv.reading.blocks import ExtractedDocument, SectionKind
 from gradlane.analysis.cv.reading.contact import find_contact, find_name, find_written_email
+from gradlane.analysis.cv.reading.continuations import join_continuations
 from gradlane.analysis.cv.reading.docx.extractor import extract_docx
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
 from gradlane.analysis.cv.reading.file_type import FileType, detect_file_type
@@ -69,7 +70,8 @@ def build_section(part: SectionPart) -> CvSection:
 
 
 def parse_document(document: ExtractedDocument) -> ParsedCv:
-    body_text = "\n".join(line.text for line in document.lines)
+    lines = join_continuations(document.lines)
+    body_text = "\n".join(line.text for line in lines)
     check_text_is_readable(body_text)
     margin_lines = [
         line
@@ -78,7 +80,7 @@ def parse_document(document: ExtractedDocument) -> ParsedCv:
         and (find_written_email(line.text) or not PAGE_NUMBER_PATTERN.search(line.text))
     ]
 
-    parts = group_sections(document.lines)
+    parts = group_sections(lines)
     contact_part = parts.pop(SectionName.CONTACT, SectionPart(None, (SectionName.CONTACT,)))
     contact_part.lines += margin_lines
     # A referee's details are not the candidate's.

@@ -30,6 +30,11 @@ DATE_RANGE_PATTERN = re.compile(
     (?: (?P<month>\w+\.?\s|\d\d?[/.])? (?P<end_year>\d\d) | present | current | now | ongoing | date )""",
     re.VERBOSE | re.IGNORECASE,
 )
+DATE_TEXT_PATTERN = re.compile(
+    r"""(?: (?P<month> (?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6} \b )
+    | (?P<word> to|present|current|now ) | [\d\s./–—-] )+""",
+    re.VERBOSE | re.IGNORECASE,
+)
 PAGE_NUMBER_PATTERN = re.compile(
     r"""(?P<labelled> \bpage\s\d+ )
     | (?P<fraction> (?<![\w./])\d\d?\s?(?:of|/)\s?\d\d?$ )

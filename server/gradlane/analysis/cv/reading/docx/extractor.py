@@ -27,7 +27,6 @@ from gradlane.analysis.cv.reading.headings import mark_headings
 from gradlane.analysis.cv.reading.limits import MAX_UNZIPPED_BYTES, MAX_XML_BYTES, check_page_count
 from gradlane.analysis.cv.reading.text import clean_text
 
-MIN_TYPED_WRAP_LENGTH = 55
 HYPERLINK_FIELD_PATTERN = re.compile(r'HYPERLINK\s+"?(?P<target>[^"\s]+)')
 # What zipfile and python-docx raise for a corrupt archive, a missing part or malformed XML.
 PACKAGE_ERRORS = (
@@ -111,28 +110,6 @@ def find_markup_risks(roots: list[Element]) -> set[FormatRisk]:
     return {risk for risk, is_found in findings.items() if is_found}
 
 
-def is_typed_wrap(previous: TextBlock, line: TextBlock) -> bool:
-    first_word = line.text.partition(" ")[0].rstrip(",.;")
-    return (
-        len(previous.text) >= MIN_TYPED_WRAP_LENGTH
-        and not previous.text.endswith((".", ":"))
-        and not (line.is_bullet or line.heading or previous.heading)
-        and first_word.isalpha()
-        and first_word.islower()
-    )
-
-
-def join_typed_wraps(lines: list[TextBlock]) -> list[TextBlock]:
-    """Join the sentences that their author wrapped by pressing Enter."""
-    joined_lines: list[TextBlock] = []
-    for line in lines:
-        if joined_lines and is_typed_wrap(joined_lines[-1], line):
-            joined_lines[-1].text += f" {line.text}"
-        else:
-            joined_lines.append(line)
-    return joined_lines
-
-
 def estimate_page_count(nodes: list[Node], letter: set[TextBlock], column_count: float) -> int:
     """A DOCX has no pages until it is laid out, so count its page breaks and the overflow between them."""
     heights = {block.page_index: 0.0 for block in iterate_blocks(nodes) if block not in letter}
@@ -156,7 +133,7 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     letter = set(find_cover_letter(blocks))
     mark_headings(exclude_blocks(blocks, letter))
     orderer = NodeOrderer()
-    lines = join_typed_wraps(exclude_blocks(orderer.order_body(body_nodes), letter))
+    lines = exclude_blocks(orderer.order_body(body_nodes), letter)
     if letter and not lines:
         raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
     page_count = estimate_page_count(body_nodes, letter, count_columns(roots[0]))

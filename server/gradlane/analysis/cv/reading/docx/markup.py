@@ -1,5 +1,7 @@
 """Namespaces and small helpers for WordprocessingML."""
 
+import re
+
 from lxml.etree import _Element
 
 Element = _Element
@@ -13,6 +15,7 @@ V = "{urn:schemas-microsoft-com:vml}"
 
 TWIPS_PER_POINT = 20
 EMUS_PER_POINT = 12_700
+DECIMAL_PATTERN = re.compile(r"-?\d{1,12}(?:\.\d*)?|-?\.\d+")
 
 
 def get_child_value(parent: Element | None, tag: str, attribute: str = "val") -> str | None:
@@ -22,5 +25,4 @@ def get_child_value(parent: Element | None, tag: str, attribute: str = "val") ->
 
 def parse_number(value: str | None, default: float = 0.0) -> float:
     """Parse a decimal attribute. Word ignores a malformed value, and so does this."""
-    is_decimal = value is not None and value.removeprefix("-").replace(".", "", 1).isdecimal()
-    return float(value) if value and is_decimal else default
+    return float(value) if value and DECIMAL_PATTERN.fullmatch(value) else default

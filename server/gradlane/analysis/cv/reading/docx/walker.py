@@ -25,7 +25,7 @@ CHARACTERS_BY_TAG = {
     W + "cr": "\n",
     W + "noBreakHyphen": "-",
 }
-CELL_SEPARATOR_PATTERN = re.compile(r"\s*\t\s*|\s{4,}")
+CELL_SEPARATOR_PATTERN = re.compile(r" {0,3}\t\s*|\s{4,}")
 LETTER_SPACED_PATTERN = re.compile(r"(?:\S +){3,}\S")
 LINE_HEIGHT_EM = 1.2
 CHARACTERS_PER_LINE = 100

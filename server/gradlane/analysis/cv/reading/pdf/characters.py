@@ -18,6 +18,8 @@ from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, calculate
 from gradlane.analysis.cv.reading.phrases import load_phrases
 
 FONT_NAME_BUFFER_SIZE = 128
+# A damaged file can report an infinite or undefined size.
+MAX_FONT_SIZE = 1000.0
 MIN_VISIBLE_ALPHA = 20
 # Lower-case letters and capitals average this share of the font size in height.
 GLYPH_HEIGHT_RATIO = 0.7
@@ -111,7 +113,7 @@ class CharacterReader:
             # A Type 3 font can carry its scale in its glyphs and report a nominal size.
             _, bottom, _, top = self._text_page.get_charbox(index)
             size = max(size, round((top - bottom) / GLYPH_HEIGHT_RATIO), 0.1)
-        return round(size * 10) / 10
+        return round(size, 1) if size < MAX_FONT_SIZE else MAX_FONT_SIZE
 
     def is_generated(self, index: int) -> bool:
         """Return whether PDFium inferred this space from a gap, rather than reading it from the file."""

@@ -4,16 +4,17 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, join_cells
+from gradlane.analysis.cv.reading.continuations import starts_in_lowercase
 from gradlane.analysis.cv.reading.pdf.rows import group_rows
 from gradlane.analysis.cv.reading.phrases import load_phrases
-from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, is_date_cell
+from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, DATE_TEXT_PATTERN, is_date_cell
 
 # Distances are in ems: multiples of the font size.
 MAX_LEADING_EM = 2.0
 ALIGNMENT_TOLERANCE_EM = 0.4
-MAX_HANGING_INDENT_EM = 2.5
 MIN_LIST_INDENT_EM = 0.6
 MAX_LIST_INDENT_EM = 4.5
+MAX_JUSTIFIED_GAP_EM = 2.5
 # In points. Browsers round each baseline to a pixel, which is 0.75 points.
 LEADING_TOLERANCE = 0.8
 SIZE_TOLERANCE = 0.6
@@ -39,8 +40,10 @@ def is_aligned(paragraph: Paragraph, block: TextBlock) -> bool:
     indent = block.left - last.left
     if abs(indent) < tolerance:
         return True
-    if last is paragraph.line and abs(indent) < size * MAX_HANGING_INDENT_EM and block.text[0].islower():
-        return True
+    if last is paragraph.line and abs(indent) < size * MAX_LIST_INDENT_EM:
+        is_unfinished = paragraph.last_text.rpartition(" ")[2] in load_phrases().connectives
+        if is_unfinished or block.text[0].islower():
+            return True
     is_centred = abs(block.left + block.right - last.left - last.right) < tolerance
     return not last.is_bullet and (is_centred or abs(block.right - last.right) < tolerance / 2)
 
@@ -59,12 +62,20 @@ def find_paragraph_above(paragraphs: list[Paragraph], block: TextBlock) -> Parag
     return None
 
 
+def is_wrapped_date(first_line: str, second_line: str) -> bool:
+    return (
+        DATE_TEXT_PATTERN.fullmatch(first_line) is not None
+        and DATE_TEXT_PATTERN.fullmatch(second_line) is not None
+        and not (DATE_RANGE_PATTERN.search(first_line) or (first_line.isdigit() and second_line[0].isdigit()))
+    )
+
+
 class LineJoiner:
     """Decides which physical lines of one column continue the line above."""
 
     def __init__(self, blocks: list[TextBlock], is_hyphenated: bool) -> None:
         self._is_hyphenated = is_hyphenated
-        self._connectives = load_phrases().connectives
+        self._phrases = load_phrases()
         self._right_margins: dict[int, float] = {}
         for block in blocks:
             edge = round(block.left)
@@ -84,13 +95,15 @@ class LineJoiner:
         last, words = paragraph.last, paragraph.last_text.split()
         first_word = block.text.partition(" ")[0]
         if paragraph.last_text.endswith((",", "-", "–")) or (
-            len(words) > 1 and words[-1] in self._connectives
+            len(words) > 1 and words[-1] in self._phrases.connectives
         ):
             return True
         if "@" in first_word or "@" in paragraph.last_text or first_word.endswith(":"):
             return False
+        if is_wrapped_date(paragraph.line.text, block.text):
+            return True
         leading = block.baseline - last.baseline
-        if first_word[0].islower() and first_word.strip(".,;)").replace("-", "").isalpha():
+        if starts_in_lowercase(first_word):
             is_continued = len(words) > 2 or self._is_full(paragraph, block, first_word)
             if is_continued and last.page_index == block.page_index:
                 self._leadings[block.style.size] = leading
@@ -104,7 +117,7 @@ class LineJoiner:
         return (
             len(words) >= MIN_WRAPPED_WORD_COUNT
             and block.style.is_bold == last.style.is_bold
-            and not first_word.endswith("ed")
+            and not (first_word.endswith("ed") or first_word in self._phrases.statement_openers)
             and ": " not in block.text
             and not (is_date_cell(block.text) or is_date_cell(paragraph.last_text))
         )
@@ -121,13 +134,31 @@ class LineJoiner:
         paragraph.last, paragraph.last_text = block, block.text
 
 
+def merge_justified_words(row: list[TextBlock]) -> list[TextBlock]:
+    """Justification can stretch the spaces of a line until its words look like cells."""
+    cells = row[:1]
+    is_prose = len(row) > 2 and any(starts_in_lowercase(block.text) for block in row)
+    for block in row[1:]:
+        previous = cells[-1]
+        is_near = block.left - previous.right < block.style.size * MAX_JUSTIFIED_GAP_EM
+        if is_prose and is_near and block.style == previous.style and not block.is_bullet:
+            previous.text, previous.right, previous.heading = (
+                f"{previous.text} {block.text}",
+                block.right,
+                None,
+            )
+        else:
+            cells.append(block)
+    return cells
+
+
 def join_wrapped_rows(blocks: list[TextBlock], is_hyphenated: bool) -> list[list[TextBlock]]:
     joiner = LineJoiner(blocks, is_hyphenated)
     paragraphs: list[Paragraph] = []
     rows = []
     for row in group_rows(blocks):
         cells = []
-        for block in row:
+        for block in merge_justified_words(row) if len(row) > 1 else row:
             paragraph = None if block.is_bullet or block.heading else find_paragraph_above(paragraphs, block)
             if paragraph and joiner.is_wrapped(paragraph, block):
                 joiner.append_block(paragraph, block)

@@ -96,9 +96,14 @@ def find_hidden_blocks(
 ) -> list[TextBlock]:
     """Return the blocks that are tiny, off the page, unpainted, or white on a white background."""
     left, bottom, right, top = page.get_bbox()
+    width = right - left
     hidden, unpainted, white, others = [], [], [], []
     for block in blocks:
-        is_on_page = block.right > left and block.left < right and bottom <= -block.baseline <= top
+        is_on_page = (
+            left - width < block.left < right
+            and left < block.right < right + width
+            and bottom <= -block.baseline <= top
+        )
         if not is_on_page or block.style.size < MIN_VISIBLE_FONT_SIZE:
             hidden.append(block)
         elif block.style.gray_level == UNPAINTED_GRAY_LEVEL:
