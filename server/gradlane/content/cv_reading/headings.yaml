@@ -28,7 +28,7 @@ subjects:
     [skill, skills, skillset, skillsets, skill set, competencies, competences, competence, competency, expertise,
      strengths, abilities, capabilities, proficiencies, proficiency, tech stack, technology stack,
      toolbox, toolkit, computer literacy, it literacy,
-     attributes, qualities, specialities, specialties, specialisms, specialisations, specializations, techniques,
+     attributes, qualities, specialities, specialties, specialisms, specialisations, specializations, specialisation, specialization, techniques,
      what i know, technical summary, technical profile, technical background, knowledge, know how]
   projects: [project, projects, portfolio, open source, hackathons, dissertation, thesis, project work, case studies]
   awards:

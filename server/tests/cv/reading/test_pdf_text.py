@@ -84,6 +84,7 @@ def test_ligature_is_expanded():
         ("Scienti\x1cc", "Scientific"),
         ("O\x1ece", "Office"),
         ("sta\x1b", "staff"),
+        ("a \x1dexible", "a flexible"),
         ("CommunicaƟon", "Communication"),
     ],
 )

@@ -86,6 +86,8 @@ def join_cells(cells: Sequence[TextBlock]) -> list[TextBlock]:
             continue
         line = lines[-1]
         line.text, line.right = f"{line.text}\t{cell.text}", cell.right
+        # A bold bullet with a date or place beside it is an entry's title.
+        line.is_bullet = line.is_bullet and not line.style.is_bold
         if cell.style.is_bold:
             line.style = line.style._replace(is_bold=True)
         if line.heading:

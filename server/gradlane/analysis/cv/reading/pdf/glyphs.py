@@ -19,7 +19,9 @@ REPLACEMENTS = str.maketrans(
         "ƫ": "tti",
     }
 )
-UNMAPPED_LIGATURE_PATTERN = re.compile(r"(?P<head>\b[A-Za-z]*)[\x00\x0b\x0c\x0e\x1b-\x1f](?P<tail>[a-z]*)")
+UNMAPPED_LIGATURE_PATTERN = re.compile(
+    r"(?<![A-Za-z])(?P<head>[A-Za-z]*)[\x00\x0b\x0c\x0e\x1b-\x1f](?P<tail>[a-z]*)"
+)
 MOST_COMMON_LIGATURE = "fi"
 
 

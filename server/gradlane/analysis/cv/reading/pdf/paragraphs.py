@@ -188,7 +188,9 @@ def mark_indented_bullets(rows: list[list[TextBlock]]) -> None:
 def move_dates_to_titles(rows: list[list[TextBlock]]) -> None:
     """Dates in a side column can sit level with an entry's first bullet; they belong to its title."""
     for previous_row, row in pairwise(rows):
-        if len(row) > 1 and not previous_row[-1].is_bullet and not previous_row[-1].is_section_start:
+        if len(row) > 1 and not any(
+            cell.is_bullet or cell.heading or is_date_cell(cell.text) for cell in previous_row
+        ):
             dates = [cell for cell in row if is_date_cell(cell.text) and DATE_RANGE_PATTERN.search(cell.text)]
             if dates and not dates[0].is_bullet and any(cell.is_bullet for cell in row):
                 row.remove(dates[0])

@@ -1,5 +1,6 @@
 """Turns a page's spans into styled runs, without their icons."""
 
+import re
 from itertools import groupby
 
 import pypdfium2
@@ -15,6 +16,8 @@ from gradlane.analysis.cv.reading.text import BULLET_PATTERN, NON_TEXT_PATTERN
 MIN_CHARACTER_WIDTH_EM = 0.15
 # Colour is sampled on every nth word, and on all words only if the samples differ.
 COLOR_SAMPLE_INTERVAL = 6
+# A glyph or two, or an icon's name.
+ICON_TEXT_PATTERN = re.compile(r"\S{1,2}|[a-z_-]+|\W+")
 
 
 class RunReader:
@@ -68,7 +71,8 @@ class RunReader:
             is_text_font = self._characters.get_font(index).role is FontRole.TEXT
             if is_text_font and not NON_TEXT_PATTERN.match(self._text, index, index + (end - start == 1)):
                 return [word if index == start else (index, end, self._characters.get_origin(index)[0])]
-        return []
+        # An icon can carry replacement text that holds the whole contact detail.
+        return [] if ICON_TEXT_PATTERN.fullmatch(self._text, start, end) else [word]
 
     def _add_runs(self, span: Span, gray_level: int | None) -> None:
         """A leading bullet is a separate run, so that it lends the text neither its style nor its edge."""
@@ -82,8 +86,11 @@ class RunReader:
             self._runs.append(TextBlock("•", style, left=left, right=left + span.size / 2, baseline=-span.y))
             self._add_words(words[1:], span.y)
             return
-        if font.role is not FontRole.TEXT or (is_glyph and NON_TEXT_PATTERN.match(self._text, start)):
-            self._add_words(self._strip_icon(words[0]) + words[1:], span.y)
+        may_be_icon = font.role is not FontRole.TEXT or (
+            is_glyph and NON_TEXT_PATTERN.match(self._text, start)
+        )
+        if may_be_icon and (stripped_words := self._strip_icon(words[0])) != words[:1]:
+            self._add_words(stripped_words + words[1:], span.y)
             return
         if len(words) > 1 and "@" in self._text[start : words[-1][1]]:
             # A row of contact details has an icon before each item.

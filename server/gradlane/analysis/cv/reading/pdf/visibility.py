@@ -14,8 +14,8 @@ from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 
 # Stands for the colour of text that is transparent or has the invisible rendering mode.
 UNPAINTED_GRAY_LEVEL = WHITE_GRAY_LEVEL + 1
-# About one pixel for each character.
-RENDER_SIZE = 150
+# In pixels. Coarser images blur the strokes of a short word into the background.
+RENDER_SIZE = 300
 # A graphic that covers more of the page may be a border or a white background picture.
 MAX_PANEL_AREA_SHARE = 0.8
 
