@@ -37,6 +37,10 @@ def find_matching_indices(question, solution):
     return [index for index, value in enumerate(values) if -tolerance < value - solution <= tolerance]
 
 
+def find_round_indices(question):
+    return [index for index, value in enumerate(parse_option_values(question)) if value % 10 == 0]
+
+
 def calculate_key_rank(question):
     values = parse_option_values(question)
     return sorted(values).index(values[question.answer_index])
@@ -73,6 +77,12 @@ def test_key_size_rank_is_uniform(questions):
     counts = Counter(map(calculate_key_rank, questions))
 
     assert all(counts[rank] in EVEN_COUNT_RANGE for rank in range(OPTION_COUNT)), counts
+
+
+def test_key_is_rarely_the_only_round_option(questions):
+    round_key_count = sum(find_round_indices(question) == [question.answer_index] for question in questions)
+
+    assert round_key_count < EVEN_COUNT_RANGE.stop
 
 
 def test_templates_cover_every_kind_of_data():

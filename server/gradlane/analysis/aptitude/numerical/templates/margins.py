@@ -83,7 +83,7 @@ def build_break_even_volume(random: Random) -> Problem:
     costs = sample_values(random, products, 22, 64)
     profits = sample_values(random, products, 14, 48)
     prices = {label: costs[label] + profits[label] for label in products}
-    volumes = sample_values(random, products, 240, 900, 5)
+    volumes = sample_values(random, products, 240, 900)
     fixed_costs = {label: volumes[label] * profits[label] for label in products}
     price, cost, fixed_cost = prices[product], costs[product], fixed_costs[product]
 

@@ -82,7 +82,8 @@ def build_total_from_share(random: Random) -> Problem:
     departments, department = sample_labels(random, load_vocabulary().departments)
     shares = sample_shares(random, departments)
     share = shares[department]
-    amount = share * random.randrange(2_400, 9_000, 50)
+    # Independent of the share, or the answer would be the only round option.
+    amount = random.randrange(42_000, 160_000, 100)
 
     def solve(label: str) -> Fraction:
         return calculate_percentage(amount, shares[label])
