@@ -3,7 +3,7 @@ import { LegalDocument, type LegalSection } from '@/components/legal/LegalDocume
 const SECTIONS: LegalSection[] = [
   {
     heading: 'Guidance, not a guarantee',
-    text: 'Scores and feedback are automated coaching. Employers use their own software and judgement, so no score promises an interview or an offer. Our practice tests are not linked with any test publisher.',
+    text: 'Scores and feedback are automated coaching. Employers use their own software and judgement, so no score promises an interview or an offer. Our practice questions are original and written by an AI model, and we have no link with any test publisher.',
   },
   {
     heading: 'Visa information',
