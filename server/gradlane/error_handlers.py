@@ -1,6 +1,7 @@
 """Maps every exception to a `{code, message}` response."""
 
 import logging
+import traceback
 
 from apiflask import APIFlask, HTTPError
 from flask import Response, jsonify
@@ -13,6 +14,7 @@ from gradlane.schemas.errors import ErrorResponse
 logger = logging.getLogger(__name__)
 
 OUTAGE_ERRORS = (sqlalchemy_errors.OperationalError, sqlalchemy_errors.TimeoutError, RedisError)
+REFUSED_DATA_ERRORS = (sqlalchemy_errors.DataError, sqlalchemy_errors.IntegrityError)
 MAX_REPORTED_FIELD_COUNT = 5
 
 ERRORS_BY_HTTP_STATUS = {
@@ -30,6 +32,8 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, build_error_response)
     for error_type in OUTAGE_ERRORS:
         app.register_error_handler(error_type, handle_outage)
+    for data_error_type in REFUSED_DATA_ERRORS:
+        app.register_error_handler(data_error_type, handle_refused_data)
 
 
 def build_error_response(error: ApiError) -> Response:
@@ -62,3 +66,10 @@ def handle_outage(error: Exception) -> Response:
     logger.error("A backing service is unavailable: %s", error)
     message = "Gradlane is unavailable right now. Try again in a moment."
     return build_error_response(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
+
+
+def handle_refused_data(error: sqlalchemy_errors.DBAPIError) -> Response:
+    """Log everything but PostgreSQL's message, which quotes the refused row."""
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    logger.error("%s from statement=%s\n%s", type(error.orig).__name__, error.statement, stack)
+    return build_error_response(ERRORS_BY_HTTP_STATUS[500])

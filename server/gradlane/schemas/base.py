@@ -41,6 +41,8 @@ class ResponseSchema(BaseModel):
         alias_generator=to_camel,
         validate_by_name=True,
         from_attributes=True,
+        # A validation error is logged, and its input holds users' text.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 
