@@ -1,5 +1,6 @@
 """The application factory."""
 
+from functools import partial
 from pathlib import Path
 from typing import Any
 
@@ -22,6 +23,7 @@ from gradlane.openapi import configure_openapi
 from gradlane.routes import BLUEPRINTS
 from gradlane.settings import Settings
 from gradlane.sockets import SOCKET_HANDLERS
+from gradlane.sockets.connection import is_socket_origin_allowed
 from gradlane.tasks.celery_app import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
@@ -122,8 +124,8 @@ def configure_sockets(app: Flask, dependencies: Dependencies) -> None:
         app,
         async_mode="threading",
         message_queue=dependencies.redis_url,
-        # Sockets authenticate with a token, not a cookie, and phones send no web origin.
-        cors_allowed_origins="*",
+        # Engine.IO documents a callable here, which the type stubs omit.
+        cors_allowed_origins=partial(is_socket_origin_allowed, dependencies.allowed_origin),  # type: ignore[arg-type]
         # One client's messages are handled in the order in which it sent them.
         async_handlers=False,
     )

@@ -3,11 +3,13 @@
 from dataclasses import replace
 
 import pytest
+from flask_migrate import upgrade
 
-from dev.app import create_app
+from dev.app import build_dev_dependencies
 from dev.database import create_scratch_database
 from dev.mail_sink import MailSink
 from dev.settings import DevSettings
+from gradlane.app import create_app
 from gradlane.extensions import db, limiter
 from gradlane.models.billing import Tier
 from tests.factories import create_user
@@ -30,7 +32,9 @@ def migrated_app(mail_sink):
         settings = DevSettings(
             database_url=database_url, web_origin=WEB_ORIGIN, smtp_port=mail_sink.port, ratelimit_enabled=True
         )
-        app = create_app(settings)
+        app = create_app(settings, replace(build_dev_dependencies(settings), allowed_origin=WEB_ORIGIN))
+        with app.app_context():
+            upgrade()
         app.test_client_class = ApiClient
         yield app
         with app.app_context():

@@ -1,5 +1,7 @@
 """Authentication of Socket.IO connections. The client connects with `auth: {token}`."""
 
+from wsgiref.types import WSGIEnvironment
+
 from flask import session
 from flask_socketio import join_room
 
@@ -7,6 +9,12 @@ from gradlane.errors import UnauthorizedError
 from gradlane.models import User
 from gradlane.services.auth_sessions import authenticate_token
 from gradlane.services.events import get_room_name
+
+
+def is_socket_origin_allowed(allowed_origin: str, origin: str | None, environ: WSGIEnvironment) -> bool:
+    """React Native sends the server's own address as the origin of a WebSocket."""
+    host = environ.get("HTTP_HOST")
+    return allowed_origin == "*" or origin in (allowed_origin, f"https://{host}", f"http://{host}")
 
 
 def authenticate_socket(auth: object = None) -> bool:
