@@ -9,3 +9,5 @@ worker_class = "gthread"
 threads = 8
 # Longer than the 60 s for which proxies commonly keep an idle upstream connection.
 keepalive = 75
+# Every instance on a host would claim the same socket path.
+control_socket_disable = True

@@ -12,3 +12,5 @@ threads = 1000
 worker_connections = 2 * threads
 # Sockets never finish by themselves, and clients reconnect after a restart.
 graceful_timeout = 5
+# Every instance on a host would claim the same socket path.
+control_socket_disable = True
