@@ -1,16 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { findChromium } from './support/environment';
 import { clickButton, expect, test } from './support/fixtures';
 import { getAnswerField, startMockInterview } from './support/interviews';
 
-const SENTENCE =
-  'I organised a charity event for two hundred students and we raised more money than last year.';
 const EXPECTED_WORDS = /more money than last year/i;
-const CLIP_PATH = path.join(tmpdir(), `gradlane-speech-${process.pid}.wav`);
+const CLIP_PATH = path.resolve('server/tests/transcription/speech.wav');
 
 test.use({
   permissions: ['microphone'],
@@ -19,9 +14,6 @@ test.use({
     args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${CLIP_PATH}`],
   },
 });
-
-test.beforeAll(() => void execFileSync('espeak-ng', ['-v', 'en-us', '-s', '150', '-w', CLIP_PATH, SENTENCE]));
-test.afterAll(() => rmSync(CLIP_PATH));
 
 test('spoken words appear in the transcript while recording, and the feedback gives their pace', async ({
   page,

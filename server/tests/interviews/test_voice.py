@@ -10,7 +10,7 @@ from gradlane.clients.transcription.audio import SAMPLE_RATE, encode_wav
 from gradlane.clients.transcription.transcriber import TranscriptionUnavailableError
 from gradlane.extensions import db
 from tests.interviews.support import post_answer, start_interview
-from tests.transcription.clips import build_noise, build_silence, encode_audio, synthesize_speech
+from tests.transcription.clips import build_noise, build_silence, encode_audio, load_speech
 
 
 class FixedTranscriber:
@@ -56,7 +56,7 @@ def socket(client):
     ("container_format", "codec"), [("wav", "pcm_s16le"), ("ipod", "aac"), ("webm", "libopus")]
 )
 def test_upload_returns_transcript_and_leaves_question_open(client, session, container_format, codec):
-    response = upload_audio(client, session, encode_audio(synthesize_speech(), container_format, codec))
+    response = upload_audio(client, session, encode_audio(load_speech(), container_format, codec))
 
     assert "last year" in response.json["transcript"]
     assert [turn["answer"] for turn in response.json["turns"]] == [None]
@@ -113,7 +113,7 @@ def test_recognition_holds_no_database_connection(client, session, override_depe
 def test_streamed_audio_is_acknowledged_with_text_so_far(socket):
     emit_event(socket, "start", SAMPLE_RATE)
 
-    reply = emit_event(socket, "audio", synthesize_speech()[: int(3.8 * SAMPLE_RATE)].tobytes())
+    reply = emit_event(socket, "audio", load_speech()[: int(3.8 * SAMPLE_RATE)].tobytes())
 
     assert "students" in reply["partialText"]
 

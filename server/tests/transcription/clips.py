@@ -1,21 +1,22 @@
 """Builders for audio inputs."""
 
 import io
-import subprocess
 from functools import cache
+from pathlib import Path
 
 import av
 import numpy as np
 
 from gradlane.clients.transcription.audio import SAMPLE_RATE, decode_audio
 
-SENTENCE = "I organised a charity event for two hundred students and we raised more money than last year."
+# Synthesised with espeak-ng: "I organised a charity event for two hundred students and we raised more
+# money than last year." The browser tests play the same file.
+SPEECH_PATH = Path(__file__).with_name("speech.wav")
 
 
 @cache
-def synthesize_speech(text=SENTENCE):
-    command = ["espeak-ng", "-v", "en-us", "-s", "150", "--stdout", text]
-    return decode_audio(io.BytesIO(subprocess.run(command, check=True, capture_output=True).stdout))
+def load_speech():
+    return decode_audio(io.BytesIO(SPEECH_PATH.read_bytes()))
 
 
 def build_silence(seconds):

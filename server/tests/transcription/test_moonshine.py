@@ -4,7 +4,7 @@ import pytest
 from gradlane.clients.transcription.audio import SAMPLE_RATE, join_samples
 from gradlane.clients.transcription.live import LiveTranscription
 from gradlane.clients.transcription.moonshine import MoonshineTranscriber
-from tests.transcription.clips import build_noise, build_silence, synthesize_speech
+from tests.transcription.clips import build_noise, build_silence, load_speech
 
 
 @pytest.fixture(scope="module")
@@ -13,7 +13,7 @@ def transcriber():
 
 
 def test_speech_is_recognised(transcriber):
-    assert "more money than last year" in transcriber.transcribe_samples(synthesize_speech())
+    assert "more money than last year" in transcriber.transcribe_samples(load_speech())
 
 
 def test_silence_gives_no_text(transcriber):
@@ -21,13 +21,13 @@ def test_silence_gives_no_text(transcriber):
 
 
 def test_noise_after_interrupted_speech_gives_no_text(transcriber):
-    transcriber.transcribe_samples(synthesize_speech()[: 2 * SAMPLE_RATE])
+    transcriber.transcribe_samples(load_speech()[: 2 * SAMPLE_RATE])
 
     assert transcriber.transcribe_samples(build_noise(3)) == ""
 
 
 def test_every_segment_of_long_recording_is_recognised(transcriber):
-    samples = join_samples([synthesize_speech(), build_silence(0.5)] * 3)
+    samples = join_samples([load_speech(), build_silence(0.5)] * 3)
 
     assert transcriber.transcribe_samples(samples).count("last year") == 3
 
@@ -35,7 +35,7 @@ def test_every_segment_of_long_recording_is_recognised(transcriber):
 def test_live_text_is_partial_before_first_pause(transcriber):
     transcription = LiveTranscription(transcriber, SAMPLE_RATE)
 
-    transcript = transcription.add_audio(synthesize_speech()[: int(3.8 * SAMPLE_RATE)].tobytes())
+    transcript = transcription.add_audio(load_speech()[: int(3.8 * SAMPLE_RATE)].tobytes())
 
     assert transcript.final_text == ""
     assert "students" in transcript.partial_text
@@ -43,7 +43,7 @@ def test_live_text_is_partial_before_first_pause(transcriber):
 
 def test_live_text_at_48_khz_is_final_after_pause(transcriber):
     transcription = LiveTranscription(transcriber, 3 * SAMPLE_RATE)
-    transcription.add_audio(np.repeat(synthesize_speech(), 3).tobytes())
+    transcription.add_audio(np.repeat(load_speech(), 3).tobytes())
 
     transcript = transcription.add_audio(build_silence(3).tobytes())
 
