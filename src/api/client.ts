@@ -1,7 +1,7 @@
 import { create, isAxiosError } from 'axios';
 import { randomUUID } from 'expo-crypto';
 
-import { getSession, setSession } from '@/stores/session';
+import { expireSession, getSession } from '@/stores/session';
 
 import { ApiError } from './ApiError';
 import type { Schemas } from './types';
@@ -29,8 +29,9 @@ apiClient.interceptors.request.use(
 apiClient.interceptors.response.use(undefined, (error: unknown) => {
   if (!isAxiosError<Schemas['ErrorResponse']>(error)) throw error;
   // A late 401 for an earlier token must not end the current session.
-  const hasCurrentToken = error.config?.headers.Authorization === getAuthorizationHeader();
-  if (error.response?.status === 401 && hasCurrentToken) setSession(null);
+  const hasCurrentToken =
+    getSession() !== null && error.config?.headers.Authorization === getAuthorizationHeader();
+  if (error.response?.status === 401 && hasCurrentToken) expireSession();
   throw new ApiError(error);
 });
 

@@ -5,9 +5,11 @@ import { getSession, setSession, setUser } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { removeAccountValues } from '@/utils/accountStorage';
 import { cancelAllReminders } from '@/utils/reminders';
-import { shareJsonFile } from '@/utils/shareJsonFile';
+import { deleteSharedFile, shareJsonFile } from '@/utils/shareJsonFile';
 
 import { sharedKeys } from './keys';
+
+const EXPORT_FILE_NAME = 'gradlane-data.json';
 
 export async function refreshUser(): Promise<null> {
   setUser(await fetchUser());
@@ -19,6 +21,7 @@ export async function clearDeviceAccount(): Promise<void> {
   const userId = getSession()?.user.id;
   setSession(null);
   if (userId) await Promise.all([removeAccountValues(userId), cancelAllReminders()]);
+  deleteSharedFile(EXPORT_FILE_NAME);
 }
 
 /** Keeps the session store's user current. The store owns the user; the query only schedules the fetch. */
@@ -38,6 +41,6 @@ export function useDeleteAccount() {
 
 export function useDownloadData() {
   return useMutation({
-    mutationFn: async () => shareJsonFile('gradlane-data.json', await fetchDataExport()),
+    mutationFn: async () => shareJsonFile(EXPORT_FILE_NAME, await fetchDataExport()),
   });
 }

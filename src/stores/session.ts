@@ -6,10 +6,15 @@ import type { Schemas } from '@/api/types';
 
 export type Session = Schemas['LoginResponse'];
 
-type SessionState = { session: Session | null; isLoaded: boolean };
+type SessionState = {
+  session: Session | null;
+  isLoaded: boolean;
+  /** True when the server, rather than the user, ended the last session. */
+  hasExpired: boolean;
+};
 
 export const useSessionStore = create<SessionState>()(
-  persist((): SessionState => ({ session: null, isLoaded: false }), {
+  persist((): SessionState => ({ session: null, isLoaded: false, hasExpired: false }), {
     name: 'session',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -24,7 +29,11 @@ export function getSession(): Session | null {
 }
 
 export function setSession(session: Session | null): void {
-  useSessionStore.setState({ session });
+  useSessionStore.setState({ session, hasExpired: false });
+}
+
+export function expireSession(): void {
+  useSessionStore.setState({ session: null, hasExpired: true });
 }
 
 /** Applies a server reply to the session, unless `userId` has signed out since the request was sent. */

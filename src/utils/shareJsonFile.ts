@@ -8,3 +8,9 @@ export async function shareJsonFile(fileName: string, json: string): Promise<voi
   file.write(json);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
 }
+
+/** The receiving app may read the file after the share sheet closes, so it is deleted only at sign-out. */
+export function deleteSharedFile(fileName: string): void {
+  const file = new File(Paths.cache, fileName);
+  if (file.exists) file.delete();
+}

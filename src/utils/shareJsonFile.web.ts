@@ -5,3 +5,6 @@ export async function shareJsonFile(fileName: string, json: string): Promise<voi
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy with the app. */
+export function deleteSharedFile(): void {}
