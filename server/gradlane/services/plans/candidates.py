@@ -75,7 +75,7 @@ def build_cv_tasks(user: User) -> list[PlanTask]:
 def build_drill_task(user: User) -> PlanTask:
     drill = get_drill(user)
     is_completed = drill.session is not None and drill.session.status is InterviewStatus.COMPLETED
-    return build_task(TaskKind.DRILL, drill.question, "Interview drill", done=is_completed)
+    return build_task(TaskKind.DRILL, "Today's interview drill", drill.label, done=is_completed)
 
 
 def build_test_task(user: User) -> PlanTask:
