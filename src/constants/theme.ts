@@ -37,6 +37,7 @@ export function getToneFill(tone: Tone): string {
 export const gradients = {
   brand: ['#A855F7', '#EC4899'],
   highlight: ['rgba(168,85,247,0.20)', 'rgba(236,72,153,0.08)'],
+  fade: ['rgba(0,0,0,0)', colors.background],
 } as const;
 
 export const shadows = { glow: '0 4px 18px rgba(168,85,247,0.35)' } as const;

@@ -47,7 +47,7 @@ export function ListScreen<Item>({ toolbar, onRefresh, contentKey, list, ...head
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={onRefresh && <RefreshControl tintColor={tones.accent} {...pullToRefresh} />}
-        contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomInset }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: bottomInset }}
         {...list}
       />
     </ScreenFrame>

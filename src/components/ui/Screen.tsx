@@ -1,15 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing, tones } from '@/constants/theme';
+import { colors, gradients, spacing, tones } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { Column } from './Layout';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenHeaderProps } from './ScreenHeader';
+
+const FADE_HEIGHT = 24;
 
 type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;
@@ -38,12 +41,13 @@ export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...he
         bottomOffset={footerHeight + spacing.section}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl tintColor={tones.accent} {...pullToRefresh} />}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? spacing.lg : bottomInset }]}
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? FADE_HEIGHT : bottomInset }]}
       >
         {children}
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: safeAreaInsets.bottom }}>
+          <LinearGradient colors={gradients.fade} style={styles.fade} />
           <Column
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset }]}
@@ -59,5 +63,12 @@ export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...he
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, backgroundColor: colors.background },
+  fade: {
+    position: 'absolute',
+    top: -FADE_HEIGHT,
+    height: FADE_HEIGHT,
+    width: '100%',
+    pointerEvents: 'none',
+  },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, backgroundColor: colors.background },
 });
