@@ -1,16 +1,9 @@
 import type { Schemas } from '@/api/types';
-import { Badge } from '@/components/ui/Badge';
+import { SkillMatchCard } from '@/components/matches/SkillMatchCard';
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
-import { ScoreRing } from '@/components/ui/ScoreRing';
-import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/utils/format';
-import { getScoreBand } from '@/utils/score';
 
 export function AdvertMatchCard({ match }: { match: Schemas['CvAdvertMatchResponse'] }) {
-  const { matchPct, matchedSkills, missingSkills } = match;
-  if (matchPct === null) {
+  if (match.matchPct === null) {
     return (
       <Banner
         tone="blue"
@@ -20,31 +13,10 @@ export function AdvertMatchCard({ match }: { match: Schemas['CvAdvertMatchRespon
     );
   }
   return (
-    <Card>
-      <Row>
-        <ScoreRing
-          label={`${matchPct}% match with the advert`}
-          fraction={matchPct / 100}
-          valueText={`${matchPct}%`}
-          size={60}
-          tone={getScoreBand(matchPct).tone}
-        />
-        <Column gap="none" isFlexible>
-          <Text variant="label">Match with your advert</Text>
-          <Text variant="small" tone="muted">
-            You show {matchedSkills.length} of the{' '}
-            {formatCount(matchedSkills.length + missingSkills.length, 'skill')} asked for
-          </Text>
-        </Column>
-      </Row>
-      <Row gap="sm" isWrapping>
-        {matchedSkills.map((skill) => (
-          <Badge key={skill} label={skill} icon="checkmark" tone="green" />
-        ))}
-        {missingSkills.map((skill) => (
-          <Badge key={skill} label={skill} icon="add" tone="gold" />
-        ))}
-      </Row>
-    </Card>
+    <SkillMatchCard
+      title="Match with your advert"
+      percent={match.matchPct}
+      match={{ ...match, hasProfileSkills: true }}
+    />
   );
 }

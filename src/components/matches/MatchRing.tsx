@@ -1,14 +1,5 @@
-import { ScoreRing } from '@/components/ui/ScoreRing';
-import { getScoreBand } from '@/utils/score';
+import { BandedScoreRing } from '@/components/ui/BandedScoreRing';
 
 export function MatchRing({ percent, size }: { percent: number; size: number }) {
-  return (
-    <ScoreRing
-      label={`${percent}% match`}
-      fraction={percent / 100}
-      valueText={`${percent}%`}
-      tone={getScoreBand(percent).tone}
-      size={size}
-    />
-  );
+  return <BandedScoreRing label={`${percent}% match`} score={percent} unit="%" size={size} />;
 }

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import type { AptitudeType, TestScore } from '@/api/aptitude';
+import { BandedScoreRing } from '@/components/ui/BandedScoreRing';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedListScreen } from '@/components/ui/PagedListScreen';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -15,7 +15,6 @@ import { APTITUDE_TYPES } from '@/constants/aptitude';
 import { spacing } from '@/constants/theme';
 import { useTestHistory } from '@/queries/aptitude';
 import { formatDate, formatDuration } from '@/utils/format';
-import { getScoreBand } from '@/utils/score';
 
 import { TestSetup } from './TestSetup';
 
@@ -31,15 +30,7 @@ function HistoryRow({ test }: { test: TestScore }) {
   ];
   return (
     <ListRow
-      leading={
-        <ScoreRing
-          label={`${test.percentage}%`}
-          fraction={test.percentage / 100}
-          valueText={`${test.percentage}%`}
-          size={44}
-          tone={getScoreBand(test.percentage).tone}
-        />
-      }
+      leading={<BandedScoreRing label={`${test.percentage}%`} score={test.percentage} unit="%" />}
       title={`${test.correct} out of ${test.questions}`}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.push(`/tests/${test.id}`)}

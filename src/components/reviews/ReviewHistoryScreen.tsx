@@ -2,16 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { ProfileReview } from '@/api/reviews';
+import { BandedScoreRing } from '@/components/ui/BandedScoreRing';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedListScreen } from '@/components/ui/PagedListScreen';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { sizes } from '@/constants/theme';
 import { useReviews } from '@/queries/reviews';
 import { formatDate } from '@/utils/format';
-import { getScoreBand } from '@/utils/score';
 
 type ReviewHistoryScreenProps = { title: string; toolbar: ReactNode; onStartReview: () => void };
 
@@ -24,15 +22,7 @@ function ReviewRow({ review }: { review: ProfileReview }) {
       title={title}
       subtitle={date}
       label={`${title}, ${date}, ${score}`}
-      leading={
-        <ScoreRing
-          label={score}
-          fraction={review.total / 100}
-          valueText={String(review.total)}
-          tone={getScoreBand(review.total).tone}
-          size={sizes.iconDisc}
-        />
-      }
+      leading={<BandedScoreRing label={score} score={review.total} />}
       onPress={() => router.push(`/profile-review/${review.id}`)}
     />
   );

@@ -1,8 +1,8 @@
 import type { Sponsor } from '@/api/sponsors';
 import { Card } from '@/components/ui/Card';
-import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
+import { CompanyHeading } from '@/components/ui/CompanyHeading';
 import { IconLine } from '@/components/ui/IconLine';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useRegisterInfo } from '@/queries/sponsorRegister';
 import { formatDate } from '@/utils/format';
@@ -15,17 +15,7 @@ export function LicenceDetails({ sponsor }: { sponsor: Sponsor }) {
   const canSponsor = sponsor.standing === 'licensed';
   return (
     <>
-      <Row>
-        <CompanyAvatar name={sponsor.name} />
-        <Column gap="none" isFlexible>
-          <Text variant="heading" role="heading">
-            {sponsor.name}
-          </Text>
-          <Text variant="small" tone="muted">
-            {formatSponsorLocation(sponsor)}
-          </Text>
-        </Column>
-      </Row>
+      <CompanyHeading company={sponsor.name} title={sponsor.name} subtitle={formatSponsorLocation(sponsor)} />
       <Card>
         <Row gap="sm" justify="space-between" isWrapping>
           <Text variant="label" role="heading" aria-level={2}>

@@ -7,10 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
+import { CompanyHeading } from '@/components/ui/CompanyHeading';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { IconLine } from '@/components/ui/IconLine';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -50,17 +49,7 @@ export function ApplicationDetail({ application }: { application: TrackedApplica
       }
     >
       <SyncBanner />
-      <Row>
-        <CompanyAvatar name={company} />
-        <Column gap="none" isFlexible>
-          <Text variant="heading" role="heading">
-            {title}
-          </Text>
-          <Text variant="small" tone="muted">
-            {company}
-          </Text>
-        </Column>
-      </Row>
+      <CompanyHeading company={company} title={title} subtitle={company} />
       <Card>
         <Text variant="label">Status</Text>
         <ChipGroup

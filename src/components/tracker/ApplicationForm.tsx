@@ -9,6 +9,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { FormField } from '@/components/ui/FormField';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useApplications, useTracker } from '@/stores/tracker';
 import { EMPTY_CONTENT, listAllowedStatuses, type ApplicationVersion } from '@/utils/tracker/application';
 import { findDuplicate } from '@/utils/tracker/selectors';
@@ -105,12 +106,15 @@ export function ApplicationForm({ application }: { application?: ApplicationVers
           />
         )}
         {!application && (
-          <ChipGroup
-            label="Status"
-            options={INITIAL_STATUS_OPTIONS}
-            value={values.status}
-            onChange={(value) => form.setFieldValue('status', value)}
-          />
+          <>
+            <SectionHeading title="Status" />
+            <ChipGroup
+              label="Status"
+              options={INITIAL_STATUS_OPTIONS}
+              value={values.status}
+              onChange={(value) => form.setFieldValue('status', value)}
+            />
+          </>
         )}
       </FormScreen>
     </FormikProvider>

@@ -1,30 +1,21 @@
 import { router } from 'expo-router';
 
 import type { CvScan } from '@/api/cv';
+import { BandedScoreRing } from '@/components/ui/BandedScoreRing';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { PagedListScreen } from '@/components/ui/PagedListScreen';
-import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useScans } from '@/queries/cv';
 import { formatDate } from '@/utils/format';
-import { getScoreBand } from '@/utils/score';
 
 function ScanRow({ scan }: { scan: CvScan }) {
   const { score, document, createdAt } = scan;
   const scoreLabel = `Score ${score} out of 100`;
   return (
     <ListRow
-      leading={
-        <ScoreRing
-          label={scoreLabel}
-          fraction={score / 100}
-          valueText={String(score)}
-          size={44}
-          tone={getScoreBand(score).tone}
-        />
-      }
+      leading={<BandedScoreRing label={scoreLabel} score={score} />}
       title={document.fileName}
       subtitle={`${formatDate(createdAt)} · ${scan.targetRole}`}
       label={`${document.fileName}, ${formatDate(createdAt)}, ${scoreLabel}`}
