@@ -1,0 +1,90 @@
+import type { APIRequestContext } from '@playwright/test';
+
+import { createApplication, fetchApplications } from '../../support/applications';
+import {
+  chooseOption,
+  fillField,
+  goOffline,
+  NETWORK_STATES,
+  pressButton,
+  runSteps,
+  UNKNOWN_ID,
+  waitForText,
+} from '../steps';
+import type { ScreenDefinition, ScreenPath } from '../types';
+
+function buildNotedApplicationPath(suffix = ''): ScreenPath {
+  return async (api) =>
+    `/applications/${(await fetchApplications(api)).find(({ notes }) => notes)?.id}${suffix}`;
+}
+
+async function buildNewApplicationPath(api: APIRequestContext): Promise<string> {
+  return `/applications/${await createApplication(api)}`;
+}
+
+export const TRACKER_SCREENS: ScreenDefinition[] = [
+  {
+    name: 'tracker',
+    path: '/tracker',
+    states: {
+      content: { persona: 'subscriber' },
+      empty: { persona: 'student' },
+      'no-results': { persona: 'subscriber', interact: fillField('Search applications', 'astronaut') },
+      long: { persona: 'longTextUser' },
+      'offline-cached': { persona: 'subscriber', interact: goOffline },
+      ...NETWORK_STATES,
+    },
+  },
+  {
+    name: 'application',
+    path: buildNotedApplicationPath(),
+    states: {
+      content: { persona: 'subscriber' },
+      empty: { persona: 'student', path: buildNewApplicationPath },
+      long: { persona: 'longTextUser' },
+      unsynced: {
+        persona: 'student',
+        path: buildNewApplicationPath,
+        interact: runSteps(goOffline, chooseOption('Applied')),
+      },
+      'delete-dialog': { persona: 'longTextUser', interact: pressButton('Delete application') },
+      missing: { persona: 'student', path: `/applications/${UNKNOWN_ID}` },
+      ...NETWORK_STATES,
+    },
+  },
+  {
+    name: 'application-new',
+    path: '/applications/new',
+    states: {
+      content: { persona: 'student' },
+      invalid: { persona: 'student', interact: pressButton('Save') },
+      filled: {
+        persona: 'student',
+        interact: runSteps(
+          fillField('Company', 'Northbank'),
+          pressButton('Add a closing date'),
+          waitForText('Licensed'),
+        ),
+      },
+      'discard-dialog': {
+        persona: 'student',
+        interact: runSteps(fillField('Job title', 'Analyst'), pressButton('Back')),
+      },
+    },
+  },
+  {
+    name: 'application-edit',
+    path: buildNotedApplicationPath('/edit'),
+    states: { content: { persona: 'subscriber' }, long: { persona: 'longTextUser' } },
+  },
+  {
+    name: 'application-notes',
+    path: buildNotedApplicationPath('/notes'),
+    states: { content: { persona: 'subscriber' } },
+  },
+  {
+    name: 'application-round',
+    path: buildNotedApplicationPath('/round'),
+    states: { content: { persona: 'subscriber' } },
+  },
+];
