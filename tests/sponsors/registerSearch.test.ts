@@ -40,6 +40,10 @@ test('a large employer precedes other prefix matches and is listed once', async 
   expect(await searchNames({ q: 'tes' })).toEqual(['Tesco Stores Limited', 'Tes Builders Ltd']);
 });
 
+test('an empty query lists large employers first', async () => {
+  expect(await searchNames({}, 2)).toEqual(['Tesco Stores Limited', 'A1 Acme Arts']);
+});
+
 test('a trading name finds the registered name', async () => {
   expect(await searchNames({ q: 'juniper' })).toEqual(['Saffron Row Ltd T/A Juniper Rooms']);
 });

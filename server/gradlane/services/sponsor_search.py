@@ -11,7 +11,18 @@ from itertools import count
 from typing import Any
 
 from rapidfuzz.distance import OSA
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, cast, func, select, text
+from sqlalchemy import (
+    ColumnElement,
+    Numeric,
+    Select,
+    SQLColumnExpression,
+    cast,
+    func,
+    literal,
+    select,
+    text,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from gradlane.analysis.matching.company_names import split_company_name, split_words
@@ -25,7 +36,7 @@ from gradlane.errors import InvalidRequestError, NotFoundError
 from gradlane.extensions import db
 from gradlane.models import Sponsor, SponsorWord
 from gradlane.schemas.sponsors import SponsorSearchQuery
-from gradlane.services.pagination import Page, decode_cursor, encode_cursor, paginate
+from gradlane.services.pagination import Page, decode_cursor, encode_cursor
 
 # With this many direct results the query was probably typed as meant.
 MIN_DIRECT_RESULT_COUNT = 5
@@ -47,8 +58,7 @@ def search_sponsors(query: SponsorSearchQuery) -> Page[Sponsor]:
     if filter_terms := build_filter_terms([query.town], [query.route] if query.route else []):
         statement = statement.where(_match_terms(filter_terms))
     if not query.q:
-        statement = statement.where(Sponsor.is_registered_name)
-        return paginate(statement, query, [Sponsor.search_key, Sponsor.id], descending=False)
+        return _list_sponsors(statement.where(Sponsor.is_registered_name), query)
 
     offset = _decode_offset(query.cursor)
     end = offset + query.limit
@@ -78,6 +88,25 @@ def find_sponsors(words: Sequence[str], limit: int, statement: Select[Sponsor]) 
     if has_exact_match or len(sponsors) >= min(limit, MIN_DIRECT_RESULT_COUNT):
         return sponsors
     return _take_distinct([*sponsors, *_find_loose_matches(statement, words, limit)], limit)
+
+
+def _list_sponsors(statement: Select[Sponsor], query: SponsorSearchQuery) -> Page[Sponsor]:
+    """List large employers and then the rest, each group by name from its own index."""
+    is_in_large_group, *after = decode_cursor(query.cursor, [bool, str, int]) if query.cursor else [True]
+    sponsors: list[Sponsor] = []
+    for is_large in [True, False] if is_in_large_group else [False]:
+        group = statement.where(Sponsor.is_large_employer == is_large)
+        if after:
+            # As NUMERIC, an id beyond BIGINT in a forged cursor is no database error.
+            cursor_key = tuple_(literal(after[0]), literal(after[1], Numeric))
+            group = group.where(tuple_(Sponsor.search_key, Sponsor.id) > cursor_key)
+        missing_count = query.limit + 1 - len(sponsors)
+        sponsors += db.session.scalars(group.order_by(Sponsor.search_key, Sponsor.id).limit(missing_count))
+        after = []
+    if len(sponsors) <= query.limit:
+        return Page(sponsors, None)
+    last = sponsors[query.limit - 1]
+    return Page(sponsors[: query.limit], encode_cursor([last.is_large_employer, last.search_key, last.id]))
 
 
 def _decode_offset(cursor: str | None) -> int:

@@ -46,6 +46,13 @@ def test_large_employer_precedes_other_prefix_matches(client):
     assert search_names(client, "tes") == ["Tesco Stores Limited", "Tes Builders Ltd"]
 
 
+def test_empty_query_lists_large_employers_first(client):
+    large_names = ["Aldi Stores Limited", "BDO LLP", "GSK Plc", "KPMG LLP", "Tesco Stores Limited"]
+    load_register(build_rows("Acme Ltd", *large_names, "Zeta Ltd"))
+
+    assert list_all_names(client, "") == [*large_names, "Acme Ltd", "Zeta Ltd"]
+
+
 def test_brand_finds_registered_name(client):
     load_register(build_rows("PricewaterhouseCoopers LLP"))
 
@@ -125,6 +132,12 @@ def test_special_characters_are_not_wildcards(client, query):
     load_register(build_rows("Acme Ltd"))
 
     assert search_names(client, query) == []
+
+
+def test_cursor_with_oversized_id_is_not_server_error(client):
+    load_register(build_rows("Acme Ltd", "Zeta Ltd"))
+
+    assert search_names(client, cursor=encode_cursor([False, "acme", 10**30])) == ["Zeta Ltd"]
 
 
 def test_search_without_register_is_empty(client):

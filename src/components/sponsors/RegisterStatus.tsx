@@ -15,10 +15,12 @@ type RegisterStatusProps = {
   /** Undefined while the whole register is listed. */
   resultCount: number | undefined;
   hasMoreResults: boolean;
+  /** The list still shows the results of an earlier query. */
+  isSearching: boolean;
 };
 
 /** The result count, the register's date and the state of the offline copy, which it keeps current. */
-export function RegisterStatus({ resultCount, hasMoreResults }: RegisterStatusProps) {
+export function RegisterStatus({ resultCount, hasMoreResults, isSearching }: RegisterStatusProps) {
   const register = useRegisterInfo();
   const { status, retry } = useSavedRegisterSync();
   if (!register) return null;
@@ -27,7 +29,11 @@ export function RegisterStatus({ resultCount, hasMoreResults }: RegisterStatusPr
     resultCount !== undefined && hasMoreResults
       ? `${formatNumber(resultCount)}+ organisations`
       : formatCount(resultCount ?? register.organisationCount, 'organisation');
-  const parts = [count, `register of ${formatDate(register.publishedOn)}`, SAVED_COPY_LABELS[status]];
+  const parts = [
+    isSearching ? 'Searching…' : count,
+    `register of ${formatDate(register.publishedOn)}`,
+    SAVED_COPY_LABELS[status],
+  ];
   return (
     <>
       <Text variant="caption" tone="muted" aria-live="polite">

@@ -5,9 +5,8 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatCount } from '@/utils/format';
 
-import { formatOpenRoleCount, formatRoute, formatSponsorLocation } from './labels';
+import { formatOpenRoleCount, formatRoute, formatSponsorLocation, listRouteGroups } from './labels';
 import { RatingBadge, RouteBadges } from './LicenceBadges';
 import { openSponsor } from './navigation';
 
@@ -22,7 +21,8 @@ export function SponsorCard({ sponsor }: { sponsor: SponsorResult }) {
   const location = formatSponsorLocation(sponsor);
   const warning = WARNINGS[sponsor.standing];
   const openRoles = sponsor.openRoleCount > 0 && formatOpenRoleCount(sponsor.openRoleCount);
-  const hiddenRouteCount = sponsor.routes.length - MAX_ROUTE_BADGE_COUNT;
+  const routeGroups = listRouteGroups(sponsor.routes);
+  const hiddenRouteCount = routeGroups.length - MAX_ROUTE_BADGE_COUNT;
   const spokenParts = [
     sponsor.name,
     location,
@@ -46,10 +46,8 @@ export function SponsorCard({ sponsor }: { sponsor: SponsorResult }) {
         </Row>
         <Row gap="sm" isWrapping>
           <RatingBadge sponsor={sponsor} />
-          <RouteBadges routes={sponsor.routes.slice(0, MAX_ROUTE_BADGE_COUNT)} />
-          {hiddenRouteCount > 0 && (
-            <Badge label={`+${formatCount(hiddenRouteCount, 'route')}`} tone="muted" />
-          )}
+          <RouteBadges routes={routeGroups.slice(0, MAX_ROUTE_BADGE_COUNT)} />
+          {hiddenRouteCount > 0 && <Badge label={`+${hiddenRouteCount} more`} tone="muted" />}
         </Row>
         {(warning || openRoles) && (
           <Row gap="sm" justify="space-between" isWrapping>

@@ -18,6 +18,11 @@ export function formatRoute(route: string): string {
   return route.replace('Global Business Mobility:', 'Overseas transfer:');
 }
 
+/** Routes without their sub-routes, which a card has no room for. */
+export function listRouteGroups(routes: string[]): string[] {
+  return [...new Set(routes.map((route) => formatRoute(route).replace(/:.*/, '')))];
+}
+
 export const STANDING_EXPLANATIONS: Record<Sponsor['standing'], string> = {
   licensed: 'Licensed to sponsor Skilled Worker visas. A licence is not a promise to sponsor every role.',
   b_rated: "B-rated by the Home Office, so it can't sponsor new workers until it regains an A rating.",

@@ -44,7 +44,7 @@ export async function searchRegister(
     return [...entriesByRank].sort(([first], [second]) => first - second).flatMap(([, entries]) => entries);
   }
 
-  const entries = filters.q ? await matchQuery(filters.q, findMatches) : await findMatches(() => 0);
+  const entries = filters.q ? await matchQuery(filters.q, findMatches) : await findMatches(getSizeRank);
   return listOrganisations(entries)
     .slice(0, limit)
     .map((organisation) => buildResult(organisation, isInTown));
@@ -98,8 +98,12 @@ function buildTypoRanker(words: string[]): Ranker {
   };
 }
 
-function getRelevance({ organisation, searchKey }: IndexEntry): number {
-  return (organisation.licence.isLargeEmployer ? 0 : SMALL_EMPLOYER_RANK) + searchKey.length;
+function getSizeRank({ organisation }: IndexEntry): number {
+  return organisation.licence.isLargeEmployer ? 0 : SMALL_EMPLOYER_RANK;
+}
+
+function getRelevance(entry: IndexEntry): number {
+  return getSizeRank(entry) + entry.searchKey.length;
 }
 
 function endsWithIncompleteSuffix(words: string[]): boolean {

@@ -29,6 +29,7 @@ export default function SponsorsScreen() {
           <RegisterStatus
             resultCount={isFiltered ? searchQuery.data?.length : undefined}
             hasMoreResults={searchQuery.hasNextPage}
+            isSearching={searchQuery.isPlaceholderData}
           />
         </>
       }
