@@ -2,6 +2,8 @@
 
 import os
 
+from gunicorn.workers.base import Worker
+
 bind = f"{os.environ.get('HOST', '127.0.0.1')}:{os.environ.get('PORT', '8000')}"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 worker_class = "gthread"
@@ -11,3 +13,7 @@ threads = 8
 keepalive = 75
 # Every instance on a host would claim the same socket path.
 control_socket_disable = True
+
+
+def post_worker_init(worker: Worker) -> None:
+    worker.wsgi.extensions["dependencies"].cv_pool.start()

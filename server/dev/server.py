@@ -16,6 +16,7 @@ from dev.mail_sink import MailSink
 from dev.seeds import SEED_FUNCTIONS
 from dev.seeds.accounts import load_dev_accounts
 from dev.settings import DevSettings, find_lan_host
+from gradlane.dependencies import get_dependencies
 from gradlane.extensions import socketio
 
 # Each open WebSocket holds a thread.
@@ -62,6 +63,7 @@ class DevServer(BaseApplication):
         with app.app_context():
             for seed in SEED_FUNCTIONS:
                 seed()
+            get_dependencies().cv_pool.start()
         self.print_summary()
         return DispatcherMiddleware(app, {"/dev": mail_sink.create_inbox_app()})
 

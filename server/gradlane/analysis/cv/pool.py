@@ -35,7 +35,7 @@ def initialize_worker() -> None:
 
 
 class AnalysisPool:
-    """Thread-safe. Workers start on first use, so each gunicorn worker gets its own after the fork."""
+    """Thread-safe. Construction starts nothing, so each gunicorn worker gets its own processes."""
 
     def __init__(
         self,
@@ -57,6 +57,10 @@ class AnalysisPool:
                 context = multiprocessing.get_context("spawn")
                 self._pool = ProcessPool(self._worker_count, initializer=initialize_worker, context=context)
             return self._pool
+
+    def start(self) -> None:
+        """Start the workers now, so that the first upload does not wait for them."""
+        self.submit_task(preload_content)
 
     def submit_task(
         self, function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs

@@ -68,6 +68,12 @@ def test_headings_in_a_left_column_label_the_text_beside_them():
     assert read_sections(build_pdf(items)) == EXPECTED_SECTIONS
 
 
+def test_heading_close_to_the_text_beside_it_is_separated():
+    row = [*build_column(["# Competences"], y=300), Text(SKILLS[1], 148, 300)]
+
+    assert read_sections(build_pdf(build_column(CONTACT + MAIN_COLUMN) + row)) == EXPECTED_SECTIONS
+
+
 def test_heading_that_wraps_in_a_left_column_is_one_heading():
     entry = build_column(["# Work", "# Experience"], y=200) + build_column(EXPERIENCE[1:], 160, y=200)
 

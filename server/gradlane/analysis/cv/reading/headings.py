@@ -130,7 +130,9 @@ def mark_unknown_heading(block: TextBlock, is_reserved_style: bool) -> None:
         block.heading = Heading(block.text, kinds)
     elif len(words) <= MAX_UNKNOWN_LABEL_WORD_COUNT and block.text.replace(" ", "").rstrip(":").isalpha():
         kinds = () if block.is_bullet or not block.text[0].isupper() else match_heading_words(words[-1])
-        block.heading = Heading(block.text, kinds, is_label=True) if kinds else None
+        # Even as a job title, "Veterinary Experience" would belong to the experience section.
+        is_label = SectionName.EXPERIENCE not in kinds or words[-1].islower()
+        block.heading = Heading(block.text, kinds, is_label) if kinds else None
 
 
 def find_title_blocks(blocks: Sequence[TextBlock]) -> Sequence[TextBlock]:

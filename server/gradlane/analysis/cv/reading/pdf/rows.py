@@ -5,7 +5,12 @@ from operator import attrgetter
 from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
 from gradlane.analysis.cv.reading.heading_vocabulary import is_wrapped_heading
 from gradlane.analysis.cv.reading.headings import find_body_style
-from gradlane.analysis.cv.reading.pdf.words import BASELINE_TOLERANCE_EM, MAX_WORD_GAP_EM, MIN_WORD_GAP_EM
+from gradlane.analysis.cv.reading.pdf.words import (
+    BASELINE_TOLERANCE_EM,
+    MAX_WORD_GAP_EM,
+    MIN_WORD_GAP_EM,
+    is_cell_gap,
+)
 from gradlane.analysis.cv.reading.text import clean_text, split_bullet
 
 MAX_BULLET_GAP_EM = 3.5
@@ -36,7 +41,11 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
             gap_em = (run.left - previous.right) / min(run.style.size, previous.style.size)
             if gap_em < -MAX_WORD_GAP_EM and run.text == previous.text:
                 continue
-            if -MAX_WORD_GAP_EM < gap_em <= MAX_WORD_GAP_EM and not bullet:
+            if (
+                gap_em > -MAX_WORD_GAP_EM
+                and not bullet
+                and not is_cell_gap(gap_em, previous.style.size, run.style.size)
+            ):
                 separator = " " if gap_em > MIN_WORD_GAP_EM else ""
                 previous.text = clean_text(previous.text + separator + run.text)
                 previous.right = run.right
@@ -71,7 +80,8 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
     pieces = [
         block
         for block in blocks
-        if len(block.text) <= MAX_HEADING_PIECE_LENGTH and (block.style != body_style or block.text.isupper())
+        if len(block.text) <= MAX_HEADING_PIECE_LENGTH
+        and (block.style != body_style or (block.text[0].isupper() and block.text.count(" ") < 2))
     ]
     merged_pieces: set[TextBlock] = set()
     for index in reversed(range(len(pieces))):

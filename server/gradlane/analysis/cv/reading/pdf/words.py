@@ -17,11 +17,13 @@ INNER_SPACE_PATTERN = re.compile(r"(?<=\w) (?=\w)")
 BASELINE_TOLERANCE_EM = 0.45
 MAX_WORD_GAP_EM = 1.0
 MIN_WORD_GAP_EM = 0.12
+MIN_CELL_GAP_EM = 0.6
 # In a file that stores its spaces, a narrower gap without one is only loose kerning.
 MAX_KERNING_GAP_EM = 0.18
 # A word's end is queried only when the next word starts later than these widths predict.
 TYPICAL_CHARACTER_WIDTH_EM = 0.48
 TYPICAL_GAP_ALLOWANCE_EM = 0.8
+MIN_SIZE_CHANGE_RATIO = 1.15
 SPACE_SAMPLE_COUNT = 40
 # The mean word length, with its space, below which a span is letter-spaced.
 MAX_LETTER_SPACED_WORD_LENGTH = 2.7
@@ -36,6 +38,16 @@ class Span(NamedTuple):
     words: list[Word]
     y: float
     size: float
+
+
+def is_cell_gap(gap_em: float, first_size: float, second_size: float) -> bool:
+    """A change of size, as from a heading to the text beside it, makes a narrower gap significant."""
+    if gap_em < MIN_CELL_GAP_EM:
+        return False
+    return (
+        gap_em > MAX_WORD_GAP_EM
+        or max(first_size, second_size) > min(first_size, second_size) * MIN_SIZE_CHANGE_RATIO
+    )
 
 
 class WordReader:
@@ -56,10 +68,7 @@ class WordReader:
             if (
                 not -tolerance < y - span_y < tolerance
                 or left < previous_left
-                or (
-                    left > expected_left
-                    and left - characters.get_right(words[-1][1] - 1) > size * MAX_WORD_GAP_EM
-                )
+                or (left > expected_left and self._is_cell_start(start, left, words[-1], size))
             ):
                 if words:
                     yield Span(words, span_y, size)
@@ -72,6 +81,10 @@ class WordReader:
             )
         if words:
             yield Span(words, span_y, size)
+
+    def _is_cell_start(self, start: int, left: float, previous: Word, size: float) -> bool:
+        gap_em = (left - self._characters.get_right(previous[1] - 1)) / size
+        return gap_em >= MIN_CELL_GAP_EM and is_cell_gap(gap_em, size, self._characters.get_size(start))
 
     def join_words(self, span: Span) -> str:
         """Return the span's text without the spaces that letter spacing or kerning put inside words."""
