@@ -43,6 +43,7 @@ HIDDEN_TEXTS = {
     "tiny": Text(KEYWORDS, y=300, size=1),
     "tiny_after_visible_words": Text(KEYWORDS, x=152, y=218, size=1),
     "invisible_mode": Text(KEYWORDS, y=300, render_mode=3),
+    "invisible_mode_after_visible_words": Text(KEYWORDS, x=152, y=218, render_mode=3),
     "transparent": Text(KEYWORDS, y=300, alpha=0),
     "off_the_page": Text(KEYWORDS, y=900),
 }

@@ -15,6 +15,7 @@ MIN_VISIBLE_CONTRAST = 20
 WHITE_GRAY_LEVEL = 255
 MIN_PHOTO_SIDE = 50
 MAX_PHOTO_SIDE = 260
+MAX_PHOTO_ASPECT_RATIO = 1.6
 
 
 class TextStyle(NamedTuple):
@@ -110,6 +111,7 @@ def merge_columns(first: list[TextBlock], second: list[TextBlock]) -> list[TextB
 
 def is_photo_size(width: float, height: float) -> bool:
     """Return whether an image of this size in points is a portrait, not an icon, banner or background."""
-    return min(width, height) >= MIN_PHOTO_SIDE and max(width, height) <= min(
-        MAX_PHOTO_SIDE, 1.6 * min(width, height)
+    short_side, long_side = sorted((width, height))
+    return short_side >= MIN_PHOTO_SIDE and long_side <= min(
+        MAX_PHOTO_SIDE, short_side * MAX_PHOTO_ASPECT_RATIO
     )

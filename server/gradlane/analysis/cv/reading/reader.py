@@ -26,12 +26,15 @@ from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, PAGE_NUMBER_PA
 MIN_CHARACTER_COUNT = 40
 # A font without a Unicode map yields mostly symbols.
 MIN_LETTER_SHARE = 0.4
+LETTER_SAMPLE_LENGTH = 1000
+# For example, a headed Education section and an e-mail address.
+MIN_CV_EVIDENCE_COUNT = 3
 MIN_ADVERT_PHRASE_COUNT = 3
 CORE_SECTIONS = frozenset({SectionName.EXPERIENCE, SectionName.EDUCATION, SectionName.SKILLS})
 
 
 def check_text_is_readable(text: str) -> None:
-    sample = text[:1000]
+    sample = text[:LETTER_SAMPLE_LENGTH]
     if len(text) < MIN_CHARACTER_COUNT or sum(map(str.isalpha, sample)) < len(sample) * MIN_LETTER_SHARE:
         raise CvReadError(ReadFailure.NO_TEXT, f"character_count={len(text)} with too few letters")
 
@@ -50,7 +53,7 @@ def check_is_cv(parts: Mapping[SectionKind, SectionPart], contact: Contact, text
     has_contact = bool(contact.email or contact.phone)
     has_headed_summary = SectionName.SUMMARY in parts and parts[SectionName.SUMMARY].title is not None
     evidence_count = len(core_parts) + has_heading + has_contact + has_headed_summary
-    if not core_parts or evidence_count < 3 or is_job_advert(text):
+    if not core_parts or evidence_count < MIN_CV_EVIDENCE_COUNT or is_job_advert(text):
         raise CvReadError(ReadFailure.NOT_A_CV, f"core_section_count={len(core_parts)}")
 
 

@@ -4,7 +4,7 @@ import re
 from collections import defaultdict
 from typing import NamedTuple
 
-from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, is_photo_size
+from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_CONTRAST, WHITE_GRAY_LEVEL, is_photo_size
 from gradlane.analysis.cv.reading.docx.markup import EMUS_PER_POINT, WP, A, Element, V, W, parse_number
 from gradlane.analysis.cv.reading.docx.styles import parse_gray_level
 
@@ -131,7 +131,10 @@ def has_backdrop(root: Element, *, includes_text_boxes: bool) -> bool:
             return True
         for fill in anchor.iterfind(".//{*}spPr/" + A + "solidFill/*"):
             gray_level = parse_gray_level(fill.get("val"))
-            if fill.get("val") not in ("bg1", "lt1") and (gray_level or 0) < WHITE_GRAY_LEVEL * 0.8:
+            if (
+                fill.get("val") not in ("bg1", "lt1")
+                and (gray_level or 0) < WHITE_GRAY_LEVEL - MIN_VISIBLE_CONTRAST
+            ):
                 return True
     vml_fills = (shape.get("fillcolor") for shape in root.iterfind(".//{*}pict//*[@fillcolor]"))
     return any(fill and not fill.lower().startswith(("white", "#fff")) for fill in vml_fills)

@@ -16,6 +16,8 @@ from gradlane.analysis.cv.reading.text import clean_text, split_bullet
 MAX_BULLET_GAP_EM = 3.5
 MAX_HEADING_LEADING_EM = 1.7
 MAX_HEADING_PIECE_LENGTH = 32
+# Blocks from other columns can lie between a heading's two lines.
+HEADING_PIECE_LOOKAHEAD = 3
 
 
 def group_rows(blocks: list[TextBlock]) -> list[list[TextBlock]]:
@@ -86,7 +88,7 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
     merged_pieces: set[TextBlock] = set()
     for index in reversed(range(len(pieces))):
         first = pieces[index]
-        for second in pieces[index + 1 : index + 4]:
+        for second in pieces[index + 1 : index + 1 + HEADING_PIECE_LOOKAHEAD]:
             if (
                 second.style.size == first.style.size
                 and second.baseline - first.baseline < first.style.size * MAX_HEADING_LEADING_EM

@@ -6,7 +6,7 @@ from itertools import groupby
 import pypdfium2
 
 from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, TextBlock, TextStyle
-from gradlane.analysis.cv.reading.pdf.characters import CharacterReader, FontRole
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader, Font, FontRole
 from gradlane.analysis.cv.reading.pdf.glyphs import restore_glyphs
 from gradlane.analysis.cv.reading.pdf.visibility import UNPAINTED_GRAY_LEVEL, is_faint
 from gradlane.analysis.cv.reading.pdf.words import Span, Word, WordReader
@@ -15,7 +15,7 @@ from gradlane.analysis.cv.reading.text import BULLET_PATTERN, NON_TEXT_PATTERN
 # Words that average less than this for each character are smaller than the start of their span.
 MIN_CHARACTER_WIDTH_EM = 0.15
 # Colour is sampled on every nth word, and on all words only if the samples differ.
-COLOR_SAMPLE_INTERVAL = 6
+COLOR_SAMPLE_INTERVAL = 4
 # A glyph or two, or an icon's name.
 ICON_TEXT_PATTERN = re.compile(r"\S{1,2}|[a-z_-]+|\W+")
 
@@ -41,12 +41,13 @@ class RunReader:
 
     def _is_uniform(self, span: Span, gray_level: int | None) -> bool:
         """Return False if hidden words could share this span with visible ones."""
-        words = span.words
+        characters, words = self._characters, span.words
         (previous_start, _, previous_left), (start, _, left) = words[-2:]
-        if left - previous_left < (start - previous_start) * span.size * MIN_CHARACTER_WIDTH_EM:
+        has_tiny_ending = left - previous_left < (start - previous_start) * span.size * MIN_CHARACTER_WIDTH_EM
+        if has_tiny_ending or characters.is_unpainted(start):
             return False
         for start, _, _ in words[:0:-COLOR_SAMPLE_INTERVAL]:
-            sample = self._characters.get_gray_level(start)
+            sample = characters.get_gray_level(start)
             if sample != gray_level and is_faint(sample) != is_faint(gray_level):
                 return False
         return True
@@ -54,7 +55,9 @@ class RunReader:
     def _may_be_hidden(self, word: Word) -> bool:
         characters, start = self._characters, word[0]
         return (
-            is_faint(characters.get_gray_level(start)) or characters.get_size(start) < MIN_VISIBLE_FONT_SIZE
+            is_faint(characters.get_gray_level(start))
+            or characters.get_size(start) < MIN_VISIBLE_FONT_SIZE
+            or characters.is_unpainted(start)
         )
 
     def _add_words(self, words: list[Word], y: float) -> None:
@@ -102,14 +105,18 @@ class RunReader:
                 self._add_words(words[icon_index:], span.y)
                 return
 
+        self._runs.append(self._build_run(span, font, gray_level))
+
+    def _build_run(self, span: Span, font: Font, gray_level: int | None) -> TextBlock:
+        (start, _, left), (_, end, last_left) = span.words[0], span.words[-1]
         # Chromium draws synthetic bold as outlines, under a transparent copy of the text.
         is_bold = font.is_bold or gray_level is None
-        if gray_level is None or characters.is_unpainted(start):
+        if gray_level is None or self._characters.is_unpainted(start):
             gray_level = UNPAINTED_GRAY_LEVEL
-        text = restore_glyphs(self._words.join_words(span))
-        right = max(characters.get_right(words[-1][1] - 1), words[-1][2])
-        self._runs.append(
-            TextBlock(
-                text, TextStyle(span.size, is_bold, font.name, gray_level), False, 0, left, right, -span.y
-            )
+        return TextBlock(
+            restore_glyphs(self._words.join_words(span)),
+            TextStyle(span.size, is_bold, font.name, gray_level),
+            left=left,
+            right=max(self._characters.get_right(end - 1), last_left),
+            baseline=-span.y,
         )

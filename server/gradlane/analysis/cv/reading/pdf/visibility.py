@@ -61,13 +61,13 @@ class PageImage:
         self._pixels = bytes(self._bitmap.buffer)
 
     def read_gray_levels(self, block: TextBlock) -> list[int]:
-        """Return the pixels along the middle of the block, and one beyond each end."""
+        """Return the pixels along the middle of the block."""
         bitmap, (_, y) = self._bitmap, get_center(block)
         (first_column, row), (last_column, _) = (
             self._converter.to_bitmap(x, y) for x in (block.left, block.right)
         )
         offset = min(max(row, 0), bitmap.height - 1) * bitmap.stride
-        columns = range(max(first_column - 1, 0), min(last_column + 2, bitmap.width))
+        columns = range(max(first_column + 1, 0), min(last_column, bitmap.width))
         return [self._pixels[offset + column * bitmap.n_channels] for column in columns] or [WHITE_GRAY_LEVEL]
 
 
@@ -85,7 +85,7 @@ def find_unseen_blocks(
         if is_overprinted(block, others):
             return True
         if block.style.gray_level == UNPAINTED_GRAY_LEVEL:
-            return max(gray_levels) - min(gray_levels) < MIN_VISIBLE_CONTRAST / 2
+            return max(gray_levels) - min(gray_levels) < MIN_VISIBLE_CONTRAST
         return abs(median(gray_levels) - block.style.gray_level) < MIN_VISIBLE_CONTRAST
 
     return list(filter(is_unseen, faint))
