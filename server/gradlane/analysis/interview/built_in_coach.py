@@ -35,11 +35,10 @@ class BuiltInCoach:
             assessments.append(assessment)
             answers.append(create_answer_feedback(assessment, first_word_index))
         rating = calculate_overall_rating(answer.rating for answer in answers)
-        scores = score_dimensions(assessments)
         return InterviewFeedback(
             rating=rating,
-            summary=write_summary(assessments, rating, scores),
-            rubric=create_rubric_scores(scores),
+            summary=write_summary(assessments, rating),
+            rubric=create_rubric_scores(score_dimensions(assessments)),
             limitations=list_limitations(assessments),
             answers=answers,
         )

@@ -28,6 +28,7 @@ class QuestionTypeRules(ContentModel):
     question_openings: WordSet
     experience_openings: WordSet
     story_openings: WordSet
+    background_openings: WordSet
     action_requests: WordSet
     business_words: WordSet
     personal_phrases: WordSet
@@ -67,6 +68,14 @@ def classify_question(text: str) -> QuestionType:
     if matched_type not in (QuestionType.COMPETENCY, QuestionType.MOTIVATIONAL) and _is_scenario(sentences):
         return QuestionType.SITUATIONAL
     return matched_type or _classify_by_form(split_words(text))
+
+
+def find_asked_topics(text: str) -> list[str]:
+    """Ignore a quoted CV line or advert, so that "you updated care plans" is not a question on planning."""
+    openings = load_question_type_rules().background_openings
+    sentences = SENTENCE_END_PATTERN.split(text)
+    asking_sentences = [sentence for sentence in sentences if not _starts_with(sentence.lower(), openings)]
+    return find_question_topics(split_words(" ".join(asking_sentences)))
 
 
 def _is_scenario(sentences: Sequence[str]) -> bool:
@@ -122,6 +131,6 @@ def _starts_with(text: str, openings: Iterable[str]) -> bool:
 
 
 def _select_label(text: str, question_type: QuestionType) -> str:
-    topic_ids = find_question_topics(split_words(text)) if question_type is QuestionType.COMPETENCY else []
+    topic_ids = find_asked_topics(text) if question_type is QuestionType.COMPETENCY else []
     topic = load_topics().get(topic_ids[0]) if topic_ids else None
     return (topic or load_rubrics()[question_type]).label

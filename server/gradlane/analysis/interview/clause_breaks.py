@@ -4,10 +4,11 @@ A wrong break reads worse than a missing one, so each rule leaves doubtful posit
 """
 
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 from gradlane.analysis.interview.content import Signal, load_grammar
-from gradlane.analysis.interview.predicates import Predicate, Subject, get_word_text, is_reporting_verb
+from gradlane.analysis.interview.predicates import Predicate, Subject, Tense, get_word_text, is_reporting_verb
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.words import Span, Word, is_content_word
 
@@ -44,11 +45,15 @@ def infer_breaks(answer: ParsedAnswer, passage: Span) -> Iterator[ClauseBreak]:
         )
         is_main = not _is_dependent(words, predicate, start, lead_words)
         word_count = start - sentence_start
-        if (is_main or is_fronted) and min_index > sentence_start and word_count >= MIN_SENTENCE_WORD_COUNT:
-            if has_main_clause and (is_fronted or _starts_sentence(predicate, lead_words, word_count)):
+        has_room = min(word_count, passage.end - start - 1) >= MIN_SENTENCE_WORD_COUNT
+        if (is_main or is_fronted) and min_index > sentence_start and has_room:
+            is_new = not _completes_condition(words, predicate) and _starts_sentence(
+                predicate, lead_words, word_count
+            )
+            if has_main_clause and (is_fronted or is_new):
                 yield ClauseBreak(start, is_sentence_start=True)
                 sentence_start, has_main_clause = start, False
-            elif _needs_comma(predicate, lead_words):
+            elif _needs_comma(words, predicates[position:], lead_words):
                 yield ClauseBreak(start, is_sentence_start=False)
         has_main_clause = has_main_clause or is_main
         min_index = predicate.verb_index + 1
@@ -82,10 +87,28 @@ def _starts_sentence(predicate: Predicate, lead_words: set[str], word_count: int
     return word_count >= LONG_SENTENCE_WORD_COUNT and not is_purpose and "or" not in lead_words
 
 
-def _needs_comma(predicate: Predicate, lead_words: set[str]) -> bool:
-    if lead_words.isdisjoint(load_grammar().coordinators):
-        return predicate.has_own_subject or predicate.subject is not Subject.OTHER
-    return bool(lead_words & COMMA_CONJUNCTIONS) and "and" not in lead_words
+def _completes_condition(words: Sequence[Word], predicate: Predicate) -> bool:
+    """Tell whether `predicate` is the second half of "and if that failed I would..."."""
+    preceding_words = words[max(predicate.start - MAX_FRONTED_PHRASE_WORD_COUNT, 0) : predicate.start]
+    has_condition = any(
+        first.text in {"and", "but"} and second.text in {"if", "whichever", "whatever"}
+        for first, second in pairwise(preceding_words)
+    )
+    return has_condition and predicate.tense is Tense.CONDITIONAL
+
+
+def _needs_comma(words: Sequence[Word], predicates: Sequence[Predicate], lead_words: set[str]) -> bool:
+    """Tell whether a comma goes before the first of `predicates`."""
+    grammar = load_grammar()
+    predicate, *later_predicates = predicates
+    if not lead_words.isdisjoint(grammar.coordinators):
+        return bool(lead_words & COMMA_CONJUNCTIONS) and "and" not in lead_words
+    if predicate.has_own_subject:
+        return True
+    # A bare verb is a list item only if the list goes on, as in "rang her, apologised and paid".
+    has_next_item = bool(later_predicates) and not later_predicates[0].has_own_subject
+    follows_adverb = words[predicate.start - 1].text in grammar.adverbs
+    return has_next_item and not follows_adverb and predicate.subject is not Subject.OTHER
 
 
 def _precedes_main_clause(
@@ -110,7 +133,7 @@ def _find_clause_start(
             break
     # "And at my job I helped" starts at "and".
     for index in range(start - 3, max(min_index, start - MAX_FRONTED_PHRASE_WORD_COUNT) - 1, -1):
-        is_preposition = words[index + 1].text in grammar.prepositions | {"after", "before"}
+        is_preposition = words[index + 1].text in grammar.prepositions | {"after", "before", "instead"}
         if words[index].text in grammar.coordinators and is_preposition and predicate.has_own_subject:
             start = index
             break
@@ -149,5 +172,10 @@ def _is_relative(words: Sequence[Word], predicate: Predicate) -> bool:
     next_word = get_word_text(words, predicate.verb_index + 1)
     lacks_object = next_word in {"", "because", "is", "was", "but", "so"} or (
         next_word == "and" and not predicate.is_action
+    )
+    # "A dose I could supply if..." and "the problem I want to work on" have their object before them.
+    lacks_object |= get_word_text(words, predicate.start - 2) in grammar.determiners and (
+        next_word == "if"
+        or (len(words) - predicate.verb_index <= MAX_OPENING_WORD_COUNT and not can_end_clause(words[-1]))
     )
     return lacks_object and words[predicate.start].text in grammar.subject_pronouns

@@ -30,7 +30,6 @@ class Signal(StrEnum):
     RESULT = auto()
     REFLECTION = auto()
     CONTINGENCY = auto()
-
     FOLLOW_THROUGH = auto()
     TRADE_OFF = auto()
     OPINION = auto()
@@ -90,6 +89,7 @@ class DefectName(StrEnum):
     REFUSAL = auto()
     REPETITION = auto()
     BUZZWORDS = auto()
+    FIGURES = auto()
     OFF_TOPIC = auto()
     HOSTILITY = auto()
     MISCONDUCT = auto()
@@ -139,6 +139,7 @@ class Topic(ContentModel):
     triggers: WordSet
     cues: WordSet
     hints: WordSet = frozenset()
+    related_ids: WordSet = frozenset()
     is_open: bool = False
     needs_people: bool = False
 
@@ -147,7 +148,8 @@ class Criterion(ContentModel):
     dimension: Dimension
     weight: float
     signals: dict[Signal, int]
-    strength: str
+    strengths: dict[Signal, str]
+    advice: str
     improvement: str
     prompt: str
     position: Position
@@ -158,7 +160,7 @@ class Rubric(ContentModel):
     label: str
     # The whole rewritten example when nothing of the answer can be kept.
     outline: str
-    # Its first sentence when the answer's own is left out .
+    # Its first sentence when the answer's own is left out.
     opening: str
     criteria: tuple[Criterion, ...]
     # The least weighted scores for ratings of 3, 4 and 5.

@@ -20,6 +20,9 @@ MAX_BROKEN_PAIR_DENSITY = 0.05
 # A real answer has few content words that it has used already or taken from the question.
 MIN_NEW_WORD_SHARE = 0.34
 MAX_BUZZWORD_DENSITY = 0.09
+# Figures per word. A story that is rich in figures still has about ten words for each.
+MAX_FIGURE_DENSITY = 0.15
+MIN_STUFFED_FIGURE_COUNT = 5
 MIN_LIST_WORD_COUNT = 7
 MAX_LISTED_WORD_SHARE = 0.35
 # In a short answer, a few generic words would swing the share.
@@ -34,6 +37,7 @@ SUBSTANTIAL_DETAIL_COUNT = 12
 # A refusal comes first. Later, "I did not know" is part of a story.
 MAX_REFUSAL_INDEX = 6
 OPENING = Span(0, 1)
+STAR_LABELS = frozenset({"situation", "task", "action", "result"})
 ARTICLES = frozenset({"the", "a", "an", "my", "our", "your", "their"})
 # Fewer occurrences than this are chance, however short the answer.
 MIN_HABITUAL_COUNT = 3
@@ -106,7 +110,19 @@ def _check_buzzwords(context: DefectContext) -> Span | None:
     is_dense = answer.calculate_density(Signal.BUZZWORD) >= MAX_BUZZWORD_DENSITY
     is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= MIN_HABITUAL_COUNT
     is_list = _count_listed_words(answer) >= MAX_LISTED_WORD_SHARE * len(answer.words)
-    return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list else None
+    has_labels = STAR_LABELS.issubset(word.text for word in answer.words)
+    is_bare_outline = has_labels and context.detail_count < MIN_DETAIL_COUNT + len(STAR_LABELS)
+    return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list or is_bare_outline else None
+
+
+def _check_figures(context: DefectContext) -> Span | None:
+    words = context.answer.words
+    # A run counts once, since "£80,000" and "99.9" are two words each.
+    figure_count = sum(is_figure for is_figure, _ in groupby(word.text[0].isdigit() for word in words))
+    is_stuffed = figure_count >= max(MIN_STUFFED_FIGURE_COUNT, MAX_FIGURE_DENSITY * len(words))
+    # A calculation or a market summary is made of figures.
+    is_numerical = context.question.type in (QuestionType.TECHNICAL, QuestionType.COMMERCIAL_AWARENESS)
+    return OPENING if is_stuffed and not is_numerical and not context.count_signal(Signal.REASON) else None
 
 
 def _check_off_topic(context: DefectContext) -> Span | None:
@@ -192,8 +208,7 @@ def _check_team_only(context: DefectContext) -> Span | None:
 
 def _check_result(context: DefectContext) -> Span | None:
     is_unfinished = context.count_signal(Signal.OWN_ACTION) and not context.count_signal(Signal.OUTCOME)
-    word_count = len(context.answer.words)
-    return Span(word_count - 1, word_count) if context.expects_story and is_unfinished else None
+    return context.answer.last_span if context.expects_story and is_unfinished else None
 
 
 def _check_fillers(context: DefectContext) -> Span | None:
@@ -244,6 +259,7 @@ DEFECT_CHECKS: Mapping[DefectName, Callable[[DefectContext], Span | None]] = {
     DefectName.GIBBERISH: _check_gibberish,
     DefectName.REPETITION: _check_repetition,
     DefectName.BUZZWORDS: _check_buzzwords,
+    DefectName.FIGURES: _check_figures,
     DefectName.HOSTILITY: _check_hostility,
     DefectName.OFF_TOPIC: _check_off_topic,
     DefectName.MISCONDUCT: _check_misconduct,

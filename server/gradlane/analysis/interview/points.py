@@ -1,19 +1,37 @@
 """Turns an assessment into strengths and improvements that quote the answer."""
 
-from collections.abc import Collection, Iterable, Sequence
+from collections.abc import Iterable, Iterator
 
-from gradlane.analysis.interview.assessment import MAX_RATING, Assessment, CriterionScore
+from gradlane.analysis.interview.assessment import (
+    DILUTING_SIGNALS,
+    MAX_RATING,
+    MIN_ATTEMPT_RATING,
+    Assessment,
+    CriterionScore,
+)
 from gradlane.analysis.interview.content import Criterion, DefectName, Dimension, Signal, load_defect_rules
 from gradlane.analysis.interview.rewrite import rewrite_answer
-from gradlane.analysis.interview.sentences import Segmentation, quote_span, segment_answer
-from gradlane.analysis.interview.summary import DIMENSION_ADVICE
+from gradlane.analysis.interview.sentences import (
+    Segmentation,
+    expand_to_quote,
+    get_quote_text,
+    segment_answer,
+)
+from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import AnswerFeedback
-from gradlane.analysis.interview.words import Span
+from gradlane.analysis.interview.words import Span, is_past_tense
 
 # More than this is more than anyone acts on before the next attempt.
 MAX_POINT_COUNT = 3
-# How many items of evidence, close together, make a passage the best one to quote.
-CLUSTER_SIZES = {Signal.CONCRETE_DETAIL: 4, Signal.OWN_ACTION: 2}
+# A short answer has few passages, and a third point on the same one reads as nagging.
+MAX_QUOTE_USE_COUNT = 2
+# "She did" shows nothing when it is quoted alone.
+MIN_PRAISED_WORD_COUNT = 5
+MIN_PRAISED_DETAIL_COUNT = 3
+# About one clause.
+PASSAGE_WORD_COUNT = 12
+# Weighing the candidates for a quote takes quadratic time.
+MAX_CANDIDATE_COUNT = 30
 # Praise for the parts of an answer with one of these defects would endorse the wrong thing.
 UNPRAISED_DEFECTS = frozenset(
     {
@@ -42,22 +60,25 @@ def _list_strengths(assessment: Assessment, segmentation: Segmentation, first_wo
     if assessment.is_disqualified or not UNPRAISED_DEFECTS.isdisjoint(assessment.defects):
         return []
     replaced_dimensions = _get_replaced_dimensions(assessment)
-    met = [
-        item
-        for item in assessment.criterion_scores
-        if item.is_met and item.criterion.dimension not in replaced_dimensions
+    items = [
+        item for item in assessment.criterion_scores if item.criterion.dimension not in replaced_dimensions
     ]
-    # An adequate answer with no criterion met is still told what to keep.
-    if not met and assessment.rating > 2:
-        met = [max(assessment.criterion_scores, key=lambda item: item.score)]
-    strengths: dict[str, str] = {}
-    for item in sorted(met, key=lambda item: (item.criterion.dimension is Dimension.SPECIFICS, -item.score)):
-        spans = [
-            span for span in _list_evidence(assessment, item.criterion) if span.start >= first_word_index
-        ]
-        if quote := _select_quote(assessment, segmentation, spans, strengths):
-            strengths[quote] = item.criterion.strength.format(quote=quote)
-    return list(strengths.values())[: min(MAX_POINT_COUNT, assessment.rating - 1)]
+    items.sort(
+        key=lambda item: (not item.is_met, item.criterion.dimension is Dimension.SPECIFICS, -item.score)
+    )
+    strengths: dict[Span, str] = {}
+    for item in items:
+        # An adequate answer with no criterion met is still told one thing to keep.
+        if not item.is_met and (strengths or assessment.rating <= MIN_ATTEMPT_RATING):
+            break
+        for signal, quote in _list_quotable_evidence(assessment, segmentation, item.criterion):
+            if quote.start >= first_word_index and not _overlaps(quote, strengths):
+                quote_text = get_quote_text(assessment.answer, quote)
+                strengths[quote] = item.criterion.strengths[signal].format(quote=quote_text)
+                break
+    return [
+        strengths[quote] for quote in sorted(list(strengths)[: min(MAX_POINT_COUNT, assessment.rating - 1)])
+    ]
 
 
 def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> list[str]:
@@ -69,26 +90,21 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
         points = points[:1]
     else:
         points += [_advise_on_gap(assessment, gap, segmentation) for gap in _select_gaps(assessment)]
-    points = points or [(FINAL_POLISH, _list_actions(assessment) or [Span(0, 1)])]
-    improvements = []
-    used_quotes: set[str] = set()
+    points = points or [(FINAL_POLISH, _list_actions(assessment) or [assessment.answer.last_span])]
+    improvements: list[str] = []
+    used_quotes: list[Span] = []
     for template, spans in points[:MAX_POINT_COUNT]:
-        quote = _select_quote(assessment, segmentation, spans, used_quotes) or quote_span(
-            assessment.answer, segmentation, spans[0]
-        )
-        used_quotes.add(quote)
-        improvements.append(template.format(quote=quote, question=assessment.turn.question.text))
+        quotes = [expand_to_quote(assessment.answer, segmentation, span) for span in spans]
+        quote = next((quote for quote in quotes if not _overlaps(quote, used_quotes)), quotes[0])
+        if used_quotes.count(quote) < MAX_QUOTE_USE_COUNT:
+            used_quotes.append(quote)
+            quote_text = get_quote_text(assessment.answer, quote)
+            improvements.append(template.format(quote=quote_text, question=assessment.turn.question.text))
     return improvements
 
 
-def _select_quote(
-    assessment: Assessment, segmentation: Segmentation, spans: Iterable[Span], used_quotes: Collection[str]
-) -> str | None:
-    """Quote the first of `spans` that another point has not quoted already."""
-    quotes = (quote_span(assessment.answer, segmentation, span) for span in spans)
-    return next(
-        (quote for quote in quotes if not any(quote in used or used in quote for used in used_quotes)), None
-    )
+def _overlaps(span: Span, others: Iterable[Span]) -> bool:
+    return any(span.start < other.end and other.start < span.end for other in others)
 
 
 def _select_gaps(assessment: Assessment) -> list[CriterionScore]:
@@ -96,55 +112,68 @@ def _select_gaps(assessment: Assessment) -> list[CriterionScore]:
     replaced_dimensions = _get_replaced_dimensions(assessment)
     gaps = [gap for gap in assessment.list_gaps() if gap.criterion.dimension not in replaced_dimensions]
     unmet_gaps = [gap for gap in gaps if not gap.is_met]
-    if unmet_gaps or assessment.rating == MAX_RATING:
-        return unmet_gaps[: max(MAX_RATING - assessment.rating, 1)]
-    return gaps[:1]
+    return (unmet_gaps or gaps[:1])[: MAX_RATING - assessment.rating]
 
 
 def _advise_on_gap(
     assessment: Assessment, gap: CriterionScore, segmentation: Segmentation
 ) -> tuple[str, list[Span]]:
     """Return the template of the advice, and the passages that it could quote."""
-    if gap.is_missing:
+    quotes = [quote for _, quote in _list_quotable_evidence(assessment, segmentation, gap.criterion)]
+    if gap.is_missing or not quotes or not UNPRAISED_DEFECTS.isdisjoint(assessment.defects):
         return gap.criterion.improvement, _locate_gap(assessment, gap, segmentation)
-    template = f"“{{quote}}” is a good start. Take it further by {DIMENSION_ADVICE[gap.criterion.dimension]}."
-    return template, _list_evidence(assessment, gap.criterion)
+    return f"“{{quote}}” is a good start. Take it further by {gap.criterion.advice}.", quotes
 
 
 def _get_replaced_dimensions(assessment: Assessment) -> set[Dimension]:
     return {dimension for name in assessment.defects for dimension in load_defect_rules()[name].replaces}
 
 
-def _list_evidence(assessment: Assessment, criterion: Criterion) -> list[Span]:
-    """Return the evidence for `criterion`, the most quotable first."""
-    spans: list[Span] = []
-    evidence = assessment.answer.evidence
-    for signal in criterion.signals:
-        if signal is Signal.OUTCOME:
-            spans += sorted(
-                evidence[signal], key=lambda span: (span in evidence[Signal.RESULT], span), reverse=True
+def _list_quotable_evidence(
+    assessment: Assessment, segmentation: Segmentation, criterion: Criterion
+) -> Iterator[tuple[Signal, Span]]:
+    """Yield each signal that can be praised with a passage that shows it, the best passage first."""
+    answer = assessment.answer
+    for signal in criterion.strengths:
+        for span in _sort_evidence(answer, signal):
+            quote = expand_to_quote(answer, segmentation, span)
+            stock_phrase_count = answer.count_in_span(quote, *DILUTING_SIGNALS)
+            min_detail_count = MIN_PRAISED_DETAIL_COUNT if signal is Signal.CONCRETE_DETAIL else 1
+            has_substance = (
+                answer.count_in_span(quote, Signal.CONCRETE_DETAIL)
+                >= min_detail_count + 2 * stock_phrase_count
             )
-        else:
-            spans += _sort_by_density(evidence[signal], CLUSTER_SIZES.get(signal, 1))
-    return spans
+            is_lesson = signal is Signal.OUTCOME and answer.count_in_span(quote, Signal.REFLECTION) > 0
+            if has_substance and quote.end - quote.start >= MIN_PRAISED_WORD_COUNT and not is_lesson:
+                yield signal, quote
 
 
-def _sort_by_density(spans: Sequence[Span], cluster_size: int) -> list[Span]:
-    """Put first the spans that begin the tightest clusters."""
-    clusters = sorted(
-        zip(spans, spans[cluster_size - 1 :], strict=False), key=lambda pair: pair[1].start - pair[0].start
-    )
-    return [first for first, _ in clusters] or list(spans)
+def _sort_evidence(answer: ParsedAnswer, signal: Signal) -> list[Span]:
+    """Put first the evidence that more of its kind and more detail follow, or else the last stated result."""
+    spans = answer.evidence[signal]
+    if signal is Signal.OUTCOME:
+        return sorted(spans, key=lambda span: (span in answer.evidence[Signal.RESULT], span), reverse=True)
+
+    def calculate_weight(span: Span) -> int:
+        passage = Span(span.start, span.start + PASSAGE_WORD_COUNT)
+        weight = answer.count_in_span(passage, Signal.CONCRETE_DETAIL) + 2 * answer.count_in_span(
+            passage, signal
+        )
+        # "I noticed" and an opening "I worked at" lead up to the action.
+        is_background = span.start == 0 or _overlaps(span, answer.evidence[Signal.INSIGHT])
+        is_event = is_past_tense(answer.words[span.end - 1].text) and not is_background
+        return 0 if signal is Signal.OWN_ACTION and not is_event else weight
+
+    return sorted(spans[:MAX_CANDIDATE_COUNT], key=calculate_weight, reverse=True)
 
 
 def _locate_gap(assessment: Assessment, gap: CriterionScore, segmentation: Segmentation) -> list[Span]:
     """Return the passages that the advice could refer to, the most apt first."""
     evidence = assessment.answer.evidence
-    word_count = len(assessment.answer.words)
-    if gap.criterion.dimension in (Dimension.OUTCOME, Dimension.REFLECTION):
-        return [Span(word_count - 1, word_count)]
-    if gap.criterion.dimension is Dimension.REASONING:
+    if gap.criterion.dimension is Dimension.REASONING or Signal.CONTINGENCY in gap.criterion.strengths:
         spans = _list_actions(assessment)
+    elif gap.criterion.dimension in (Dimension.OUTCOME, Dimension.REFLECTION):
+        return [assessment.answer.last_span]
     elif Signal.EMPLOYER_DETAIL in gap.criterion.signals:
         spans = [*evidence[Signal.EMPLOYER_LINK], *evidence[Signal.ASPIRATION]]
     else:

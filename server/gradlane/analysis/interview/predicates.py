@@ -222,7 +222,12 @@ def _is_object_position(words: Sequence[Word], index: int) -> bool:
     if previous_word.text in grammar.subordinators or is_reporting_verb(previous_word):
         return False
     is_noun = get_word_text(words, index - 2) in grammar.determiners
-    return previous_word.text in grammar.prepositions or (_is_verb(previous_word.text) and not is_noun)
+    is_infinitive = get_word_text(words, index - 2) == "to" and words[index].text == "people"
+    return (
+        is_infinitive
+        or previous_word.text in grammar.prepositions
+        or (_is_verb(previous_word.text) and not is_noun)
+    )
 
 
 def _is_verb(word: str) -> bool:

@@ -4,12 +4,11 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
 
-from gradlane.analysis.interview.classification import load_question_type_rules
+from gradlane.analysis.interview.classification import find_asked_topics, load_question_type_rules
 from gradlane.analysis.interview.content import Signal, Topic, load_fields, load_rubrics, load_topics
 from gradlane.analysis.interview.predicates import Subject, Tense
 from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
 from gradlane.analysis.interview.topics import (
-    find_question_topics,
     get_topics_and_fields,
     score_answer_topics,
 )
@@ -22,6 +21,7 @@ SHARED_GENERIC_WORD_FIT = 0.4
 # Limited, so that echoing the question does not make an answer relevant.
 MAX_SHARED_WORD_FIT = 2.0
 SECONDARY_TOPIC_WEIGHT = 0.4
+RELATED_TOPIC_WEIGHT = 0.25
 # With this fit an answer is on the subject, whatever its form.
 FULL_FIT = 3.5
 # Another topic is the answer's real subject when its score is this far above the fit.
@@ -59,7 +59,7 @@ DOUBTFUL = Relevance(0.3, is_doubtful=True)
 def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     rubric = load_rubrics()[question.type]
     question_words = split_words(question.text)
-    topic_ids = find_question_topics(question_words)
+    topic_ids = find_asked_topics(question.text)
     is_about_weakness = question.type is QuestionType.STRENGTHS and WEAKNESS_TOPIC_ID in topic_ids
     if rubric.topic and not is_about_weakness:
         topic_ids.insert(0, rubric.topic)
@@ -72,7 +72,12 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     if _has_other_form(question.type, answer, fit):
         return OFF_TOPIC
     main_topic = _get_main_topic(question.type, topic_ids)
-    if main_topic is None or fit >= rubric.safe_topic_fit:
+    if main_topic is None:
+        return relevant
+    if question.type is QuestionType.COMPETENCY and main_topic.related_ids:
+        fit += RELATED_TOPIC_WEIGHT * max(scores[topic_id] for topic_id in main_topic.related_ids)
+        topic_ids += main_topic.related_ids
+    if fit >= rubric.safe_topic_fit:
         return relevant
 
     people_count = sum(word.text in OTHER_PEOPLE_WORDS for word in answer.words)
@@ -81,7 +86,7 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     if main_topic.needs_people and has_central_person:
         fit += CENTRAL_PERSON_FIT
     has_rival = _score_rival(question.type, topic_ids, scores) >= fit + RIVAL_MARGIN
-    if has_rival and fit < NEGLIGIBLE_FIT:
+    if has_rival and fit < NEGLIGIBLE_FIT and not (main_topic.needs_people and people_count):
         return OFF_TOPIC
     is_doubtful = has_rival or fit < rubric.min_topic_fit or (main_topic.needs_people and not people_count)
     return DOUBTFUL if is_doubtful else relevant
@@ -137,16 +142,18 @@ def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: floa
     )
     is_past = 2 * count(Signal.PAST_EVENT) > len(answer.predicates)
     is_story = is_past and past_action_count >= 2
-    is_plan = count(Signal.PLANNED_STEP) >= 2 and count(Signal.PLANNED_STEP) > past_action_count
+    is_plan = count(Signal.PLANNED_STEP) >= 2 and count(Signal.PLANNED_STEP) > count(Signal.OWN_ACTION)
     is_pitch = _is_pitch(answer)
     is_essay = sum(word.text in {"i", "my", "me", "we", "our"} for word in answer.words) <= 1
     match question_type:
         case QuestionType.COMPETENCY:
             return is_pitch or (not is_past and (is_essay or is_plan) and fit < WEAK_FIT)
         case QuestionType.SITUATIONAL:
-            return not is_plan and (is_pitch or is_story or (is_essay and fit < WEAK_FIT))
+            lacks_plan = is_essay or (past_action_count > 0 and not count(Signal.PLANNED_STEP))
+            return not is_plan and (is_pitch or is_story or (lacks_plan and fit < MODERATE_FIT))
         case QuestionType.MOTIVATIONAL:
-            has_motive = _addresses_employer(answer) or any(map(count, MOTIVE_SIGNALS))
+            has_link = _addresses_employer(answer) and (fit >= MODERATE_FIT or past_action_count > 0)
+            has_motive = has_link or any(map(count, MOTIVE_SIGNALS))
             return not has_motive and (is_story or is_plan or is_essay)
         case QuestionType.STRENGTHS:
             is_bare_story = is_story and _opens_with_story(answer)
@@ -157,7 +164,7 @@ def _has_other_form(question_type: QuestionType, answer: ParsedAnswer, fit: floa
         case QuestionType.COMMERCIAL_AWARENESS:
             return is_story or is_pitch
         case QuestionType.TECHNICAL:
-            return is_pitch or (is_story and fit < WEAK_FIT)
+            return is_pitch or (is_past and fit < MODERATE_FIT)
 
 
 def _opens_with_story(answer: ParsedAnswer) -> bool:

@@ -12,21 +12,22 @@ from gradlane.analysis.interview.words import Span
 
 # A sentence with fewer details than this for each stock phrase adds nothing to the answer.
 MIN_DETAILS_PER_STOCK_PHRASE = 2
+# With less of the answer left than this, an outline is easier to build on than the fragments.
+MIN_KEPT_SHARE = 0.2
 # How much of a general approach is kept to introduce a real occasion.
 MAX_APPROACH_SENTENCE_COUNT = 2
-RELEVANCE_PROMPT = "That is relevant here because [how it answers the question]."
+RELEVANCE_PROMPT = "[One sentence that links what follows to the question.]"
 ACTION_SIGNALS = (Signal.OWN_ACTION, Signal.TEAM_ACTION, Signal.PLANNED_STEP)
 # A sentence with the signal is left out when the answer has the defect.
 REMOVED_SIGNALS = {
     DefectName.BLAME: Signal.BLAME,
-    DefectName.MISCONDUCT: Signal.MISCONDUCT,
     DefectName.SELF_INTEREST: Signal.SELF_INTEREST,
 }
 
 
 def rewrite_answer(assessment: Assessment, segmentation: Segmentation) -> str:
     rubric = assessment.rubric
-    if assessment.is_disqualified or DefectName.MISCONDUCT in assessment.defects:
+    if assessment.is_disqualified or _needs_retelling(assessment, segmentation):
         return rubric.outline
     replacements = _find_replacements(assessment)
     sentences = {
@@ -35,17 +36,26 @@ def rewrite_answer(assessment: Assessment, segmentation: Segmentation) -> str:
         if _is_worth_keeping(assessment, span)
         and (text := render_sentence(assessment.answer, segmentation, span, replacements))
     }
-    if not sentences:
+    if sum(span.end - span.start for span in sentences) < MIN_KEPT_SHARE * len(assessment.answer.words):
         return rubric.outline
     if _lacks_occasion(assessment):
         approach = " ".join(list(sentences.values())[:MAX_APPROACH_SENTENCE_COUNT])
         return f"{approach} For example, {rubric.outline[0].lower()}{rubric.outline[1:]}"
+    if DefectName.WEAK_RELEVANCE in assessment.defects:
+        return " ".join([RELEVANCE_PROMPT, *sentences.values()])
     texts = _insert_prompts(assessment, sentences)
     if segmentation.sentences[0] not in sentences:
         texts.insert(0, rubric.opening)
-    if DefectName.WEAK_RELEVANCE in assessment.defects:
-        texts.append(RELEVANCE_PROMPT)
     return " ".join(texts)
+
+
+def _needs_retelling(assessment: Assessment, segmentation: Segmentation) -> bool:
+    """Tell whether the fault is in the conduct described, which deleting one sentence cannot repair."""
+    blaming_sentence_count = sum(
+        assessment.answer.count_in_span(span, Signal.BLAME) > 0 for span in segmentation.sentences
+    )
+    is_blaming = DefectName.BLAME in assessment.defects and blaming_sentence_count > 1
+    return is_blaming or DefectName.MISCONDUCT in assessment.defects
 
 
 def _lacks_occasion(assessment: Assessment) -> bool:
@@ -56,23 +66,22 @@ def _lacks_occasion(assessment: Assessment) -> bool:
     return is_general and assessment.turn.question.type is QuestionType.COMPETENCY
 
 
-def _count_in_span(answer: ParsedAnswer, span: Span, *signals: Signal) -> int:
-    return sum(span.start <= item.start < span.end for signal in signals for item in answer.evidence[signal])
-
-
 def _is_worth_keeping(assessment: Assessment, sentence: Span) -> bool:
     answer, defects = assessment.answer, assessment.defects
-    if _count_in_span(
-        answer, sentence, *(signal for name, signal in REMOVED_SIGNALS.items() if name in defects)
+    if answer.count_in_span(
+        sentence, *(signal for name, signal in REMOVED_SIGNALS.items() if name in defects)
     ):
         return False
-    if _count_in_span(answer, sentence, *ACTION_SIGNALS):
+    stock_phrase_count = answer.count_in_span(sentence, Signal.VAGUENESS, Signal.BUZZWORD)
+    detail_count = answer.count_in_span(sentence, Signal.CONCRETE_DETAIL)
+    if DefectName.VAGUE in defects and not _lacks_occasion(assessment):
+        return detail_count > MIN_DETAILS_PER_STOCK_PHRASE * stock_phrase_count
+    if DefectName.RAMBLING in defects and answer.count_in_span(sentence, Signal.DIGRESSION):
+        return answer.count_in_span(sentence, *ACTION_SIGNALS, Signal.OUTCOME, Signal.REASON) > 1
+    if not defects or answer.count_in_span(sentence, *ACTION_SIGNALS):
         return True
     if DefectName.RAMBLING in defects:
-        has_point = sentence.start == 0 or _count_in_span(answer, sentence, Signal.OUTCOME, Signal.REASON) > 0
-        return has_point and not _count_in_span(answer, sentence, Signal.DIGRESSION)
-    stock_phrase_count = _count_in_span(answer, sentence, Signal.VAGUENESS, Signal.BUZZWORD)
-    detail_count = _count_in_span(answer, sentence, Signal.CONCRETE_DETAIL)
+        return sentence.start == 0 or answer.count_in_span(sentence, Signal.OUTCOME, Signal.REASON) > 0
     return sentence.start == 0 or detail_count >= MIN_DETAILS_PER_STOCK_PHRASE * stock_phrase_count
 
 
@@ -113,7 +122,7 @@ def _locate_positions(answer: ParsedAnswer, sentences: Sequence[Span]) -> dict[P
     """Map each position to the index of the sentence that its prompts go before."""
 
     def find_indexes(*signals: Signal) -> list[int]:
-        return [index for index, span in enumerate(sentences) if _count_in_span(answer, span, *signals)]
+        return [index for index, span in enumerate(sentences) if answer.count_in_span(span, *signals)]
 
     end = len(sentences)
     reflection_index = min((index for index in find_indexes(Signal.REFLECTION) if index), default=end)

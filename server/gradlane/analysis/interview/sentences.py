@@ -11,10 +11,12 @@ from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.words import Span
 
 SENTENCE_BREAK_PATTERN = re.compile(r"[.!?][\"'”’)]*\s|\n")
+CLAUSE_BREAK_PATTERN = re.compile("[,;:] ")
+CLAUSE_CONJUNCTIONS = frozenset({"and", "but", "so", "because", "which"})
 ABBREVIATIONS = frozenset({"mr", "mrs", "ms", "dr", "st", "g", "e", "vs"})
 # Few written sentences run longer than this without so much as a comma.
 MAX_UNPUNCTUATED_WORD_COUNT = 28
-MAX_QUOTE_WORD_COUNT = 18
+MAX_QUOTE_WORD_COUNT = 22
 MIN_QUOTE_WORD_COUNT = 6
 
 
@@ -23,6 +25,8 @@ class Segmentation:
     sentences: Sequence[Span]
     # Indexes of words that need a comma before them, in passages that had no punctuation.
     comma_indexes: frozenset[int]
+    # Indexes of words at which a quote can start or end.
+    clause_starts: Sequence[int]
 
 
 def segment_answer(answer: ParsedAnswer) -> Segmentation:
@@ -32,11 +36,20 @@ def segment_answer(answer: ParsedAnswer) -> Segmentation:
     for passage in passages:
         text = get_span_text(answer, passage)
         is_long = passage.end - passage.start > MAX_UNPUNCTUATED_WORD_COUNT or len(passages) == 1
-        if is_long and not re.search("[,;:] ", text):
+        if is_long and not CLAUSE_BREAK_PATTERN.search(text):
             for index, is_sentence_start in infer_breaks(answer, passage):
                 (sentence_starts if is_sentence_start else comma_indexes).add(index)
     boundaries = [*sorted(sentence_starts), len(answer.words)]
-    return Segmentation([Span(*pair) for pair in pairwise(boundaries)], frozenset(comma_indexes))
+    clause_starts = [
+        index
+        for index, word in enumerate(answer.words)
+        if index in comma_indexes
+        or word.text in CLAUSE_CONJUNCTIONS
+        or CLAUSE_BREAK_PATTERN.search(get_separator(answer, index))
+    ]
+    return Segmentation(
+        [Span(*pair) for pair in pairwise(boundaries)], frozenset(comma_indexes), clause_starts
+    )
 
 
 def get_span_text(answer: ParsedAnswer, span: Span) -> str:
@@ -51,16 +64,14 @@ def get_separator(answer: ParsedAnswer, index: int) -> str:
     return answer.text[answer.words[index - 1].end : answer.words[index].start] if index else ""
 
 
-def quote_span(answer: ParsedAnswer, segmentation: Segmentation, span: Span) -> str:
-    """Return the user's exact words around `span`: its sentence, or whole clauses of a long one."""
+def get_quote_text(answer: ParsedAnswer, quote: Span) -> str:
+    return " ".join(get_span_text(answer, quote).split())
+
+
+def expand_to_quote(answer: ParsedAnswer, segmentation: Segmentation, span: Span) -> Span:
+    """Return the words to quote around `span`: its sentence, or whole clauses of a long one."""
     sentence = next(sentence for sentence in segmentation.sentences if span.start < sentence.end)
-    clause_starts = [
-        index
-        for index in range(sentence.start + 1, sentence.end)
-        if index in segmentation.comma_indexes
-        or ", " in get_separator(answer, index)
-        or answer.words[index].text in {"and", "but", "so", "because", "which"}
-    ]
+    clause_starts = [index for index in segmentation.clause_starts if sentence.start < index < sentence.end]
     boundaries = [sentence.start, *clause_starts, sentence.end]
     candidates = [
         Span(start, end)
@@ -76,21 +87,20 @@ def quote_span(answer: ParsedAnswer, segmentation: Segmentation, span: Span) -> 
         candidates,
         key=lambda item: (
             item.end - span.start >= MIN_QUOTE_WORD_COUNT or item.end == sentence.end,
+            item.start == sentence.start,
             not subject_starts.isdisjoint((item.start, item.start + 1)),
             item.end - item.start,
         ),
         default=window,
     )
-    while start < span.start and answer.words[start].text in {
-        "and",
-        "but",
-        "so",
-        *load_grammar().hesitations,
-    }:
+    skipped_words = {"and", "but", "so", "then", "oh", "anyway", *load_grammar().hesitations}
+    while start < end - 1 and answer.words[start].text in skipped_words:
         start += 1
-    while end not in boundaries and end > span.end and not can_end_clause(answer.words[end - 1]):
+    while (
+        end not in boundaries and end > max(span.end, start + 1) and not can_end_clause(answer.words[end - 1])
+    ):
         end -= 1
-    return " ".join(get_span_text(answer, Span(start, end)).split())
+    return Span(start, end)
 
 
 def _split_at_punctuation(answer: ParsedAnswer) -> list[Span]:

@@ -45,6 +45,15 @@ class ParsedAnswer:
     def count_signal(self, signal: Signal) -> int:
         return len(self.evidence[signal])
 
+    def count_in_span(self, span: Span, *signals: Signal) -> int:
+        return sum(
+            span.start <= item.start < span.end for signal in signals for item in self.evidence[signal]
+        )
+
+    @property
+    def last_span(self) -> Span:
+        return Span(len(self.words) - 1, len(self.words))
+
     @cached_property
     def concrete_share(self) -> float:
         """The share of the content that is concrete, which unlike a count does not grow with length."""
@@ -101,7 +110,11 @@ def _find_fillers(words: Sequence[Word], candidates: Iterable[Span]) -> list[Spa
 def _is_literal(words: Sequence[Word], span: Span) -> bool:
     """Tell whether a possible filler has its ordinary meaning, as in "I like" or "that kind of"."""
     previous_words = load_grammar().literal_filler_contexts.get(words[span.start].text, frozenset())
-    precedes_verb = words[span.start].text == "like" and is_past_tense(get_word_text(words, span.end))
+    # In "I like basically asked", the run of fillers leads up to the real verb.
+    is_run = get_word_text(words, span.end) in {"basically", "literally", "just"}
+    precedes_verb = words[span.start].text == "like" and is_past_tense(
+        get_word_text(words, span.end + is_run)
+    )
     return get_word_text(words, span.start - 1) in previous_words and not precedes_verb
 
 

@@ -4,7 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from statistics import fmean
 
-from gradlane.analysis.interview.assessment import Assessment
+from gradlane.analysis.interview.assessment import MAX_RATING, Assessment
 from gradlane.analysis.interview.content import Dimension, load_defect_rules
 from gradlane.analysis.interview.types import RubricLevel, RubricScore
 
@@ -16,15 +16,7 @@ VERDICTS = {
     2: "A start, but an interviewer would need more.",
     3: "A sound base to build on.",
     4: "Convincing, with a little to sharpen.",
-    5: "Excellent: specific, reasoned and your own.",
-}
-DIMENSION_ADVICE = {
-    Dimension.RELEVANCE: "tying what you say to the question",
-    Dimension.SPECIFICS: "giving more concrete detail",
-    Dimension.OWN_ACTIONS: "giving more of your own steps",
-    Dimension.REASONING: "explaining more of your reasoning",
-    Dimension.OUTCOME: "saying where it leads",
-    Dimension.REFLECTION: "adding what you conclude from it",
+    5: "Excellent: specific, convincing and your own.",
 }
 GENERAL_LIMITATION = (
     "This feedback is based on your words alone. It cannot judge your tone or body language, "
@@ -57,16 +49,16 @@ def score_dimensions(assessments: Sequence[Assessment]) -> dict[Dimension, int]:
     return {dimension: round(fmean(values)) for dimension, values in scores.items()}
 
 
-def write_summary(assessments: Sequence[Assessment], rating: int, scores: Mapping[Dimension, int]) -> str:
+def write_summary(assessments: Sequence[Assessment], rating: int) -> str:
     defect_counts = Counter(next(iter(item.defects)) for item in assessments if item.defects)
     if defect_counts:
         name, count = defect_counts.most_common(1)[0]
         subject = _name_answers(count, len(assessments))
         return f"{VERDICTS[rating]} {subject} {load_defect_rules()[name].summary}."
-    weakest = min(scores, key=lambda dimension: scores[dimension])
-    if scores[weakest] >= MIN_STRONG_SCORE:
+    advice_counts = Counter(gap.criterion.advice for item in assessments for gap in item.list_gaps()[:1])
+    if rating == MAX_RATING or not advice_counts:
         return VERDICTS[rating]
-    return f"{VERDICTS[rating]} You would gain most from {DIMENSION_ADVICE[weakest]}."
+    return f"{VERDICTS[rating]} You would gain most from {advice_counts.most_common(1)[0][0]}."
 
 
 def list_limitations(assessments: Sequence[Assessment]) -> list[str]:

@@ -18,7 +18,7 @@ MAX_SUBJECT_WORD_COUNT = 16
 # The first items of a CV or an advert are the most recent or the most important.
 MAX_SUBJECT_COUNT = 8
 CLAUSE_END_PATTERN = re.compile(r"[.,;:](?:\s|$)|\s[-–—(]|\t")
-LINE_PREFIX_PATTERN = re.compile(r"^\W*(?:I |(?:In this role,? )?you(?: will|['’]ll) )?", re.IGNORECASE)
+LINE_PREFIX_PATTERN = re.compile(r"^\W*(?:I |To |(?:In this role,? )?you(?: will|['’]ll) )?", re.IGNORECASE)
 SECOND_PERSON_WORDS = {
     "my": "your",
     "our": "your",
@@ -27,6 +27,7 @@ SECOND_PERSON_WORDS = {
     "we": "you",
     "myself": "yourself",
 }
+CLAUSE_START_WORDS = frozenset({"which", "while", "so", "because", "where", "when", "using", "including"})
 ADVERT_WORDS = {"our": "their", "us": "them", "we": "they"}
 
 
@@ -42,6 +43,8 @@ class TailoredTemplates(ContentModel):
     advert_skill: list[QuestionTemplate]
     advert_duty: list[QuestionTemplate]
     non_duty_verbs: WordSet
+    non_work_verbs: WordSet
+    informal_words: WordSet
 
 
 @cache
@@ -50,7 +53,8 @@ def load_templates() -> TailoredTemplates:
 
 
 def create_role_questions(target_role: str) -> list[Question]:
-    words = [word.lower() if word.istitle() else word for word in target_role.split()]
+    # An advert's title often goes on to name a team, a place or an intake.
+    words = CLAUSE_END_PATTERN.split(target_role, maxsplit=1)[0].split()
     subjects = [" ".join(words)] if words else []
     return [
         question for template in load_templates().role for question in _fill_templates([template], subjects)
@@ -58,12 +62,15 @@ def create_role_questions(target_role: str) -> list[Question]:
 
 
 def create_cv_experience_questions(lines: Sequence[str]) -> list[Question]:
+    templates = load_templates()
     subjects = [
         " ".join(SECOND_PERSON_WORDS.get(word, word) for word in words)
         for words in _extract_clauses(lines)
-        if is_past_tense(words[0]) and words[0] not in load_grammar().auxiliaries
+        if is_past_tense(words[0])
+        and words[0] not in load_grammar().auxiliaries | templates.non_work_verbs
+        and templates.informal_words.isdisjoint(words)
     ]
-    return _fill_templates(load_templates().cv_experience, subjects)
+    return _fill_templates(templates.cv_experience, subjects)
 
 
 def create_cv_skill_questions(skill_names: Sequence[str]) -> list[Question]:
@@ -111,6 +118,9 @@ def _format_skills(names: Iterable[str]) -> list[str]:
 def _extract_clauses(lines: Iterable[str]) -> Iterator[list[str]]:
     """Yield the words of each line's first clause, with the first word in lower case."""
     for line in lines:
+        # A line that starts in lower case continues a wrapped sentence.
+        if line[:1].islower():
+            continue
         clause = CLAUSE_END_PATTERN.split(LINE_PREFIX_PATTERN.sub("", line), maxsplit=1)[0]
         words = _shorten_clause(clause.split())
         # "Qualified Lifeguard" and "United Utilities" are names, not statements.
@@ -119,13 +129,11 @@ def _extract_clauses(lines: Iterable[str]) -> Iterator[list[str]]:
 
 
 def _shorten_clause(words: list[str]) -> list[str]:
-    """Cut a long clause before a preposition or a conjunction, so that what remains is complete."""
+    """Cut a long clause where another begins. A cut elsewhere could change its meaning, so it gives []."""
     if len(words) <= MAX_SUBJECT_WORD_COUNT:
         return words
-    grammar = load_grammar()
-    break_words = (grammar.prepositions | grammar.subordinators) - {"of"}
-    for index in range(MAX_SUBJECT_WORD_COUNT, MIN_SUBJECT_WORD_COUNT - 1, -1):
-        last_word = words[index - 1].lower()
-        if words[index] in break_words and is_content_word(last_word) and not is_past_tense(last_word):
+    for index in range(MIN_SUBJECT_WORD_COUNT, MAX_SUBJECT_WORD_COUNT):
+        starts_action = words[index] in {"and", "that"} and is_past_tense(words[index + 1])
+        if starts_action or words[index] in CLAUSE_START_WORDS:
             return words[:index]
     return []

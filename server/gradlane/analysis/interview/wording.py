@@ -6,13 +6,13 @@ from functools import cache
 from itertools import chain, dropwhile, pairwise
 
 from gradlane.analysis.interview.content import Signal, load_grammar
+from gradlane.analysis.interview.defects import STAR_LABELS
 from gradlane.analysis.interview.predicates import Tense, is_base_verb
 from gradlane.analysis.interview.sentences import Segmentation, get_separator
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.words import Span, is_past_tense
 
 MIN_SENTENCE_WORD_COUNT = 3
-STAR_LABELS = frozenset({"situation", "task", "action", "actions", "result"})
 SPOKEN_OPENERS = frozenset({"and", "well", "oh", "ok", "okay", "anyway", "yeah", "honestly", "right"})
 SPOKEN_CLOSERS = frozenset({"and", "but", "or", "so", "anyway"})
 PRESENT_MARKERS = frozenset({"now", "always", "usually", "still", "often", "never", "since", "nowadays"})
@@ -94,7 +94,7 @@ def _select_word_indexes(answer: ParsedAnswer, sentence: Span, replacements: Map
     ]
     if (
         len(indexes) > 1
-        and words[indexes[0]].text in STAR_LABELS
+        and words[indexes[0]].text.removesuffix("s") in STAR_LABELS
         and ":" in get_separator(answer, indexes[1])
     ):
         return indexes[1:]

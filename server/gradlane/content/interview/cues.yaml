@@ -15,7 +15,9 @@ reason: >-
   to see whether, to see if, to check, as it, as they, as he, as she, as the, so i could, so i can, so i know,
   so we could, so we can, so we know, so he, so she, so they, so it, so the, so there, so nobody, so everyone,
   so people, so you, so i chose, so i decided, so i asked, so i would, due to, given that, depends on,
-  depending on
+  depending on, since most, since one, since an, since this, since my, since our, since nobody, that keeps,
+  this keeps, that stops, this stops, that avoids, this avoids, that protects, to make sure, so i do not,
+  so we do not, so no one
 insight: >-
   i realised, i realized, i realise, i noticed, i notice, i suspected, i could see, i saw that, and saw,
   i knew, turned out, found that, found out, and found, and find, i found, and realised, and noticed,
@@ -40,7 +42,9 @@ reflection: >-
   i now, now i, now when, and now, so now, since then, ever since, these days, nowadays, looking back,
   in hindsight, with hindsight, on reflection, next time, in future, i should have, i would now, i took from,
   i took away, the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since,
-  i have found, differently, i used to, from then on, that was when, since that, until now i, today i
+  i have found, i used to, from then on, that was when, since that, until now i, today i, do differently,
+  do it differently, done differently, things differently, i now do, now always, after this i always,
+  after that i always, i took from it, what i took, now before, now if, now whenever
 contingency: >-
   if it, if they, if he, if she, if that, if not, if i could not, if i still, if there, if the, if neither,
   if nothing, if things, if so, if needed, if necessary, if this, if someone, if only, if we, if both,
@@ -128,7 +132,8 @@ blame: >-
   everyone hated, thanks to me, all me, rely on other people, better people, liar, snakes, was a joke, dumb,
   a nightmare to, control freak, slackers, dead weight, deserve it, deserved it, served them right,
   serves them right, shut up, crap, shit, fuck, fucking, bitch, bastard, never should have been hired,
-  was terrible, were terrible, so annoying, too dim, no patience for, out to get me, had it in for me
+  was terrible, were terrible, so annoying, too dim, no patience for, out to get me, had it in for me,
+  bit thick, proved i was right, proved me right, was careless, were careless, not deserve
 # Conduct that an interviewer would rule a candidate out for.
 misconduct: >-
   i would lie, i lied, i would just ignore, i would ignore it, cover it up, covered it up, keep quiet,

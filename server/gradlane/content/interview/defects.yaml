@@ -19,9 +19,9 @@ gibberish:
 refusal:
   max_rating: 1
   is_disqualifying: true
-  improvement: "“{quote}” ends the conversation. Ask for a moment to think, then offer the nearest thing you have from study, work or home."
+  improvement: "“{quote}” ends the conversation. Ask for a moment to think, then offer the nearest thing that you do know or have done."
   summary: passed on the question
-  follow_up: Take a moment. What is the nearest thing you can think of, from study, work or home?
+  follow_up: Take a moment. What is the first thing that comes to mind, even if you are unsure of it?
 repetition:
   max_rating: 1
   is_disqualifying: true
@@ -30,9 +30,15 @@ repetition:
 buzzwords:
   max_rating: 1
   is_disqualifying: true
-  improvement: "“{quote}” is a string of keywords with nothing behind it. Use plain words and one real example."
+  improvement: "“{quote}” leans on keywords with no evidence behind them. Use plain words and one real example."
   summary: listed keywords in place of evidence
   follow_up: Can you put that in plain words, with one real example?
+figures:
+  max_rating: 1
+  is_disqualifying: true
+  improvement: "“{quote}” piles up figures without saying what you did. Keep the one that matters and explain how you got there."
+  summary: listed figures in place of evidence
+  follow_up: Pick one of those figures. What did you do to bring it about?
 off_topic:
   max_rating: 1
   is_disqualifying: true
@@ -44,18 +50,23 @@ hostility:
   improvement: "“{quote}” would worry any interviewer. Leave out your opinion of other people and show how you helped."
   summary: criticised other people without showing your part
 misconduct:
+  replaces: [specifics, own_actions, outcome, reasoning, reflection]
   max_rating: 2
   improvement: "“{quote}” would worry an employer. Show that you would be open about the problem and tell the right person."
   summary: avoided responsibility
+  follow_up: Who could be affected by that, and who would need to know?
 blame:
+  replaces: [specifics, own_actions, outcome, reasoning]
   max_rating: 2
   improvement: "“{quote}” puts other people down. Describe what happened neutrally, and what you did to help."
   summary: blamed other people
+  follow_up: How might it have looked from their side, and what could you have done to help?
 weak_relevance:
   replaces: [specifics, own_actions, outcome, reasoning, reflection]
   max_rating: 2
-  improvement: "It is not clear how “{quote}” answers the question: “{question}” Make the link in your first sentence, or choose a closer example."
+  improvement: "You open with “{quote}”, and the link to the question is not clear. If your answer does fit, say how in your first sentence. If not, choose a closer one."
   summary: did not clearly address the question
+  follow_up: Help me see the link. How does that answer my question?
 hypothetical:
   replaces: [specifics, own_actions, outcome, reasoning, reflection]
   max_rating: 2
@@ -68,18 +79,18 @@ self_interest:
   summary: dwelt on the perks
   follow_up: Leaving the benefits aside, what draws you to the work itself?
 vague:
-  replaces: [specifics]
+  replaces: [specifics, reasoning, reflection]
   max_rating: 2
-  improvement: "“{quote}” could be said by anyone. Replace general claims with one particular case."
+  improvement: "“{quote}” stays general. An interviewer can only score particulars, so say exactly what, who and how."
   summary: stayed too general
-  follow_up: Can you make that concrete for me, with one particular example?
 no_action:
   max_rating: 2
   replaces: [own_actions, reasoning]
-  improvement: "“{quote}” sets the scene, but not your part in it. Give the steps that you took yourself."
+  improvement: "After “{quote}”, the interviewer needs to hear your part. Give the steps that you took yourself."
   summary: described events without your part in them
   follow_up: What did you do yourself? Take me through your own steps.
 rambling:
+  replaces: [specifics, reflection]
   max_rating: 3
   improvement: "You drift at “{quote}”. Decide on your main point first and leave out whatever does not support it."
   summary: wandered from the point

@@ -40,7 +40,9 @@ reporting_verbs: >-
   suggest, explain, learn, decide, remember, suspect, agree, admit, discover, hear, assume, worry, promise, check,
   confirm, understand, ensure, sure, wish, turn
 # Nouns that are often followed by a clause without "that", as in "the way I work".
-clause_head_nouns: thing, things, way, time, one, ones, part, something, everything, anything, reason, moment, place, person
+clause_head_nouns: >-
+  thing, things, way, time, one, ones, part, something, everything, anything, reason, moment, place, person,
+  area, feeling
 # Function words that can still be the last word of a clause.
 clause_endings: you, there, people, this, around, through, over, all, both, someone, did
 # Adverbs that open the next clause more often than they close the last.
@@ -108,4 +110,5 @@ capitalised_words: >-
   Christmas, Easter, UK, NHS, AI, HR, CV, GP, GCSE, GCSEs, SQL, API, JSON, CEO, VAT, PhD, TV, Python, Java,
   JavaScript, PowerPoint, Instagram, TikTok, LinkedIn, YouTube, Facebook, WhatsApp, Google, Amazon, London,
   Manchester, Birmingham, Leeds, England, Scotland, Wales, Ireland, Europe, China, India, English, French,
-  Spanish, German, Chinese, Ofsted, Brexit, Covid
+  Spanish, German, Chinese, Ofsted, Brexit, Covid, IP, CPU, DNS, CT, MRI, ICU, CAD, SEO, CRM, Portugal, Spain,
+  France, Germany, Italy

@@ -80,6 +80,8 @@ experience_openings: >-
   tell, describe, talk, walk, take, share, give, outline, think, what is the, what was, can you, could you
 story_openings: tell me about a, tell me about an, tell us about a, tell us about an, describe a, describe an
 question_openings: what, how, why, which, who, when, where, explain, pick, name, choose, do you, are you
+# A sentence that starts with one of these gives the background of a question, not its topic.
+background_openings: your cv, the advert, your target role
 # After a statement, these make the statement a scenario.
 action_requests: >-
   would you, do you, will you, your plan, your approach, your response, what now, what next, your move, you do

@@ -1,8 +1,10 @@
 # What a question is about (`triggers`), and what an answer on that subject tends to say: `cues` are distinctive
 # and `hints` only suggestive. All are matched by stem. Of the topics that a question triggers, the first is its main one.
+# `related_ids`: topics whose stories often answer this one too, as owning up to a mistake shows integrity.
 # `is_open`: almost any story can fit the topic. `needs_people`: a story with nobody else in it cannot fit.
 integrity:
   label: Integrity
+  related_ids: mistakes
   triggers: >-
     integrity, ethical, ethic, unethical, right thing, what was right, what is right, dishonest, honest,
     honesty, moral, principles, confidential, in confidence, speak up, stand up, raise a concern,
@@ -25,6 +27,7 @@ integrity:
     tell, could not, would not, pressure, awkward, accept, procedure, went back, again
 conflict:
   label: Handling conflict
+  related_ids: influence, customers
   needs_people: true
   triggers: >-
     conflict, disagree, disagreement, argument, dispute, difficult person, difficult people,
@@ -47,6 +50,7 @@ conflict:
     wanted, coffee, complain, hurt, thought, both, asked why, asked what, felt, late, explain, difficult
 customers:
   label: Customer focus
+  related_ids: support
   needs_people: true
   triggers: >-
     customer, client, complaint, service, member of the public, guest, service user, unhappy,
@@ -61,6 +65,7 @@ customers:
     thank, manager, member, user
 feedback:
   label: Using feedback
+  related_ids: mistakes
   needs_people: true
   triggers: feedback, criticism, criticise, criticised, critique, appraisal
   cues: >-
@@ -73,6 +78,7 @@ feedback:
     improve, rewrite, redo, user, said, too, honest
 mistakes:
   label: Learning from mistakes
+  related_ids: feedback
   triggers: >-
     mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong,
     something wrong, went badly, regret, let someone down, let down, mess up, miss a target, miss a deadline,
@@ -88,6 +94,7 @@ mistakes:
     instead, could not, too
 leadership:
   label: Leadership
+  related_ids: influence
   needs_people: true
   triggers: >-
     lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team,
@@ -103,6 +110,7 @@ leadership:
     organise, staff, praise, each, them, people, set up, manager, players
 influence:
   label: Influencing
+  related_ids: conflict
   needs_people: true
   triggers: >-
     persuade, convince, influence, negotiate, negotiation, change their mind, change someones mind, win over,
@@ -120,6 +128,7 @@ influence:
     decision
 communication:
   label: Communication
+  related_ids: support
   needs_people: true
   triggers: >-
     explain, communicate, communication, presentation, present, audience, bad news, difficult news,
@@ -130,19 +139,22 @@ communication:
     explain, explanation, presentation, presented, audience, slide, jargon, plain, simplify, analogy, diagram,
     drew, understand, rehearse, confuse, translate, leaflet, had to tell, break the news, the news, a talk,
     speech, simple terms, in person, face to face, misunderstand, summarise, in her own words,
-    in his own words, like a, metaphor, baffled, technical terms, told her, told him, told them
+    in his own words, like a, metaphor, baffled, technical terms, told her, told him, told them, attention,
+    engage
   hints: >-
     talk, speak, simple, picture, chart, example, question, listen, word, language, summary, describe, show,
     tell, message, compare, write, follow, nervous, story, ring, phone, sorry, ask, clear
 support:
   label: Supporting others
+  related_ids: customers, communication
   needs_people: true
   triggers: >-
-    distress, upset, vulnerable, compassion, empathy, kindness, support, help someone, encourage someone,
-    help a, help another, care for, mentor, coach, teach someone, teach a, train someone, train somebody,
-    trust, rapport, relationship, included, inclusion, inclusive, diversity, diverse, background, culture,
+    distress, upset, vulnerable, compassion, empathy, support, help someone, encourage someone, help a,
+    help another, care for, mentor, coach, teach someone, teach a, train someone, train somebody, trust,
+    rapport, relationship, included, inclusion, inclusive, diversity, diverse, background, culture,
     different from you, struggling, bully, withdrawn, advocate, dignity, relative, empathise, comfort someone,
-    reassure, looked after, welcome, new starter, someone in need, develop someone, develop others
+    reassure, looked after, welcome, new starter, someone in need, develop someone, develop others,
+    showed kindness, act of kindness, kind to
   cues: >-
     listen, sat with, sat down, sit with, cry, tears, upset, worry, scare, frighten, anxious, nervous,
     reassure, comfort, trust, helped her, helped him, helped them, help her, help him, support, confidence,
@@ -154,6 +166,7 @@ support:
     practise, language, quiet, feel, session, permission, she, he, friend, together, tea, coffee
 teamwork:
   label: Teamwork
+  related_ids: leadership, support
   needs_people: true
   triggers: >-
     team, teamwork, teammate, collaborate, collaboration, group, with others, other people,
@@ -167,6 +180,7 @@ teamwork:
     handover, them, workload, with
 planning:
   label: Planning
+  related_ids: leadership
   triggers: >-
     deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
     several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
@@ -183,6 +197,7 @@ planning:
     essay, wait, track, delay, date, drop, finish, hours, minutes, week, money, submit, then, while
 detail:
   label: Attention to detail
+  related_ids: analysis
   triggers: >-
     detail, accuracy, accurate, spot, error, thorough, quality, notice, safety, hazard, high standards,
     careful, precise, overlooked, meticulous, proofread
@@ -196,6 +211,7 @@ detail:
     stop, dose, formula, find, saw, odd, every, each
 improvement:
   label: Improving things
+  related_ids: creativity
   triggers: >-
     improve, improvement, efficient, efficiency, inefficiency, process, automate, streamline, waste, quicker,
     better way, optimise, save time, saved money, simplify a process, made something better
@@ -208,6 +224,7 @@ improvement:
     took, time, now
 analysis:
   label: Analysis
+  related_ids: detail
   triggers: >-
     data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers
   cues: >-
@@ -233,9 +250,10 @@ learning:
     first, small, week, evening
 creativity:
   label: Creativity
+  related_ids: improvement
   triggers: >-
     creative, creativity, idea, innovative, innovation, original, outside the box, new approach, new way,
-    imaginative, inventive, novel, think differently
+    inventive, novel, think differently
   cues: >-
     idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into,
     came up with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
@@ -246,7 +264,8 @@ adaptability:
   triggers: >-
     adapt, flexible, change, unexpected, last minute, short notice, on your feet, unfamiliar, unclear,
     ambiguity, ambiguous, uncertainty, comfort zone, go to plan, go as planned, go according to plan,
-    plans changed
+    plans changed, plan went wrong, plan fell through, plan failed, plan did not work, change of plan,
+    change your plan
   cues: >-
     adapt, switch, instead, cancel, suddenly, adjust, replan, rearrange, unexpected, swap, alternative,
     clarify, change, pulled out, dropped out, last minute
@@ -300,7 +319,7 @@ motivation:
     matters to me, drew me, sparked, hooked, convinced me, decided
   hints: >-
     training, join, firm, company, role, job, opportunity, values, culture, contribute, chose, pay, like,
-    learn, work, you, why, degree, help, always
+    learn, work, you, why, degree, help, always, you are, you have, you offer, website
 weakness:
   label: Self-awareness
   triggers: >-
@@ -311,7 +330,8 @@ weakness:
     weakness, hard, difficult, struggle, tend to, used to, too, nervous, bad at, not good, avoid, put off,
     improve, working on, trying, drain, boring, dull, tiring, repetitive, impatient, perfectionist, frustrate,
     habit, hate, procrastinate, dread, shy, not enjoy, not like, annoy, confidence, can be, overthink,
-    not great, not naturally
+    not great, not naturally, since then, these days, still have to, make myself, remind myself, force myself,
+    catch myself
   hints: >-
     better, practise, now, learn, myself, slow, feedback, still, sometimes, so i, started, worry, leave,
     forget
@@ -327,7 +347,8 @@ self_description:
     myself, suit, skill, usually, always, fun, honest, i, me
 business:
   label: Commercial awareness
-  triggers: market, industry, sector, competitor, business, economy, revenue, profit, brand
+  triggers: >-
+    market, industry, sector, competitor, business, economy, revenue, profit, brand, know about
   cues: >-
     market, industry, sector, competitor, rival, businesses, companies, customer, consumer, price, cost,
     revenue, profit, margin, fee, sales, demand, supply, invest, investor, debt, interest rate, tax, wage,

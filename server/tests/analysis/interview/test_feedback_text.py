@@ -166,3 +166,33 @@ def test_technical_question_adds_a_limitation_about_correctness():
     feedback = create_feedback(create_turn("It is a sorted copy of a column.", "What is a database index?"))
 
     assert "whether a technical answer is correct" in feedback.limitations[-1]
+
+
+def test_summary_advice_comes_from_the_rubric_of_the_question():
+    feedback = create_feedback(
+        create_turn(
+            "It is a sorted copy of a column, with pointers to the rows on disk.", "What is a database index?"
+        )
+    )
+
+    assert feedback.summary.endswith("You would gain most from naming the parts or steps involved.")
+
+
+def test_stock_phrase_is_not_praised_as_a_result():
+    strengths = rate_answer(f"{BACKGROUND} {ACTIONS} It all went well in the end.").strengths
+
+    assert [point for point in strengths if "went well" in point] == []
+
+
+def test_rewrite_of_a_story_full_of_blame_is_an_outline():
+    answer = f"The others were lazy. {ACTIONS} The owner was useless."
+
+    assert rate_answer(answer).rewritten_example.startswith("When I was [")
+
+
+def test_rewrite_keeps_a_condition_with_its_consequence():
+    answer = "i'd ring the depot and ask the driver for a time and if that didn't work i'd borrow a van"
+
+    rewrite = rate_answer(answer, "A delivery is late. What would you do?").rewritten_example
+
+    assert "if that didn't work, I'd borrow a van" in rewrite

@@ -26,6 +26,8 @@ NON_ANSWERS = {
     "word salad": "Process the of purple window with the and running a because table of with seven.",
     "question repeated": f"{PROCESS_QUESTION} A time I improved a process was when I improved a process.",
     "buzzwords": "I leveraged cross-functional synergies to drive strategic, best-in-class value.",
+    "figures": "I cut 40% of 12 steps, saved £9,000 in 3 weeks, ran 7 audits and raised output by 250%.",
+    "STAR outline": "The situation was a slow process. My task was hard. I took action and got a result.",
     "refusal": "I can't really think of one, sorry about that.",
     "one sentence repeated": "I improved the rota. " * 12,
 }
@@ -110,3 +112,18 @@ def test_repeating_an_answer_gains_nothing():
     answer = f"{BACKGROUND} {ACTIONS} {RESULT} "
 
     assert rate_answer(answer * 2).rating <= rate_answer(answer).rating
+
+
+def test_story_on_a_related_topic_is_relevant():
+    answer = (
+        "At the garage I accidentally fitted the incorrect filter to a van and forgot to log it. I rang the "
+        "driver that evening, apologised and swapped the part in her yard. She renewed her contract."
+    )
+
+    assert rate_answer(answer, "Tell me about a time you showed integrity.").rating >= 3
+
+
+def test_quoted_cv_line_does_not_set_the_topic():
+    question = "Your CV mentions that you supported the bakery team. What did you do yourself?"
+
+    assert rate_answer(STRONG_ANSWER, question).rating == 5

@@ -72,6 +72,20 @@ def test_cv_heading_that_looks_like_a_verb_is_skipped():
     assert create_cv_experience_questions(["United Utilities Water Limited 2024"]) == []
 
 
+def test_cv_line_without_work_to_ask_about_is_skipped():
+    lines = ["Involved in care before operations", "Helped with stuff for events", "Watched the night nurses"]
+
+    assert create_cv_experience_questions(lines) == []
+
+
+def test_long_cv_line_is_cut_where_a_clause_ends():
+    line = "Audited the fluid charts and briefed every member of the night staff on the three surgical wards"
+
+    (question,) = create_cv_experience_questions([line])
+
+    assert question.text.startswith("Your CV mentions that you audited the fluid charts. ")
+
+
 def test_advert_duty_becomes_a_question_and_an_invitation_does_not():
     (question,) = create_advert_questions(
         "You will chase the paperwork for our drivers. Apply by the end of May."
