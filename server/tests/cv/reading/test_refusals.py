@@ -71,6 +71,12 @@ def test_text_past_the_character_limit_is_refused():
     assert read_failure(build_pdf(build_column(lines))) is ReadFailure.TOO_MUCH_TEXT
 
 
+def test_empty_paragraphs_count_towards_the_character_limit(monkeypatch):
+    monkeypatch.setattr("gradlane.analysis.cv.reading.limits.MAX_CHARACTER_COUNT", 1000)
+
+    assert read_failure(build_docx(build_paragraphs(CV_LINES), "<w:p/>" * 1000)) is ReadFailure.TOO_MUCH_TEXT
+
+
 def test_docx_past_the_page_limit_is_refused():
     content = build_docx((build_paragraphs(CV_LINES) + PAGE_BREAK) * (MAX_PAGE_COUNT + 1))
 

@@ -115,6 +115,11 @@ class DocumentWalker:
             rows.append(cells)
         return Table(rows)
 
+    def _count_characters(self, count: int) -> None:
+        """An empty run or paragraph counts as one character, since it still takes time to read."""
+        self._character_count += max(count, 1)
+        check_character_count(self._character_count)
+
     def _start_page(self) -> None:
         """Word records a typed page break twice: as typed, and again where it last rendered it."""
         if self._paragraph_top > PAGE_MARGIN:
@@ -126,8 +131,7 @@ class DocumentWalker:
             child.text or "" if child.tag == W + "t" else CHARACTERS_BY_TAG.get(str(child.tag), "")
             for child in run
         )
-        self._character_count += len(text)
-        check_character_count(self._character_count)
+        self._count_characters(len(text))
         return text
 
     def _read_text_boxes(self, run: Element) -> Iterator[TextBox]:
@@ -141,6 +145,7 @@ class DocumentWalker:
             self._page_index, self._paragraph_top = position
 
     def _read_paragraph(self, paragraph: Element, inherited: Formatting) -> list[Node]:
+        self._count_characters(1)
         paragraph_formatting = self._styles.resolve_paragraph(paragraph, inherited)
         if paragraph.find(f"{W}pPr/{W}pageBreakBefore") is not None:
             self._start_page()
