@@ -8,7 +8,7 @@ import { server } from '../support/standInServer';
 const CHECKBOX_NAME = 'Done: Upload your CV';
 
 test.each([
-  ['cv_upload', null, '/cv'],
+  ['cv_fix', null, '/cv'],
   ['cv_fix', 'fix-1', '/fixes/fix-1'],
   ['drill', null, '/interviews/drill'],
   ['test', 'numerical', '/practice/numerical'],

@@ -6,7 +6,7 @@ export function buildTask(overrides: Partial<PlanTask> = {}): PlanTask {
   return {
     id: 'task-1',
     planId: 'plan-1',
-    kind: 'cv_upload',
+    kind: 'cv_fix',
     refId: null,
     title: 'Upload your CV',
     detail: 'CV',

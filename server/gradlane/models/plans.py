@@ -11,7 +11,6 @@ from gradlane.models.base import OwnedRecord
 class TaskKind(StrEnum):
     """Kinds of plan task, highest priority first."""
 
-    CV_UPLOAD = auto()
     CV_FIX = auto()
     DRILL = auto()
     TEST = auto()
@@ -31,6 +30,11 @@ class PlanTask(OwnedRecord):
     detail: Mapped[str]
     minutes: Mapped[int]
     done: Mapped[bool]
+
+    @property
+    def is_cv_upload(self) -> bool:
+        """A CV task that names no fix asks for an upload."""
+        return self.kind is TaskKind.CV_FIX and self.ref_id is None
 
 
 class Plan(OwnedRecord):

@@ -14,8 +14,9 @@ def record_activity(user: User, kind: TaskKind, ref_id: UUID | str | None = None
         return
     tasks = [task for task in plan.tasks if task.kind is kind]
     exact_tasks = [task for task in tasks if task.ref_id == str(ref_id)]
-    # A task with no `ref_id` is met by any work of its kind.
-    general_tasks = [task for task in tasks if task.ref_id is None and task.done != done]
+    # A task with no `ref_id` is met by any work of its kind, except that a fix is not an upload.
+    is_fix = kind is TaskKind.CV_FIX and ref_id is not None
+    general_tasks = [task for task in tasks if task.ref_id is None and task.done != done and not is_fix]
     task = next(iter(exact_tasks + general_tasks), None)
     if task is not None:
         mark_task(plan, task, done)

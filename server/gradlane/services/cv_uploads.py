@@ -103,7 +103,7 @@ def create_scan(
         scan = build_scan(document, analysis, target_role)
         compare_scans(scan, previous_scan)
         set_profile_skills(user, scan.skills)
-        record_activity(user, TaskKind.CV_UPLOAD)
+        record_activity(user, TaskKind.CV_FIX)
         return scan
 
     return create_counted_record(user, UsageCounter.CV_SCANS, CvScan, idempotency_key, scan_upload)

@@ -29,7 +29,6 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
-                "cv_upload",
                 "cv_fix",
                 "drill",
                 "test",

@@ -25,7 +25,7 @@ def test_new_free_user_starts_with_upload_in_a_half_filled_plan(client, daily_mi
 
     plan = get_plan(client)
 
-    assert plan["tasks"][0]["kind"] == "cv_upload"
+    assert (plan["tasks"][0]["kind"], plan["tasks"][0]["title"]) == ("cv_fix", "Upload your CV")
     assert daily_minutes / 2 <= sum_minutes(plan) <= daily_minutes
 
 

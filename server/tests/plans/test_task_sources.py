@@ -29,7 +29,7 @@ def review_profile(client):
 @pytest.mark.parametrize(
     ("kind", "do_work"),
     [
-        ("cv_upload", upload_cv),
+        ("cv_fix", upload_cv),
         ("drill", lambda client: complete_interview(client, kind="drill")),
         ("test", lambda client: complete_test(client, list_tasks(client, "test")[0]["refId"])),
         ("profile", review_profile),
@@ -41,6 +41,15 @@ def test_doing_the_work_ticks_only_its_task(client, kind, do_work):
     do_work(client)
 
     assert get_plan(client)["tasks"] == [task | {"done": task["kind"] == kind} for task in tasks]
+
+
+def test_reopening_a_fix_leaves_the_upload_task_done(client):
+    get_plan(client)
+    upload_cv(client)
+
+    set_fix_done(client, list_fixes(client)[0]["id"], done=False)
+
+    assert get_plan(client)["tasks"][0]["done"] is True
 
 
 def test_first_task_is_the_top_open_fix(client):

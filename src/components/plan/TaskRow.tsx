@@ -11,7 +11,6 @@ import { useSetTaskDone } from '@/queries/plan';
 type TaskStyle = { icon: IconName; tone: Tone; buildPath: (refId: string | null) => string };
 
 const TASK_STYLES: Record<PlanTask['kind'], TaskStyle> = {
-  cv_upload: { icon: 'cloud-upload', tone: 'accent', buildPath: () => '/cv' },
   cv_fix: {
     icon: 'document-text',
     tone: 'accent',

@@ -12,17 +12,17 @@ from gradlane.models.usage import UsageCounter
 from gradlane.services.cv_scans import select_latest_scan
 from gradlane.services.usage import find_exhausted_counters
 
-COUNTERS_BY_KIND = {
-    TaskKind.CV_UPLOAD: UsageCounter.CV_SCANS,
-    TaskKind.TEST: UsageCounter.TESTS,
-    TaskKind.PROFILE: UsageCounter.REVIEWS,
-}
+COUNTERS_BY_KIND = {TaskKind.TEST: UsageCounter.TESTS, TaskKind.PROFILE: UsageCounter.REVIEWS}
+
+
+def find_usage_counter(task: PlanTask) -> UsageCounter | None:
+    return UsageCounter.CV_SCANS if task.is_cv_upload else COUNTERS_BY_KIND.get(task.kind)
 
 
 def find_unavailable_tasks(user: User, tasks: Sequence[PlanTask]) -> list[PlanTask]:
     open_tasks = [task for task in tasks if not task.done]
     return [
-        *find_tasks_over_limit(user, [task for task in open_tasks if task.kind in COUNTERS_BY_KIND]),
+        *find_tasks_over_limit(user, [task for task in open_tasks if find_usage_counter(task)]),
         *find_superseded_fix_tasks(user, index_by_record_id(open_tasks, TaskKind.CV_FIX)),
         *find_closed_role_tasks(index_by_record_id(open_tasks, TaskKind.APPLY)),
     ]
@@ -39,7 +39,7 @@ def find_tasks_over_limit(user: User, tasks: Sequence[PlanTask]) -> list[PlanTas
     return [
         task
         for task in tasks
-        if COUNTERS_BY_KIND[task.kind] in exhausted_counters and not has_unfinished_test(user, task)
+        if find_usage_counter(task) in exhausted_counters and not has_unfinished_test(user, task)
     ]
 
 

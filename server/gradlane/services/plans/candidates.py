@@ -21,7 +21,6 @@ from gradlane.services.matches import list_top_matches
 
 # Typical durations. The time limit of the shortest test is between 7 and 15 minutes, depending on its type.
 TASK_MINUTES = {
-    TaskKind.CV_UPLOAD: 5,
     TaskKind.CV_FIX: 5,
     TaskKind.DRILL: 5,
     TaskKind.TEST: 10,
@@ -63,10 +62,10 @@ def build_task(
 def build_cv_tasks(user: User) -> list[PlanTask]:
     scan = find_latest_scan(user)
     if scan is None:
-        return [build_task(TaskKind.CV_UPLOAD, "Upload your CV", "Get your score")]
+        return [build_task(TaskKind.CV_FIX, "Upload your CV", "Get your score")]
     open_fixes = [fix for fix in scan.fixes if not fix.done]
     if scan.fixes and not open_fixes:
-        return [build_task(TaskKind.CV_UPLOAD, "Rescan your CV", "See your new score")]
+        return [build_task(TaskKind.CV_FIX, "Rescan your CV", "See your new score")]
     return [
         build_task(TaskKind.CV_FIX, fix.text, "CV fix", str(fix.id)) for fix in open_fixes[:MAX_FIX_COUNT]
     ]

@@ -65,7 +65,7 @@ def reuse_tasks(candidates: Sequence[PlanTask], stored_tasks: Sequence[PlanTask]
 def set_task_done(user: User, task_id: UUID, done: bool) -> Plan:
     task = get_owned_record(PlanTask, task_id, user)
     # The fix is locked before the plan, as in `update_fix`, so that the two cannot deadlock.
-    if task.kind is TaskKind.CV_FIX:
+    if task.kind is TaskKind.CV_FIX and not task.is_cv_upload:
         db.session.execute(update(Fix).where(Fix.id == UUID(task.ref_id)).values(done=done))
     plan = lock_todays_plan(user)
     if plan is None or task not in plan.tasks:

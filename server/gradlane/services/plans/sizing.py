@@ -28,13 +28,15 @@ def select_tasks(
 def order_candidates(kept_tasks: Sequence[PlanTask], candidates: Sequence[PlanTask]) -> list[PlanTask]:
     """Order the best candidate of each kind by priority, followed by further fixes and roles."""
     kept_keys = {get_task_key(task) for task in kept_tasks}
-    covered_kinds = {task.kind for task in kept_tasks}
+    new_candidates = [task for task in candidates if get_task_key(task) not in kept_keys]
+    # An upload does not replace the top fix that it produced.
+    covered_kinds = {task.kind for task in kept_tasks if not task.is_cv_upload}
     first_choices, further_choices = [], []
-    for candidate in sorted(candidates, key=get_priority):
+    for candidate in sorted(new_candidates, key=get_priority):
         if candidate.kind not in covered_kinds:
             covered_kinds.add(candidate.kind)
             first_choices.append(candidate)
-        elif candidate.kind in REPEATABLE_KINDS and get_task_key(candidate) not in kept_keys:
+        elif candidate.kind in REPEATABLE_KINDS:
             further_choices.append(candidate)
     return first_choices + further_choices
 
