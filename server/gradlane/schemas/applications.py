@@ -58,7 +58,7 @@ class ApplicationRequest(RequestSchema):
     notes: str = Field(default="", max_length=MAX_NOTES_LENGTH)
     closing_date: date | None = None
     rounds: list[RoundRequest] = Field(default_factory=list, max_length=MAX_ROUND_COUNT)
-    updated_at: Time = Field(description="When the edit was made. A future time is stored as now.")
+    updated_at: Time = Field(description="When the edit was made. Over 5 minutes ahead is stored as now.")
     deleted_at: Time | None = None
     previous_status: ApplicationStatus | None = Field(
         default=None, description="The status that the device showed. Defaults to the stored one."

@@ -2,7 +2,7 @@
 
 import hashlib
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from itertools import count
 from uuid import UUID
 
@@ -27,6 +27,8 @@ from gradlane.services.events import publish_event
 from gradlane.services.records import acquire_transaction_lock
 
 STATUSES_BEFORE_OFFER = {ApplicationStatus.APPLIED, ApplicationStatus.INTERVIEWING, ApplicationStatus.OFFER}
+# Edits from clocks that are ahead by at most this much keep their `updated_at`, and so their order.
+MAX_CLOCK_SKEW = timedelta(minutes=5)
 
 
 def is_transition_allowed(previous_status: ApplicationStatus, status: ApplicationStatus) -> bool:
@@ -121,12 +123,17 @@ def is_first_apply(stored: Application | None, change: ApplicationRequest) -> bo
     return was_saved and change.status is ApplicationStatus.APPLIED and change.deleted_at is None
 
 
+def clamp_edit_time(updated_at: datetime) -> datetime:
+    """A device clock that is far ahead would otherwise block every later edit."""
+    now = get_now()
+    return now if updated_at > now + MAX_CLOCK_SKEW else updated_at
+
+
 def store_change(
     user: User, stored: Application | None, change: ApplicationRequest, revision: int
 ) -> Application:
     application = stored or Application(id=change.id, user_id=user.id)
-    # A device clock that is ahead would otherwise block every later edit.
-    application.updated_at = min(change.updated_at, get_now())
+    application.updated_at = clamp_edit_time(change.updated_at)
     application.revision = revision
     if change.deleted_at is None:
         copy_content(application, change)

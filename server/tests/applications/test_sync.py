@@ -93,6 +93,15 @@ def test_offer_made_offline_is_checked_against_the_previous_status(client):
     assert list_applications(client)[0]["status"] == "offer"
 
 
+def test_older_edit_from_a_clock_slightly_ahead_does_not_overwrite_a_newer_one(client):
+    application = build_application(notes="newer", updatedAt=format_time(minutes=2))
+    put_applications(client, application)
+
+    put_applications(client, edit_application(application, notes="older", updatedAt=format_time(minutes=1)))
+
+    assert list_applications(client)[0]["notes"] == "newer"
+
+
 def test_clock_far_ahead_does_not_block_later_edits(client):
     application = build_application(notes="from the future", updatedAt=format_time(days=3650))
     put_applications(client, application)
