@@ -95,6 +95,14 @@ def test_follow_ups_count_towards_question_count(client, override_dependencies):
     assert [turn["isFollowUp"] for turn in session["turns"]] == [False, True, False]
 
 
+def test_same_follow_up_is_asked_once_in_an_interview(client, override_dependencies):
+    override_dependencies(interview_coach=FollowUpCoach())
+
+    session = answer_interview(client, questionCount=5)
+
+    assert [turn["isFollowUp"] for turn in session["turns"]] == [False, True, False, False, False]
+
+
 def test_custom_questions_are_asked_as_given_without_follow_ups(client, override_dependencies):
     override_dependencies(interview_coach=FollowUpCoach())
 

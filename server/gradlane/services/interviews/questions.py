@@ -66,6 +66,9 @@ def ask_next_question(session: InterviewSession) -> None:
     follow_up = None
     if session.allows_follow_ups:
         follow_up = get_dependencies().interview_coach.create_follow_up(build_coach_turn(session.turns[-1]))
+    # A user who leaves the same gap in every answer is asked about it once.
+    if follow_up and any(turn.question == follow_up.text for turn in session.turns):
+        follow_up = None
     planned_index = sum(not turn.is_follow_up for turn in session.turns)
     planned_question = QUESTION_ADAPTER.validate_python(session.planned_questions[planned_index])
     append_turn(session, follow_up or planned_question)
