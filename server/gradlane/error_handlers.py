@@ -53,9 +53,15 @@ def handle_http_error(error: HTTPError) -> Response:
     return response
 
 
+def describe_invalid_field(field_name: str, message: str) -> str:
+    """Omit pydantic's prefix, and `_schema`, which is APIFlask's name for the request as a whole."""
+    cause = message.removeprefix("Value error, ")
+    return cause if field_name == "_schema" else f"{field_name}: {cause}"
+
+
 def describe_invalid_fields(errors_by_location: dict[str, dict[str, list[str]]]) -> str:
     descriptions = [
-        f"{field_name}: {messages[0]}"
+        describe_invalid_field(field_name, messages[0])
         for errors_by_field in errors_by_location.values()
         for field_name, messages in errors_by_field.items()
     ]

@@ -20,6 +20,12 @@ def test_invalid_body_returns_422(anonymous_client, body):
     assert (response.status_code, response.json["code"]) == (422, "invalid_request")
 
 
+def test_whole_request_error_states_only_its_cause(client):
+    response = client.post("/reviews", json={"headline": ""})
+
+    assert response.json["message"] == "at least one of headline, about and experience must contain words"
+
+
 def test_oversized_body_returns_413(anonymous_client):
     response = anonymous_client.post("/auth/verify", json={"token": "a" * 3_000_000})
 

@@ -54,6 +54,8 @@ class Posting:
 
 def parse_posting(raw: RawPosting) -> Posting:
     """Raise ValueError, naming the field, when the record cannot be shown to a user."""
+    if not raw.url:
+        raise ValueError("url is missing; a page that states no url must be imported from its address")
     if not is_web_link(raw.url):
         raise ValueError(f"url={raw.url[:80]!r} is not an http(s) link")
     if len(raw.description) > MAX_DESCRIPTION_MARKUP_LENGTH:
