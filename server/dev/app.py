@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+import email_validator
 from apiflask import APIFlask
 from flask_migrate import upgrade
 
@@ -25,6 +26,8 @@ def build_dev_dependencies(settings: DevSettings) -> Dependencies:
 def create_app(settings: DevSettings | None = None) -> APIFlask:
     """Build the application on a database that exists and is fully migrated."""
     settings = settings or DevSettings()
+    # Accepts addresses under the reserved `.test` domain, which suit a server that delivers no mail.
+    email_validator.TEST_ENVIRONMENT = True
     create_database_if_missing(settings.database_url)
     app = gradlane.app.create_app(settings, build_dev_dependencies(settings))
     with app.app_context():
