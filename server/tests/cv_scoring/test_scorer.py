@@ -161,3 +161,32 @@ def test_advert_does_not_affect_score():
 
 def test_sections_are_in_display_order():
     assert [section.name for section in score_cv(build_cv(), TARGET_ROLE).sections] == list(SectionName)
+
+
+def test_evidence_fix_quotes_the_line_that_lists_its_skill():
+    cv = build_cv(
+        summary=None,
+        experience="Barista, Bean House\t2024 – 2025\n- Served 200 customers a day",
+        skills="Languages: French, German and conversational Spanish\nTools: SQL, Python, Excel, Tableau",
+    )
+
+    fix = get_fixes(cv)["skills.unevidenced_skills"]
+
+    assert fix.quote == "Tools: SQL, Python, Excel, Tableau"
+
+
+def test_summary_skills_fix_keeps_an_opening_that_states_facts():
+    opening = "Final-year student at Leeds, on track for a First, with a 12-month placement at Fenwick Foods."
+    cv = build_cv(summary=f"{opening} Seeking a data analyst role in the public sector.")
+
+    fix = get_fixes(cv)["summary.substance"]
+
+    assert fix.rewrite.startswith(f"{opening} Key skills include ")
+
+
+def test_outcome_fix_asks_for_another_point_when_every_point_has_a_result():
+    cv = build_cv(experience="Data Intern, Fenwick Foods\t2025\n- Automated a report, saving six hours")
+
+    fix = get_fixes(cv)["experience.few_outcomes"]
+
+    assert (fix.quote, fix.rewrite[:12]) == ("Automated a report, saving six hours", "Add a point:")

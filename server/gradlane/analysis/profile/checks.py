@@ -86,7 +86,8 @@ def run_experience_checks(facts: ProfileFacts) -> list[Finding | None]:
 
 
 def run_keyword_checks(facts: ProfileFacts) -> list[Finding | None]:
-    return skill_checks.run_role_skill_checks(facts.candidate, quote=facts.headline.text or None)
+    lines = [facts.headline.text] if facts.headline.text else []
+    return skill_checks.run_role_skill_checks(facts.candidate, lines)
 
 
 def run_clarity_checks(facts: ProfileFacts) -> list[Finding | None]:

@@ -38,7 +38,7 @@ def check_outcomes(bullets: Sequence[Statement], other_evidence: Sequence[Statem
     if not severity:
         return None
     example = _choose_example([bullet for bullet in bullets if not bullet.has_outcome])
-    return _build_shortfall_finding("few_outcomes", severity, example, rewrite_with_outcome)
+    return _build_shortfall_finding("few_outcomes", severity, bullets, example, rewrite_with_outcome)
 
 
 def check_scale(bullets: Sequence[Statement], other_evidence: Sequence[Statement] = ()) -> Finding | None:
@@ -50,7 +50,7 @@ def check_scale(bullets: Sequence[Statement], other_evidence: Sequence[Statement
     countable = [bullet for bullet in candidates if find_countable_noun_offset(bullet.text) is not None]
     # The outcome check quotes the first candidate, so the fallback starts from the last.
     example = _choose_example(countable or candidates[::-1])
-    return _build_shortfall_finding("little_scale", severity, example, rewrite_with_scale)
+    return _build_shortfall_finding("little_scale", severity, bullets, example, rewrite_with_scale)
 
 
 def check_substance(bullets: Sequence[Statement], expected_count: int) -> Finding | None:
@@ -188,10 +188,15 @@ def _rank_example(bullet: Statement) -> tuple[bool, bool]:
 
 
 def _build_shortfall_finding(
-    check_id: str, severity: float, example: Statement | None, rewrite: Callable[[Statement], str]
+    check_id: str,
+    severity: float,
+    bullets: Sequence[Statement],
+    example: Statement | None,
+    rewrite: Callable[[Statement], str],
 ) -> Finding:
     if example is None:
-        return Finding(check_id, rewrite=EXAMPLE_BULLET, severity=severity)
+        quote = get_first_sentence(bullets[0]).text if bullets else None
+        return Finding(check_id, rewrite=f"Add a point: {EXAMPLE_BULLET}", quote=quote, severity=severity)
     return Finding(
         check_id, rewrite=rewrite(example), quote=get_first_sentence(example).text, severity=severity
     )

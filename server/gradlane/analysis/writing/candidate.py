@@ -75,8 +75,12 @@ def select_leading_skills(candidate: Candidate) -> list[str]:
     return list(dict.fromkeys(exact_names))[:SENTENCE_SKILL_COUNT]
 
 
+def format_leading_skills(candidate: Candidate) -> str:
+    return join_skills(select_leading_skills(candidate)) or "[two skills that the role needs]"
+
+
 def write_introduction(candidate: Candidate) -> str:
-    skills = join_skills(select_leading_skills(candidate)) or "[two skills that the role needs]"
+    skills = format_leading_skills(candidate)
     return f"{candidate.description} with skills in {skills}, gained through [job, placement or project]."
 
 
@@ -107,4 +111,6 @@ def format_skill(name: str) -> str:
 
 def join_skills(names: Sequence[str]) -> str:
     words = [format_skill(name) for name in names]
-    return " and ".join(filter(None, (", ".join(words[:-1]), *words[-1:])))
+    # The comma marks the end of a name such as "testing and validation".
+    conjunction = ", and " if any(" and " in word for word in words) else " and "
+    return conjunction.join(filter(None, (", ".join(words[:-1]), *words[-1:])))

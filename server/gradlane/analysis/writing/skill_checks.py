@@ -1,4 +1,4 @@
-"""Checks of a person's skills against the target role. `quote` is the line where they list skills."""
+"""Checks of a person's skills against the target role. `lines` are those where they list skills."""
 
 from collections.abc import Sequence
 
@@ -15,11 +15,12 @@ EXPECTED_EVIDENCED_SKILL_COUNT = 5
 MAX_SUGGESTED_SKILL_COUNT = 5
 
 
-def run_role_skill_checks(candidate: Candidate, quote: str | None) -> list[Finding | None]:
+def run_role_skill_checks(candidate: Candidate, lines: Sequence[str]) -> list[Finding | None]:
+    quote = max(lines, key=len, default=None)
     return [
         check_core_skills(candidate, quote),
         check_supporting_skills(candidate, quote),
-        check_skill_evidence(candidate, quote),
+        check_skill_evidence(candidate, lines),
     ]
 
 
@@ -36,7 +37,7 @@ def check_supporting_skills(candidate: Candidate, quote: str | None) -> Finding 
     )
 
 
-def check_skill_evidence(candidate: Candidate, quote: str | None) -> Finding | None:
+def check_skill_evidence(candidate: Candidate, lines: Sequence[str]) -> Finding | None:
     role = candidate.role
     evidenced_count = len(role.select_skills(candidate.evidenced_skills))
     severity = calculate_shortfall(evidenced_count, EXPECTED_EVIDENCED_SKILL_COUNT)
@@ -50,6 +51,8 @@ def check_skill_evidence(candidate: Candidate, quote: str | None) -> Finding | N
         rewrite = f"Used {tool_names[0]} to [task] at [employer or project], which [result]."
     else:
         rewrite = f"[An example of your {format_skill(claimed_names[0])} in practice], which [result]."
+    example_name = next(iter(tool_names + claimed_names), "").casefold()
+    quote = max(lines, key=lambda line: (example_name in line.casefold(), len(line)), default=None)
     skills = tuple(claimed_names[:MAX_SUGGESTED_SKILL_COUNT])
     return Finding("unevidenced_skills", rewrite=rewrite, quote=quote, skills=skills, severity=severity)
 

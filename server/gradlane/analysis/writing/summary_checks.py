@@ -7,6 +7,7 @@ from gradlane.analysis.matching.skills import add_implied_skills, find_skills
 from gradlane.analysis.writing.candidate import (
     Candidate,
     TargetRole,
+    format_leading_skills,
     select_specific_skills,
     write_aim,
     write_best_result,
@@ -15,7 +16,7 @@ from gradlane.analysis.writing.candidate import (
 )
 from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
 from gradlane.analysis.writing.lexicon import PhraseKind
-from gradlane.analysis.writing.statements import Statement
+from gradlane.analysis.writing.statements import YEAR_PATTERN, Statement
 from gradlane.analysis.writing.wording_checks import check_keyword_list, check_phrases
 
 # One skill can be a passing mention. Two show a direction.
@@ -95,5 +96,10 @@ def check_summary_skills(
     severity = calculate_shortfall(len(summary_skills), EXPECTED_SUMMARY_SKILL_COUNT)
     if not severity:
         return None
-    rewrite = write_introduction(candidate)
-    return Finding("summary_without_skills", rewrite=rewrite, quote=sentences[0].text, severity=severity)
+    opening = sentences[0]
+    # An opening that states facts is kept, and the skills follow it.
+    if opening.has_quantity or YEAR_PATTERN.search(opening.text):
+        rewrite = f"{opening.text.rstrip('.!')}. Key skills include {format_leading_skills(candidate)}."
+    else:
+        rewrite = write_introduction(candidate)
+    return Finding("summary_without_skills", rewrite=rewrite, quote=opening.text, severity=severity)

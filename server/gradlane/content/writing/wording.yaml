@@ -49,7 +49,8 @@ phrases:
      rose from, dropped by, down from, up from, sold out, promoted to, selected for, chosen for, shortlisted for,
      nominated for, named in, rated, ranked, first place, second place, published in, featured in, accepted by,
      signed off, with no errors, without errors, turned a, freeing, allowing, became, in time for,
-     ", so", went from, went on to, entered production, went live, now sold, free of charge, before the deadline]
+     ", so", went from, went on to, entered production, went live, now sold, free of charge, before the deadline,
+     went into production, put into production, went into use, went on sale]
 
 # Phrases that a rewrite replaces. An empty replacement deletes the phrase.
 replacements:

@@ -29,7 +29,7 @@ def run_skills_checks(facts: CvFacts) -> list[Finding | None]:
     if not lines:
         return [build_missing_skills_finding(facts)]
     return [
-        *skill_checks.run_role_skill_checks(facts.candidate, quote=lines[0].text),
+        *skill_checks.run_role_skill_checks(facts.candidate, [line.text for line in lines]),
         check_unsupported_list(facts),
         check_generic_skills(facts),
         check_unlisted_tools(facts),
