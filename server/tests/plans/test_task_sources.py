@@ -110,8 +110,8 @@ def test_plan_shows_latest_score_change(elite_client):
     assert (plan["cvScore"], plan["cvScoreChange"]) == (second_score, second_score - first_score)
 
 
-def test_drill_task_names_todays_question(client):
-    assert list_tasks(client, "drill")[0]["title"] == client.get("/interviews/drill").json["question"]
+def test_drill_task_names_the_topic_of_todays_question(client):
+    assert list_tasks(client, "drill")[0]["detail"] == client.get("/interviews/drill").json["label"]
 
 
 def test_drill_finished_before_the_plan_exists_is_ticked(client):
