@@ -81,7 +81,9 @@ def _check_length(context: DefectContext) -> Span | None:
 def _check_gibberish(context: DefectContext) -> Span | None:
     texts = [word.text for word in context.answer.words]
     broken_pairs = _find_broken_pairs(texts)
-    if len(broken_pairs) >= max(2, MAX_BROKEN_PAIR_DENSITY * len(texts)):
+    # One such pair can be a slip, but only in text that has sentences with a pronoun subject.
+    has_pronoun = not load_grammar().subject_pronouns.isdisjoint(texts)
+    if len(broken_pairs) >= (max(2, MAX_BROKEN_PAIR_DENSITY * len(texts)) if has_pronoun else 1):
         return broken_pairs[0]
     unpronounceable_count = len(UNPRONOUNCEABLE_PATTERN.findall(" ".join(texts)))
     if unpronounceable_count >= MAX_UNPRONOUNCEABLE_SHARE * len(texts):

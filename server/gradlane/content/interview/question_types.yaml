@@ -6,7 +6,7 @@ rules:
   - type: competency
     phrases: >-
       a time, an occasion, one occasion, an instance, an example of when, an example of how you,
-      an example where, example of a time, a situation where, a situation when, a situation in which,
+      an example of you, an example where, example of a time, a situation where, a situation when, a situation in which,
       an experience, a moment when, last time you, when have you, when did you, have you ever,
       have you had to, how have you, where have you, about when you, describe when, your cv mentions that,
       proudest, greatest achievement, biggest achievement, you have ever, you ever had, what did you do,

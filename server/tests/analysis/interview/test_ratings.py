@@ -24,6 +24,7 @@ NON_ANSWERS = {
     "one word": "fine",
     "mashed keys": "sdkfj qwrtp a zxcvb the lkjhg mnbvc poiuy",
     "word salad": "Process the of purple window with the and running a because table of with seven.",
+    "word salad with one broken pair": "Process kettle near budget the purple are window into the of moss.",
     "question repeated": f"{PROCESS_QUESTION} A time I improved a process was when I improved a process.",
     "buzzwords": "I leveraged cross-functional synergies to drive strategic, best-in-class value.",
     "figures": "I cut 40% of 12 steps, saved £9,000 in 3 weeks, ran 7 audits and raised output by 250%.",
