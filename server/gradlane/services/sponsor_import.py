@@ -33,6 +33,8 @@ from gradlane.settings import get_settings
 
 # Editions months apart differ by about 1%; a larger fall has meant an incomplete file.
 MAX_ROW_COUNT_FALL_PERCENT = 5
+# Reading stored keys in batches keeps the import's peak memory down.
+FETCH_SIZE = 5000
 
 _SPONSOR_COLUMNS = (
     *("id", "search_key", "search_vector", "is_registered_name"),
@@ -108,7 +110,7 @@ def _validate_row_count(row_count: int, previous_row_count: int) -> None:
 def _replace_sponsors(organisations: Sequence[NamedOrganisation]) -> None:
     # The search index then takes the new rows in one merge, at the end.
     db.session.execute(text("SET LOCAL gin_pending_list_limit = '64MB'"))
-    obsolete_ids = set(db.session.scalars(select(Sponsor.id)))
+    obsolete_ids = set(db.session.scalars(select(Sponsor.id).execution_options(yield_per=FETCH_SIZE)))
 
     def generate_new_rows() -> Iterator[tuple[object, ...]]:
         for organisation in organisations:
@@ -144,7 +146,7 @@ def _build_rows(named: NamedOrganisation) -> Iterator[tuple[object, ...]]:
         yield search_key, terms, index == 0, *values
 
 
-@lru_cache(maxsize=16_384)
+@lru_cache(maxsize=4096)
 def _encode_licence(locations: tuple[Location, ...], licence: Licence) -> tuple[str, ...]:
     return (
         " ".join(build_filter_terms([location.town for location in locations], licence.routes)),
@@ -156,11 +158,17 @@ def _encode_licence(locations: tuple[Location, ...], licence: Licence) -> tuple[
 
 
 def _replace_words(organisations: Sequence[NamedOrganisation]) -> None:
-    words = {word for named in organisations for name in named.search_names for word in name.split()}
-    stored_words = set(db.session.scalars(select(SponsorWord.word)))
-    _copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(words - stored_words)))
-    obsolete_words = literal(list(stored_words - words), ARRAY(Text))
-    db.session.execute(delete(SponsorWord).where(SponsorWord.word == any_(obsolete_words)))
+    new_words = {word for named in organisations for name in named.search_names for word in name.split()}
+    obsolete_words = []
+    for word in db.session.scalars(select(SponsorWord.word).execution_options(yield_per=FETCH_SIZE)):
+        if word in new_words:
+            new_words.remove(word)
+        else:
+            obsolete_words.append(word)
+    _copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(new_words)))
+    db.session.execute(
+        delete(SponsorWord).where(SponsorWord.word == any_(literal(obsolete_words, ARRAY(Text))))
+    )
 
 
 def _prepare_search_indexes() -> None:

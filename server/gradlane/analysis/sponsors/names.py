@@ -33,11 +33,10 @@ def assign_names(
         registered_key = organisation.registered_key
         own_brand_keys = brand_keys.get(organisation.legal_name, ())
         other_keys = (*_get_trading_keys(organisation), *own_brand_keys)
-        search_names = (
-            tuple(dict.fromkeys([registered_key, *other_keys])) if other_keys else (registered_key,)
-        )
-        keeps_registered_key = registered_key and registered_key not in all_brand_keys
-        company_keys = (registered_key, *own_brand_keys) if keeps_registered_key else own_brand_keys
+        # Most organisations have no other name, and then share this one tuple between both fields.
+        own_keys = (registered_key, *own_brand_keys)
+        search_names = tuple(dict.fromkeys([registered_key, *other_keys])) if other_keys else own_keys
+        company_keys = own_keys if registered_key and registered_key not in all_brand_keys else own_brand_keys
         yield NamedOrganisation(organisation, search_names, company_keys, bool(own_brand_keys))
 
 

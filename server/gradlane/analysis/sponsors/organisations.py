@@ -1,10 +1,10 @@
 """Cleans the register's rows, one per route, and groups them into organisations."""
 
 import string
-from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from functools import lru_cache
+from itertools import groupby
 from typing import NamedTuple
 
 from gradlane.analysis.matching.company_names import LEGAL_SUFFIXES, normalize_legal_name, split_words
@@ -65,13 +65,14 @@ def parse_register_row(name: str, town: str, county: str, rating: str, route: st
 
 def merge_organisations(rows: Iterable[Organisation]) -> list[Organisation]:
     """Return one record per organisation, sorted by name and independent of the rows' order."""
-    groups: dict[str, list[Organisation]] = defaultdict(list)
-    for row in rows:
-        # A company's name is unique in the UK, but each town may have its own "Park Surgery".
-        has_legal_suffix = row.legal_name != row.registered_key
-        key = row.legal_name if has_legal_suffix else f"{row.legal_name}\n{row.locations[0].town.lower()}"
-        groups[key].append(row)
-    return [_merge_rows(groups[key]) for key in sorted(groups)]
+    groups = groupby(sorted(rows, key=_get_identity), key=_get_identity)
+    return [_merge_rows(list(group)) for _, group in groups]
+
+
+def _get_identity(row: Organisation) -> str:
+    """A company's name is unique in the UK, but each town may have its own "Park Surgery"."""
+    has_legal_suffix = row.legal_name != row.registered_key
+    return row.legal_name if has_legal_suffix else f"{row.legal_name}\n{row.locations[0].town.lower()}"
 
 
 def _merge_rows(rows: Sequence[Organisation]) -> Organisation:

@@ -6,9 +6,11 @@ Line 1 is `{registerDate, licences, locations}`. Each further line is a list of 
 """
 
 import gzip
-import json
+import io
 from collections.abc import Sequence
 from datetime import date
+
+from pydantic_core import to_json
 
 from gradlane.analysis.sponsors.names import NamedOrganisation
 from gradlane.analysis.sponsors.organisations import Licence, Location
@@ -32,9 +34,7 @@ def encode_snapshot(named_organisations: Sequence[NamedOrganisation], published_
         ]
 
     lines = [
-        _encode_line(
-            list(map(encode_organisation, named_organisations[start : start + ORGANISATIONS_PER_LINE]))
-        )
+        to_json(list(map(encode_organisation, named_organisations[start : start + ORGANISATIONS_PER_LINE])))
         for start in range(0, len(named_organisations), ORGANISATIONS_PER_LINE)
     ]
     header = {
@@ -50,9 +50,9 @@ def encode_snapshot(named_organisations: Sequence[NamedOrganisation], published_
         ],
         "locations": list(location_indexes),
     }
+    output = io.BytesIO()
     # A fixed mtime makes the bytes, and so the version, depend on the content alone.
-    return gzip.compress("\n".join([_encode_line(header), *lines]).encode(), compresslevel=6, mtime=0)
-
-
-def _encode_line(value: object) -> str:
-    return json.dumps(value, ensure_ascii=False, separators=(",", ":"))
+    with gzip.GzipFile(fileobj=output, mode="wb", compresslevel=6, mtime=0) as file:
+        file.write(to_json(header))
+        file.writelines(b"\n" + line for line in lines)
+    return output.getvalue()
