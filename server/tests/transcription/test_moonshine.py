@@ -4,6 +4,7 @@ import pytest
 from gradlane.clients.transcription.audio import SAMPLE_RATE, join_samples
 from gradlane.clients.transcription.live import LiveTranscription
 from gradlane.clients.transcription.moonshine import MoonshineTranscriber
+from gradlane.clients.transcription.transcriber import TranscriptionUnavailableError
 from tests.transcription.clips import build_noise, build_silence, load_speech
 
 
@@ -30,6 +31,13 @@ def test_every_segment_of_long_recording_is_recognised(transcriber):
     samples = join_samples([load_speech(), build_silence(0.5)] * 3)
 
     assert transcriber.transcribe_samples(samples).count("last year") == 3
+
+
+def test_recognition_past_deadline_raises(transcriber, monkeypatch):
+    monkeypatch.setattr("gradlane.clients.transcription.moonshine.TRANSCRIPTION_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(TranscriptionUnavailableError):
+        transcriber.transcribe_samples(load_speech())
 
 
 def test_live_text_is_partial_before_first_pause(transcriber):

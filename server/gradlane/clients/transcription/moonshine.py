@@ -3,7 +3,7 @@
 import multiprocessing
 import os
 import time
-from concurrent.futures import Future
+from concurrent.futures import Future, ThreadPoolExecutor
 from functools import cache
 
 import moonshine_voice
@@ -56,20 +56,16 @@ class MoonshineTranscriber:
     def transcribe_samples(self, samples: Samples) -> str:
         deadline = time.monotonic() + TRANSCRIPTION_TIMEOUT_SECONDS
         segments = [segment for segment in split_at_pauses(samples) if not is_silent(segment)]
-        texts: list[str] = []
-        # One batch is queued at a time, so other users' segments run between those of a long recording.
-        for start in range(0, len(segments), self._worker_count):
-            texts += self._recognize_batch(segments[start : start + self._worker_count], deadline)
-        return join_texts(texts)
+        # At most worker_count segments are queued at once, so other users' segments run between them.
+        with ThreadPoolExecutor(self._worker_count) as executor:
+            return join_texts(executor.map(lambda segment: self._run_in_worker(segment, deadline), segments))
 
-    def _recognize_batch(self, segments: list[Samples], deadline: float) -> list[str]:
-        futures: list[Future[str]] = [
-            self._pool.schedule(recognize_segment, [segment], timeout=TRANSCRIPTION_TIMEOUT_SECONDS)
-            for segment in segments
-        ]
+    def _run_in_worker(self, segment: Samples, deadline: float) -> str:
+        future: Future[str] = self._pool.schedule(
+            recognize_segment, [segment], timeout=TRANSCRIPTION_TIMEOUT_SECONDS
+        )
         try:
-            return [future.result(timeout=deadline - time.monotonic()) for future in futures]
+            return future.result(timeout=deadline - time.monotonic())
         except (TimeoutError, ProcessExpired, moonshine_voice.MoonshineError) as error:
-            for future in futures:
-                future.cancel()
+            future.cancel()
             raise TranscriptionUnavailableError(f"Moonshine failed with {type(error).__name__}") from error
