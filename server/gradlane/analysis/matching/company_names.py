@@ -3,7 +3,8 @@
 import re
 import unicodedata
 
-LEGAL_SUFFIXES = frozenset({"ltd", "limited", "plc", "llp"})
+_LEGAL_FORMS = {"ltd": "ltd", "limited": "ltd", "plc": "plc", "llp": "llp"}
+LEGAL_SUFFIXES = frozenset(_LEGAL_FORMS)
 
 _COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
 # These letters have no Unicode decomposition, so NFKD leaves their accent in place.
@@ -44,9 +45,17 @@ def normalize_company_name(name: str) -> str:
     return " ".join(split_company_name(name))
 
 
+def split_legal_name(name: str) -> tuple[str, str]:
+    """Return the company key and the legal form: "ltd", "plc", "llp" or ""."""
+    words = split_words(name)
+    key_words = [word for word in words if word not in LEGAL_SUFFIXES]
+    legal_form = next((_LEGAL_FORMS[word] for word in words if word in LEGAL_SUFFIXES), "")
+    return " ".join(key_words), legal_form
+
+
 def normalize_legal_name(name: str) -> str:
     """Like the company key, but keeps the legal form: "Acme LLP" and "Acme Ltd" are different entities."""
-    return " ".join(["ltd" if word == "limited" else word for word in split_words(name)])
+    return " ".join(split_legal_name(name)).strip()
 
 
 def split_trading_names(name: str) -> list[str]:

@@ -45,7 +45,7 @@ def assign_names(
 
 def _get_trading_keys(organisation: Organisation) -> list[str]:
     # Every form of "trading as" starts a word with "t"; this spares most names the slower pattern.
-    if " t" not in organisation.legal_name:
+    if " t" not in organisation.registered_key:
         return []
     return [key for part in split_trading_names(organisation.name) if (key := normalize_company_name(part))]
 
@@ -54,8 +54,9 @@ def _get_brand_keys(
     organisations: Sequence[Organisation], brands: Mapping[str, Sequence[str]]
 ) -> dict[str, tuple[str, ...]]:
     """Return company keys by legal name, for the brands whose organisation is on the register."""
-    legal_names = {organisation.legal_name for organisation in organisations}
-    registered_keys = {organisation.registered_key for organisation in organisations}
+    brand_owners = {normalize_legal_name(registered_name) for registered_name in brands}
+    legal_names = brand_owners.intersection(organisation.legal_name for organisation in organisations)
+    registered_keys = {item.registered_key for item in organisations if item.registered_key.endswith(" uk")}
     brand_keys = {}
     for registered_name, advert_names in brands.items():
         legal_name = normalize_legal_name(registered_name)

@@ -7,7 +7,7 @@ from functools import lru_cache
 from itertools import groupby
 from typing import NamedTuple
 
-from gradlane.analysis.matching.company_names import LEGAL_SUFFIXES, normalize_legal_name, split_words
+from gradlane.analysis.matching.company_names import split_legal_name, split_words
 from gradlane.analysis.matching.sponsor_standing import SKILLED_WORKER_ROUTE, SponsorStanding
 from gradlane.content.sponsor_words import load_sponsor_words
 
@@ -44,10 +44,15 @@ class Licence(NamedTuple):
 
 class Organisation(NamedTuple):
     name: str
-    legal_name: str
     registered_key: str
+    legal_form: str
     locations: tuple[Location, ...]
     licence: Licence
+
+    @property
+    def legal_name(self) -> str:
+        """Equals `normalize_legal_name(name)`. Storing it would add 10 MB to an import."""
+        return f"{self.registered_key} {self.legal_form}".strip()
 
 
 def parse_register_row(name: str, town: str, county: str, rating: str, route: str) -> Organisation:
@@ -57,10 +62,8 @@ def parse_register_row(name: str, town: str, county: str, rating: str, route: st
     text = name + town + county + route
     if len(text) > MAX_ROW_LENGTH or "\0" in text:
         raise ValueError(f"the row contains NUL or exceeds MAX_ROW_LENGTH={MAX_ROW_LENGTH}")
-    legal_name = normalize_legal_name(name)
-    registered_key = " ".join([word for word in legal_name.split() if word not in LEGAL_SUFFIXES])
     locations, licence = _parse_locations(town, county), _parse_licence(rating, route)
-    return Organisation(" ".join(name.split()), legal_name, registered_key, locations, licence)
+    return Organisation(" ".join(name.split()), *split_legal_name(name), locations, licence)
 
 
 def merge_organisations(rows: Iterable[Organisation]) -> list[Organisation]:
@@ -71,8 +74,7 @@ def merge_organisations(rows: Iterable[Organisation]) -> list[Organisation]:
 
 def _get_identity(row: Organisation) -> str:
     """A company's name is unique in the UK, but each town may have its own "Park Surgery"."""
-    has_legal_suffix = row.legal_name != row.registered_key
-    return row.legal_name if has_legal_suffix else f"{row.legal_name}\n{row.locations[0].town.lower()}"
+    return row.legal_name if row.legal_form else f"{row.legal_name}\n{row.locations[0].town.lower()}"
 
 
 def _merge_rows(rows: Sequence[Organisation]) -> Organisation:
