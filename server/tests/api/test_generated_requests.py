@@ -9,6 +9,8 @@ from tests.roles.factories import create_role
 from tests.sponsors.factories import build_rows, load_register
 
 SCHEMA = schemathesis.openapi.from_dict(SPECIFICATION)
+# A generated token would end the request at authentication.
+SCHEMA.config.generation.update(with_security_parameters=False)
 EXAMPLE_COUNT = 12
 OPERATIONS_WITH_INPUT = [
     name
