@@ -3,6 +3,7 @@
 from concurrent.futures import Future
 from dataclasses import asdict
 from pathlib import PureWindowsPath
+from urllib.parse import unquote
 from uuid import UUID
 
 from werkzeug.datastructures import FileStorage
@@ -121,7 +122,8 @@ def wait_for_analysis(future: Future[CvAnalysis]) -> CvAnalysis:
 
 def clean_file_name(file_name: str | None) -> str:
     """The name is only displayed and never used as a path, so it keeps its spaces and accents."""
-    base_name = PureWindowsPath(file_name or "").name
+    # React Native percent-encodes the name in a multipart body.
+    base_name = PureWindowsPath(unquote(file_name or "")).name
     return "".join(filter(str.isprintable, base_name))[:MAX_FILE_NAME_LENGTH] or DEFAULT_FILE_NAME
 
 

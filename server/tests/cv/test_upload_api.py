@@ -118,6 +118,12 @@ def test_type_comes_from_content_not_from_file_name(client):
     assert (document["fileName"], document["mimeType"]) == ("Maya's CV é.docx", "application/pdf")
 
 
+def test_percent_encoded_file_name_is_decoded(client):
+    document = upload_cv(client, file_name="Zo%C3%AB%20CV.pdf").json["document"]
+
+    assert document["fileName"] == "Zoë CV.pdf"
+
+
 def test_file_of_exactly_the_maximum_size_is_accepted(client):
     assert upload_cv(client, build_cv_pdf().ljust(MAX_FILE_BYTES)).status_code == 201
 
