@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Row } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';
@@ -138,6 +139,8 @@ export function AnswerScreen(props: AnswerScreenProps) {
     >
       <OfflineBanner detail="What you type is saved on this device." />
       {notice && <Banner icon="mic-off" message={notice} />}
+      {/* Auto-lock would send the app to the background, which ends the recording. */}
+      {isRecorderBusy && <KeepAwake />}
       <QuestionPrompt turn={turn} isRecording={isRecorderBusy} />
       <ErrorBanner error={mode === 'voice' ? recorder.error : null} />
       {isRecorderVisible ? (

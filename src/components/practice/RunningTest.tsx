@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Column, Row } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -119,6 +120,7 @@ export function RunningTest({ draft }: { draft: TestDraft }) {
         </Row>
       }
     >
+      <KeepAwake />
       <OfflineBanner detail="Carry on: your answers will be sent when you reconnect." />
       {item.section && (
         <Row>
