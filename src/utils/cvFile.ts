@@ -2,6 +2,7 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 
 import { UserFacingError } from '@/api/errorMessages';
 import type { LocalFile } from '@/api/upload';
+import { showToast } from '@/stores/toast';
 
 import { getFileSize } from './pickedFile';
 
@@ -16,8 +17,17 @@ const MIME_TYPES = [...MIME_TYPES_BY_EXTENSION.values()];
 
 export const CV_FILE_HINT = `PDF or Word (.docx), up to ${MAX_FILE_MEGABYTES} MB`;
 
+/** Undefined when the user cancels, or when the picker fails, as it does for a cloud file that it cannot copy. */
 export async function pickCvFile(): Promise<DocumentPickerAsset | undefined> {
-  return (await getDocumentAsync({ type: MIME_TYPES, copyToCacheDirectory: true })).assets?.[0];
+  try {
+    return (await getDocumentAsync({ type: MIME_TYPES, copyToCacheDirectory: true })).assets?.[0];
+  } catch {
+    showToast({
+      kind: 'error',
+      message: "We couldn't open that file. Save it to this device and try again.",
+    });
+    return undefined;
+  }
 }
 
 /** Throws a UserFacingError for a file that the server would refuse by its type or size. */

@@ -6,7 +6,7 @@ import { getFileSize } from '@/utils/pickedFile';
 
 import { buildUsage } from '../support/accountFixtures';
 import { buildFix, buildScan, SCAN_ID } from '../support/cvFixtures';
-import { advanceTime, pressControl, renderApp, setOnline } from '../support/renderApp';
+import { advanceTime, fillField, pressControl, renderApp, setOnline } from '../support/renderApp';
 import { server } from '../support/standInServer';
 
 jest.mock('expo-document-picker');
@@ -34,6 +34,28 @@ test.each([
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(server.getRequests('post', '/cv')).toEqual([]);
+});
+
+test('a file that the picker cannot copy shows a message', async () => {
+  jest.mocked(getDocumentAsync).mockRejectedValue(new Error('Failed to read the selected document.'));
+  serveScans([]);
+  await renderApp('/cv');
+
+  await pressControl('Upload your CV');
+
+  expect(await screen.findByText(/^We couldn't open that file/)).toBeOnTheScreen();
+});
+
+test('a pasted advert is kept when its sheet is closed and reopened', async () => {
+  serveScans([]);
+  await renderApp('/cv');
+  await pressControl('Scan against a job advert');
+  await fillField('Job advert', 'SQL and Excel');
+  await pressControl('Close');
+
+  await pressControl('Scan against a job advert');
+
+  expect(screen.getByLabelText('Job advert')).toHaveDisplayValue('SQL and Excel');
 });
 
 test('Scanning… lasts as long as the request', async () => {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -5,17 +7,24 @@ import { formatNumber } from '@/utils/format';
 
 const MAX_ADVERT_LENGTH = 20_000;
 
-type AdvertSheetProps = {
+type AdvertFormProps = {
   advert: string;
   onChangeAdvert: (advert: string) => void;
   onChooseFile: () => void;
-  onClose: () => void;
 };
 
-export function AdvertSheet({ advert, onChangeAdvert, onChooseFile, onClose }: AdvertSheetProps) {
-  const isTooLong = advert.length > MAX_ADVERT_LENGTH;
+function AdvertForm({ advert, onChangeAdvert, onChooseFile }: AdvertFormProps) {
+  // Props cross the sheet's portal one render late, which would revert each keystroke in a native input.
+  const [text, setText] = useState(advert);
+  const isTooLong = text.length > MAX_ADVERT_LENGTH;
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChangeAdvert(nextText);
+  }
+
   return (
-    <Sheet title="Scan against a job advert" onClose={onClose}>
+    <>
       <TextField
         label="Job advert"
         placeholder="Paste the advert's text"
@@ -23,15 +32,23 @@ export function AdvertSheet({ advert, onChangeAdvert, onChooseFile, onClose }: A
         error={isTooLong ? `Shorten it to ${formatNumber(MAX_ADVERT_LENGTH)} characters.` : undefined}
         multiline
         style={{ height: 160 }}
-        value={advert}
-        onChangeText={onChangeAdvert}
+        value={text}
+        onChangeText={changeText}
       />
       <Button
         label="Choose your CV"
         icon="cloud-upload-outline"
-        isDisabled={advert.trim() === '' || isTooLong}
+        isDisabled={text.trim() === '' || isTooLong}
         onPress={onChooseFile}
       />
+    </>
+  );
+}
+
+export function AdvertSheet({ onClose, ...form }: AdvertFormProps & { onClose: () => void }) {
+  return (
+    <Sheet title="Scan against a job advert" onClose={onClose}>
+      <AdvertForm {...form} />
     </Sheet>
   );
 }

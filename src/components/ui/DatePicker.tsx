@@ -31,7 +31,7 @@ export function DatePicker({ label, mode, value, onChange }: DatePickerProps) {
   return (
     <DateTimePicker
       {...pickerProps}
-      aria-label={label}
+      accessibilityLabel={label}
       display="compact"
       locale="en-GB"
       themeVariant="dark"

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing, tones } from '@/constants/theme';
@@ -27,7 +27,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
 
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    // The sheet avoids the keyboard only for its own inputs, so one opened by the screen would cover it.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
