@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { navigateToStart } from '@/utils/navigation';
 
 export default function NotFoundScreen() {
   return (
@@ -12,7 +11,7 @@ export default function NotFoundScreen() {
         title="We can't find that page"
         message="The link may be out of date or incomplete."
       >
-        <Button label="Go to Gradlane" onPress={() => router.replace('/')} />
+        <Button label="Go to Gradlane" onPress={navigateToStart} />
       </EmptyState>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
 import { object } from 'yup';
 
@@ -10,6 +10,7 @@ import { PageIntro } from '@/components/ui/PageIntro';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Screen } from '@/components/ui/Screen';
 import { useResetPassword } from '@/queries/auth';
+import { navigateToStart } from '@/utils/navigation';
 
 export default function ResetPasswordScreen() {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
@@ -29,7 +30,7 @@ export default function ResetPasswordScreen() {
           title="Password changed"
           message="You're signed in here, and signed out everywhere else."
         >
-          <Button label="Continue" onPress={() => router.dismissTo('/')} />
+          <Button label="Continue" onPress={navigateToStart} />
         </EmptyState>
       </Screen>
     );

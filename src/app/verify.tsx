@@ -1,15 +1,16 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useEmailConfirmation } from '@/queries/auth';
+import { navigateBack } from '@/utils/navigation';
 
 export default function VerifyScreen() {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
   const confirmationQuery = useEmailConfirmation(token);
-  const continueButton = <Button label="Continue" onPress={() => router.dismissTo('/')} />;
+  const continueButton = <Button label="Continue" onPress={navigateBack} />;
 
   return (
     <Screen exit="close">

@@ -87,6 +87,16 @@ test('a link without a scheme is saved as https', async () => {
   expect(await getLastSentChange()).toMatchObject({ url: 'https://example.com/job' });
 });
 
+test('an edited job title is sent', async () => {
+  await openScreen(DETAIL_PATH);
+  await pressControl('Edit');
+  await fillField('Job title', 'Pricing Analyst');
+
+  await pressControl('Save');
+
+  expect(await getLastSentChange()).toMatchObject({ id: APPLICATION_ID, title: 'Pricing Analyst' });
+});
+
 test('notes past the limit stay in the form with an error', async () => {
   await openScreen(`${DETAIL_PATH}/notes`);
   await fillField('Notes', 'x'.repeat(5001));

@@ -6,12 +6,13 @@ import { useDailyReminderSchedule } from '@/hooks/useDailyReminderSchedule';
 import { usePaywallOnLimit } from '@/hooks/usePaywallOnLimit';
 import { useUnfinishedPurchases } from '@/queries/billing';
 import { useOfflineCopies } from '@/queries/offlineCopies';
+import { useUserId } from '@/stores/session';
 import { useReminderNavigation } from '@/utils/reminders';
 
 // A link to any screen opens it above the tabs, so that Back works.
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function AppLayout() {
+function AccountLayout({ userId }: { userId: string }) {
   usePaywallOnLimit();
   useReminderNavigation();
   useUnfinishedPurchases();
@@ -19,7 +20,7 @@ export default function AppLayout() {
   useDailyReminderSchedule();
 
   return (
-    <TrackerProvider>
+    <TrackerProvider userId={userId}>
       <TestDraftSync />
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
@@ -27,4 +28,10 @@ export default function AppLayout() {
       </Stack>
     </TrackerProvider>
   );
+}
+
+export default function AppLayout() {
+  const userId = useUserId();
+  // A password reset link can switch accounts with no sign-out. The key discards the previous account's state.
+  return userId ? <AccountLayout key={userId} userId={userId} /> : null;
 }

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+
 import { MAX_RATING } from '@/components/interviews/labels';
 import { StageBars } from '@/components/progress/StageBars';
 import { TrendCard } from '@/components/progress/TrendCard';
@@ -24,7 +26,7 @@ export default function ProgressScreen() {
               points={cvScores}
               unit=" out of 100"
               minRange={20}
-              start={{ message: 'Upload your CV for a first score', path: '/cv' }}
+              start={{ message: 'Upload your CV for a first score', onPress: () => router.dismissTo('/cv') }}
             />
             <TrendCard
               title="Interview rating"
@@ -33,7 +35,10 @@ export default function ProgressScreen() {
               points={interviewRatings}
               unit={` out of ${MAX_RATING}`}
               minRange={MAX_RATING - 1}
-              start={{ message: "Take today's drill for a first rating", path: '/coach' }}
+              start={{
+                message: "Take today's drill for a first rating",
+                onPress: () => router.dismissTo('/coach'),
+              }}
             />
             <SectionHeading title="Test accuracy" />
             {tests.map(({ type, accuracies }) => (
@@ -45,7 +50,7 @@ export default function ProgressScreen() {
                 points={accuracies}
                 unit="%"
                 minRange={40}
-                start={{ message: 'No tests taken yet', path: `/practice/${type}` }}
+                start={{ message: 'No tests taken yet', onPress: () => router.push(`/practice/${type}`) }}
               />
             ))}
             <SectionHeading title="Applications by stage" />

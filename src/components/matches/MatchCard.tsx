@@ -16,7 +16,11 @@ export function MatchCard({ role }: { role: Schemas['RoleDetailResponse'] }) {
         </IconLine>
       )}
       {!role.hasProfileSkills && (
-        <Button variant="link" label="Add your CV to compare skills" onPress={() => router.navigate('/cv')} />
+        <Button
+          variant="link"
+          label="Add your CV to compare skills"
+          onPress={() => router.dismissTo('/cv')}
+        />
       )}
     </SkillMatchCard>
   );

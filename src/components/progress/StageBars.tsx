@@ -15,7 +15,7 @@ export function StageBars({ stages }: { stages: Schemas['StageCountResponse'][] 
         leading={<IconDisc icon="briefcase" tone="green" />}
         title="No applications yet"
         subtitle="Find a role that fits you"
-        onPress={() => router.navigate('/matches')}
+        onPress={() => router.dismissTo('/matches')}
       />
     );
   }

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { ChangeBadge } from '@/components/ui/ChangeBadge';
@@ -21,7 +19,7 @@ type TrendCardProps = {
   unit: string;
   minRange: number;
   /** How to get a first result, and where. */
-  start: { message: string; path: string };
+  start: { message: string; onPress: () => void };
 };
 
 export function TrendCard({ title, icon, tone, points, unit, minRange, start }: TrendCardProps) {
@@ -29,14 +27,7 @@ export function TrendCard({ title, icon, tone, points, unit, minRange, start }: 
   const latest = points.at(-1);
   const disc = <IconDisc icon={icon} tone={tone} />;
   if (!first || !latest) {
-    return (
-      <ListRow
-        leading={disc}
-        title={title}
-        subtitle={start.message}
-        onPress={() => router.navigate(start.path)}
-      />
-    );
+    return <ListRow leading={disc} title={title} subtitle={start.message} onPress={start.onPress} />;
   }
 
   return (

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { useTrackerSync, useTrackerSyncTriggers } from '@/queries/applications';
 import { useAreDeadlineRemindersOn } from '@/stores/deadlineReminders';
-import { getSession } from '@/stores/session';
 import { createTrackerClient, TrackerContext, useApplications, useTrackerState } from '@/stores/tracker';
 import { buildReminders } from '@/utils/tracker/reminders';
 import { replaceReminders } from '@/utils/reminders';
@@ -24,8 +23,8 @@ function TrackerEffects() {
 }
 
 /** Provides the signed-in user's tracker, and keeps it and its reminders current. */
-export function TrackerProvider({ children }: { children: ReactNode }) {
-  const [tracker] = useState(() => createTrackerClient(getSession()?.user.id ?? ''));
+export function TrackerProvider({ userId, children }: { userId: string; children: ReactNode }) {
+  const [tracker] = useState(() => createTrackerClient(userId));
   return (
     <TrackerContext value={tracker}>
       <TrackerEffects />
