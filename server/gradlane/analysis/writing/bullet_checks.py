@@ -64,9 +64,7 @@ def check_substance(bullets: Sequence[Statement], expected_count: int) -> Findin
     if not severity:
         return None
     quote = get_first_sentence(bullets[-1]).text if bullets else None
-    return Finding(
-        "thin_experience", rewrite=f"Add a point: {EXAMPLE_BULLET}", quote=quote, severity=severity
-    )
+    return Finding("thin_experience", rewrite=EXAMPLE_BULLET, quote=quote, severity=severity)
 
 
 def check_relevance(candidate: Candidate, shown_skills: set[str]) -> Finding | None:
