@@ -4,7 +4,7 @@ import sys
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dev.app import create_app
@@ -15,6 +15,7 @@ from gradlane.services.profiles import get_local_date
 
 HISTORY_DAY_COUNT = 90
 STREAK_DAY_COUNT = 11
+TEST_SECONDS = 405
 
 TimeColumns = Sequence[InstrumentedAttribute[datetime] | InstrumentedAttribute[datetime | None]]
 
@@ -35,6 +36,11 @@ def spread_records(user: User, model: type[OwnedRecord], columns: TimeColumns) -
             setattr(record, column.key, getattr(record, column.key) - offset)
 
 
+def set_test_durations(user: User) -> None:
+    """Tests that a script finished took no time."""
+    db.session.execute(update(AptitudeTest).filter_by(user_id=user.id).values(seconds_used=TEST_SECONDS))
+
+
 def add_past_plans(user: User) -> None:
     today = get_local_date(user)
     db.session.add_all(
@@ -47,6 +53,7 @@ def backdate_account(email: str) -> None:
     user = db.session.scalars(select(User).filter_by(email=email)).unique().one()
     for model, columns in TIME_COLUMNS.items():
         spread_records(user, model, columns)
+    set_test_durations(user)
     add_past_plans(user)
     db.session.commit()
 

@@ -69,7 +69,12 @@ async function createApplications(api: APIRequestContext): Promise<void> {
     },
     { company: 'Harbour Foods', title: 'Junior BI Developer', status: 'applied' },
     { company: 'Larkspur Media', title: 'Audience Analyst', status: 'applied' },
-    { company: 'Wrenfield Logistics', title: 'Supply Analyst', status: 'offer' },
+    {
+      company: 'Wrenfield Logistics',
+      title: 'Supply Analyst',
+      status: 'offer',
+      previousStatus: 'interviewing',
+    },
     {
       company: 'Kestrel Energy',
       title: 'Pricing Analyst',
