@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 
+import { AllowanceNote } from '@/components/billing/AllowanceNote';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -13,7 +14,6 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { DISCARD_CHANGES_CONFIRMATION, useLeaveConfirmation } from '@/hooks/useLeaveConfirmation';
-import { useAllowance } from '@/queries/usage';
 
 import { MODE_OPTIONS } from './labels';
 import { QUESTION_COUNTS, type SetupValues } from './setupForm';
@@ -24,7 +24,6 @@ const COUNT_OPTIONS = QUESTION_COUNTS.map((count) => ({ value: count, label: Str
 
 export function InterviewSetupForm({ roleTitle, isStarting, error }: InterviewSetupFormProps) {
   const { values, setFieldValue, submitForm } = useFormikContext<SetupValues>();
-  const allowance = useAllowance('interviews');
   const isOnline = useIsOnline();
   useLeaveConfirmation(values.customText.trim() !== '', DISCARD_CHANGES_CONFIRMATION);
 
@@ -32,11 +31,7 @@ export function InterviewSetupForm({ roleTitle, isStarting, error }: InterviewSe
     <>
       <ErrorBanner error={error} />
       <Button label="Start interview" isLoading={isStarting} isDisabled={!isOnline} onPress={submitForm} />
-      {allowance && (
-        <Text variant="caption" tone="muted" isCentered>
-          {allowance.remainingCount} of {allowance.limit} left this month. It counts once you finish.
-        </Text>
-      )}
+      <AllowanceNote counter="interviews" detail="It counts once you finish." />
     </>
   );
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { AptitudeType, TestTypeSummary } from '@/api/aptitude';
+import { AllowanceNote } from '@/components/billing/AllowanceNote';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -13,9 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { APTITUDE_TYPES } from '@/constants/aptitude';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartTest, useTestSummaries } from '@/queries/aptitude';
-import { useAllowance } from '@/queries/usage';
 import { useTestDrafts } from '@/stores/testDrafts';
-import { formatCount } from '@/utils/format';
 
 const QUESTION_COUNT_OPTIONS = [10, 15, 20].map((value) => ({ value, label: String(value) }));
 const TIMING_OPTIONS = [
@@ -35,7 +34,6 @@ function NewTestForm({ type, summary }: { type: AptitudeType; summary?: TestType
   const [questionCount, setQuestionCount] = useState(10);
   const [hasExtraTime, setHasExtraTime] = useState(false);
   const isOnline = useIsOnline();
-  const allowance = useAllowance('tests');
   const start = useStartTest();
 
   function startTest(): void {
@@ -74,11 +72,7 @@ function NewTestForm({ type, summary }: { type: AptitudeType; summary?: TestType
       </Card>
       <OfflineBanner detail="Starting a test needs a connection." />
       <Button label="Start test" isLoading={start.isPending} isDisabled={!isOnline} onPress={startTest} />
-      {allowance && (
-        <Text variant="caption" tone="muted" isCentered>
-          {formatCount(allowance.remainingCount, 'test')} left this month. A test counts when it starts.
-        </Text>
-      )}
+      <AllowanceNote counter="tests" detail="It counts once you start." />
     </>
   );
 }

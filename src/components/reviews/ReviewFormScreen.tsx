@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProfileReview } from '@/api/reviews';
+import { AllowanceNote } from '@/components/billing/AllowanceNote';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormField } from '@/components/ui/FormField';
@@ -13,7 +14,6 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCreateReview } from '@/queries/reviews';
-import { useAllowance } from '@/queries/usage';
 import { EMPTY_REVIEW_DRAFT, updateReviewDraft, useReviewDraft } from '@/stores/reviewDraft';
 import { playHaptic } from '@/utils/haptics';
 
@@ -30,7 +30,6 @@ function openScorecard(review: ProfileReview): void {
 export function ReviewFormScreen(screen: ReviewFormScreenProps) {
   const draft = useReviewDraft();
   const createReview = useCreateReview();
-  const allowance = useAllowance('reviews');
   const isOnline = useIsOnline();
 
   if (!draft) {
@@ -60,11 +59,7 @@ export function ReviewFormScreen(screen: ReviewFormScreenProps) {
                 isDisabled={!isOnline}
                 onPress={submitForm}
               />
-              {allowance && (
-                <Text variant="caption" tone="muted" isCentered>
-                  {allowance.remainingCount} of {allowance.limit} left this month
-                </Text>
-              )}
+              <AllowanceNote counter="reviews" />
             </>
           }
         >
