@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { hasErrorCode } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { navigateBack } from '@/utils/navigation';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -27,6 +29,13 @@ export function QueryState<Data>({ query, skeleton, empty, children }: QueryStat
   if (data !== undefined) return children(data);
   if (!isOnline && !query.isFetching) return <OfflineState />;
   if (!error) return skeleton;
+  if (hasErrorCode(error, 'not_found')) {
+    return (
+      <EmptyState icon="compass" title="This isn't here any more" message={getErrorMessage(error)}>
+        <Button label="Go back" onPress={navigateBack} />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState icon="alert-circle" tone="red" title="That didn't load" message={getErrorMessage(error)}>
       <Button
