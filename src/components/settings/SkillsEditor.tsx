@@ -47,7 +47,11 @@ export function SkillsEditor() {
         name="newSkill"
         label="Add a skill"
         placeholder="e.g. SQL"
-        hint="Tap a skill to remove it. A new CV scan replaces this list."
+        hint={
+          values.skills.length > 0
+            ? 'Tap a skill to remove it. A new CV scan replaces this list.'
+            : 'Add them one at a time, or scan your CV to fill this list.'
+        }
         maxLength={MAX_SKILL_LENGTH}
         returnKeyType="done"
         submitBehavior="submit"

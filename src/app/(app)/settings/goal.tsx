@@ -16,6 +16,8 @@ export default function GoalScreen() {
 
   return (
     <Formik
+      // The stored profile may be replaced by a newer one after the screen has opened.
+      enableReinitialize
       initialValues={{ targetRole, visaRoute, dailyMinutes }}
       validationSchema={goalSchema}
       onSubmit={(values) => saveProfile.mutate(values)}

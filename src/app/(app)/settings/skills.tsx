@@ -13,6 +13,8 @@ export default function SkillsScreen() {
 
   return (
     <Formik
+      // The stored profile may be replaced by a newer one after the screen has opened.
+      enableReinitialize
       initialValues={{ skills, newSkill: '' }}
       validationSchema={skillsSchema}
       onSubmit={(values) =>
