@@ -14,6 +14,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useProducts } from '@/queries/billing';
 import { useTiers, useUsage } from '@/queries/usage';
@@ -37,7 +38,7 @@ export default function PaywallScreen() {
       exit="close"
       footer={tiersQuery.data && selectedProduct && <PurchaseActions tier={selectedProduct.tier} />}
     >
-      <Column align="center" gap="sm">
+      <Column align="center" gap="sm" style={{ marginBottom: spacing.md }}>
         <IconDisc icon="rocket" size={56} />
         <Text variant="title" role="heading" isCentered>
           Keep your progress going

@@ -1,4 +1,7 @@
+import { useState } from 'react';
+
 import type { CvScan } from '@/api/cv';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconLine } from '@/components/ui/IconLine';
@@ -8,14 +11,29 @@ import { formatCount } from '@/utils/format';
 import { FixCard } from './FixCard';
 import { listRankedFixes } from './sections';
 
+// Enough for one sitting, and it keeps the actions below the list within reach.
+const INITIAL_OPEN_FIX_COUNT = 5;
+
 export function FixList({ scan }: { scan: CvScan }) {
   const fixes = listRankedFixes(scan);
-  const topFix = fixes.find((fix) => !fix.done);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const openFixes = fixes.filter((fix) => !fix.done);
+  const [topFix] = openFixes;
+  const hiddenFixes = isExpanded ? [] : openFixes.slice(INITIAL_OPEN_FIX_COUNT);
   return (
     <>
-      {fixes.map((fix) => (
-        <FixCard key={fix.id} fix={fix} isHighlighted={fix === topFix} />
-      ))}
+      {fixes
+        .filter((fix) => !hiddenFixes.includes(fix))
+        .map((fix) => (
+          <FixCard key={fix.id} fix={fix} isHighlighted={fix === topFix} />
+        ))}
+      {hiddenFixes.length > 0 && (
+        <Button
+          variant="secondary"
+          label={`Show ${formatCount(hiddenFixes.length, 'more fix', 'more fixes')}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {!topFix && (
         <EmptyState
           icon="checkmark-done"

@@ -1,14 +1,21 @@
+import { useWindowDimensions, View } from 'react-native';
+
 import type { Interview } from '@/api/interviews';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { SCORE_BANDS } from '@/utils/score';
 
 import { formatRating, MAX_RATING } from './labels';
 
+// Fits a criterion's name and level. Two columns keep the feedback on the first answer in view.
+const MIN_METER_WIDTH = 145;
+
 export function FeedbackSummaryCard({ interview: { rating, summary, rubric } }: { interview: Interview }) {
+  const { fontScale } = useWindowDimensions();
   if (rating === null) return null;
   return (
     <Card testID="feedback-summary">
@@ -28,15 +35,18 @@ export function FeedbackSummaryCard({ interview: { rating, summary, rubric } }: 
       <Text variant="small" tone="muted">
         {summary}
       </Text>
-      {rubric.map(({ name, score, level }) => (
-        <Meter
-          key={name}
-          label={name}
-          valueText={SCORE_BANDS[level].label}
-          fraction={score / 100}
-          tone={SCORE_BANDS[level].tone}
-        />
-      ))}
+      <Row gap="gutter" isWrapping style={{ rowGap: spacing.md }}>
+        {rubric.map(({ name, score, level }) => (
+          <View key={name} style={{ flexGrow: 1, flexBasis: MIN_METER_WIDTH * fontScale }}>
+            <Meter
+              label={name}
+              valueText={SCORE_BANDS[level].label}
+              fraction={score / 100}
+              tone={SCORE_BANDS[level].tone}
+            />
+          </View>
+        ))}
+      </Row>
     </Card>
   );
 }

@@ -20,6 +20,7 @@ export function InterviewRow({ interview }: { interview: InterviewSummary }) {
     <ListRow
       title={title}
       subtitle={subtitle}
+      isTruncated
       label={`${title}, ${subtitle}, rated ${formatRating(rating)}`}
       leading={<IconDisc icon={isDrill ? 'flash' : 'mic'} tone={isDrill ? 'accent' : 'pink'} />}
       trailing={<RatingBadge rating={rating} />}

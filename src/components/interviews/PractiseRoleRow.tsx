@@ -9,7 +9,7 @@ export function PractiseRoleRow(params: PractiseRoleRowProps) {
   return (
     <ListRow
       title="Practise for this role"
-      subtitle={'roleId' in params ? 'Questions from this advert' : 'Questions tailored to this job'}
+      subtitle={'roleId' in params ? 'Questions from this advert' : 'Questions for this job'}
       leading={<IconDisc icon="mic" tone="pink" />}
       onPress={() => router.push({ pathname: '/interviews/new', params })}
     />

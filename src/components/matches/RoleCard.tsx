@@ -8,13 +8,17 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useUser } from '@/stores/session';
 
 import { formatRoleTiming, listRoleNotices } from './labels';
 import { MatchRing } from './MatchRing';
 
 export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
+  const isNarrow = useIsNarrowScreen();
   const timing = formatRoleTiming(role);
-  const notices = listRoleNotices(role);
+  const canWorkWithoutVisa = useUser()?.profile?.visaRoute === 'none';
+  const notices = canWorkWithoutVisa ? [] : listRoleNotices(role);
   const spokenParts = [
     role.title,
     role.company,
@@ -33,7 +37,7 @@ export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
     >
       <Card testID="role-card">
         <Row>
-          <CompanyAvatar name={role.company} />
+          {!isNarrow && <CompanyAvatar name={role.company} />}
           <Column gap="none" isFlexible>
             <Text variant="label" numberOfLines={3}>
               {role.title}

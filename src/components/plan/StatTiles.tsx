@@ -50,5 +50,5 @@ export function StatTiles({ plan }: { plan: Plan }) {
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md, paddingRight: spacing.xs },
 });

@@ -5,6 +5,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
+import { APTITUDE_TYPES, isAptitudeType } from '@/constants/aptitude';
 import type { Tone } from '@/constants/theme';
 import { useSetTaskDone } from '@/queries/plan';
 
@@ -28,14 +29,15 @@ const TASK_STYLES: Record<PlanTask['kind'], TaskStyle> = {
 
 export function TaskRow({ task }: { task: PlanTask }) {
   const setTaskDone = useSetTaskDone();
-  const { icon, tone, buildPath } = TASK_STYLES[task.kind];
+  const style = TASK_STYLES[task.kind];
+  const { icon, tone } = task.refId && isAptitudeType(task.refId) ? APTITUDE_TYPES[task.refId] : style;
   return (
     <ListRow
       leading={<IconDisc icon={icon} tone={tone} />}
       title={task.title}
       subtitle={`${task.detail} · ${task.minutes} min`}
       isStruckThrough={task.done}
-      onPress={() => router.navigate(buildPath(task.refId))}
+      onPress={() => router.navigate(style.buildPath(task.refId))}
       control={
         <Checkbox
           label={`Done: ${task.title}`}

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import type { TestResult } from '@/api/aptitude';
 import { Card } from '@/components/ui/Card';
 import { ChangeBadge } from '@/components/ui/ChangeBadge';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
-import { ScoreRing } from '@/components/ui/ScoreRing';
+import { ScoreSummary } from '@/components/ui/ScoreSummary';
 import { Text } from '@/components/ui/Text';
 import { formatCount, formatDuration } from '@/utils/format';
 import { getScoreBand } from '@/utils/score';
@@ -16,21 +16,21 @@ export function ScoreCard({ result }: { result: TestResult }) {
   const { correct, questions, percentage, percentageChange } = result;
   return (
     <Card variant="highlight">
-      <Row>
-        <ScoreRing
-          label={`${correct} out of ${questions} correct`}
-          fraction={percentage / 100}
-          valueText={`${correct}/${questions}`}
-          size={100}
-        />
-        <Column gap="xs" align="flex-start" isFlexible>
-          <Text variant="subheading">{result.isBest ? 'Your best yet' : `${percentage}% correct`}</Text>
-          <Text variant="small" tone="muted">
-            {formatCount(Math.round(result.secondsUsed / questions), 'second')} a question
-          </Text>
-          {percentageChange !== null && <ChangeBadge change={percentageChange} suffix="% on last time" />}
-        </Column>
-      </Row>
+      <ScoreSummary
+        label={`${correct} out of ${questions} correct`}
+        fraction={percentage / 100}
+        valueText={`${correct}/${questions}`}
+      >
+        <Text variant="subheading">{result.isBest ? 'Your best yet' : `${percentage}% correct`}</Text>
+        <Text variant="small" tone="muted">
+          {formatCount(Math.round(result.secondsUsed / questions), 'second')} a question
+        </Text>
+        {percentageChange !== null && (
+          <Row>
+            <ChangeBadge change={percentageChange} suffix="% on last time" />
+          </Row>
+        )}
+      </ScoreSummary>
     </Card>
   );
 }

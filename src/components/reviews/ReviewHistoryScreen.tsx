@@ -21,6 +21,7 @@ function ReviewRow({ review }: { review: ProfileReview }) {
     <ListRow
       title={title}
       subtitle={date}
+      isTruncated
       label={`${title}, ${date}, ${score}`}
       leading={<BandedScoreRing label={score} score={review.total} />}
       onPress={() => router.push(`/profile-review/${review.id}`)}

@@ -1,13 +1,11 @@
-import { StyleSheet } from 'react-native';
-
 import type { ProfileReview } from '@/api/reviews';
 import { FixAdvice } from '@/components/cv/FixAdvice';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
-import { ScoreRing } from '@/components/ui/ScoreRing';
+import { ScoreSummary } from '@/components/ui/ScoreSummary';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { formatRelativeDay } from '@/utils/format';
@@ -17,29 +15,25 @@ import { CRITERION_TITLES, MAX_CRITERION_SCORE } from './criteria';
 
 const HEADLINES = { Strong: 'Ready for recruiters', Fair: 'A good start', Weak: 'Easy to overlook' } as const;
 
-function ScoreSummary({ review }: { review: ProfileReview }) {
+function CriteriaCard({ review }: { review: ProfileReview }) {
   return (
     <Card>
-      <Row gap="lg" justify="center" isWrapping>
-        <ScoreRing
-          label={`Profile score ${review.total} out of 100`}
-          fraction={review.total / 100}
-          valueText={String(review.total)}
-          caption="out of 100"
-          size={104}
-        />
-        <Column gap="xs" style={styles.summary}>
-          <Text variant="subheading">{HEADLINES[getScoreBand(review.total).label]}</Text>
-          {review.targetRole && (
-            <Text variant="small" tone="secondary">
-              For {review.targetRole}
-            </Text>
-          )}
-          <Text variant="caption" tone="muted">
-            Reviewed {formatRelativeDay(review.createdAt)}
+      <ScoreSummary
+        label={`Profile score ${review.total} out of 100`}
+        fraction={review.total / 100}
+        valueText={String(review.total)}
+        caption="out of 100"
+      >
+        <Text variant="subheading">{HEADLINES[getScoreBand(review.total).label]}</Text>
+        {review.targetRole && (
+          <Text variant="small" tone="secondary" numberOfLines={2}>
+            For {review.targetRole}
           </Text>
-        </Column>
-      </Row>
+        )}
+        <Text variant="caption" tone="muted">
+          Reviewed {formatRelativeDay(review.createdAt)}
+        </Text>
+      </ScoreSummary>
       {review.criteria.map(({ name, score }) => (
         <Meter
           key={name}
@@ -56,7 +50,7 @@ function ScoreSummary({ review }: { review: ProfileReview }) {
 export function Scorecard({ review }: { review: ProfileReview }) {
   return (
     <>
-      <ScoreSummary review={review} />
+      <CriteriaCard review={review} />
       {!review.isRoleKnown && (
         <Banner
           tone="blue"
@@ -80,5 +74,3 @@ export function Scorecard({ review }: { review: ProfileReview }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexBasis: 110 } });

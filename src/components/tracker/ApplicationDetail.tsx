@@ -32,7 +32,7 @@ export function ApplicationDetail({ application }: { application: TrackedApplica
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this application?',
-      message: `${title} at ${company} will be removed${rounds.length > 0 ? `, with its ${formatCount(rounds.length, 'round')}` : ''}.`,
+      message: `It will be removed from all your devices, with its notes${rounds.length > 0 ? ` and ${formatCount(rounds.length, 'round')}` : ''}.`,
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -5,6 +5,7 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { TrackedApplication } from '@/utils/tracker/application';
 import { listUpcomingEvents } from '@/utils/tracker/selectors';
 import { capitalizeFirstLetter, formatRelativeDay } from '@/utils/format';
@@ -13,6 +14,7 @@ import { formatEventTime } from './labels';
 
 export function ApplicationRow({ application }: { application: TrackedApplication }) {
   const { id, title, company, updatedAt, isPending } = application;
+  const isNarrow = useIsNarrowScreen();
   const [nextEvent] = listUpcomingEvents([application], new Date());
   const subtitle = nextEvent ? company : `${company} · ${formatRelativeDay(updatedAt)}`;
   const labelParts = [
@@ -24,9 +26,10 @@ export function ApplicationRow({ application }: { application: TrackedApplicatio
 
   return (
     <ListRow
-      leading={<CompanyAvatar name={company} />}
+      leading={!isNarrow && <CompanyAvatar name={company} />}
       title={title}
       subtitle={subtitle}
+      isTruncated
       label={labelParts.filter(Boolean).join(', ')}
       trailing={
         nextEvent || isPending ? (

@@ -23,6 +23,7 @@ export function ComingUp() {
           leading={<CompanyAvatar name={event.application.company} />}
           title={event.title}
           subtitle={`${formatEventTime(event)} · ${event.application.company}`}
+          isTruncated
           onPress={() => router.push(`/applications/${event.application.id}`)}
         />
       ))}

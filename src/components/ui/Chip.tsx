@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ type ChipProps = {
 };
 
 export function Chip({ label, onPress, role = 'button', isSelected = false, icon, iconTone }: ChipProps) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       label={label}
@@ -26,7 +28,7 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, icon
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}>
         {icon && <Icon name={icon} tone={iconTone} size={16} />}
         <Text variant="chip" numberOfLines={1} style={styles.label}>
           {label}
@@ -56,6 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrow: { paddingHorizontal: 9 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   label: { flexShrink: 1 },
 });

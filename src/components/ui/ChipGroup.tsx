@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+
 import { Chip } from './Chip';
 import { Row } from './Layout';
 
@@ -17,8 +19,15 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
 }: ChipGroupProps<Value>) {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" isWrapping style={styles.group}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="sm"
+      isWrapping
+      style={[styles.group, isNarrow && styles.narrow]}
+    >
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -32,5 +41,9 @@ export function ChipGroup<Value extends string | number>({
   );
 }
 
-// Each chip's touch target already adds vertical space.
-const styles = StyleSheet.create({ group: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  // Each chip's touch target already adds vertical space.
+  group: { rowGap: 0 },
+  // Six chips of the minimum width fit on one line.
+  narrow: { columnGap: 3 },
+});

@@ -7,9 +7,8 @@ import { Text } from './Text';
 const AVATAR_TONES: Tone[] = ['accent', 'blue', 'gold', 'pink', 'green'];
 
 function getInitials(name: string): string {
-  const [firstWord = '', secondWord] = name.match(/[\p{L}\p{N}]+/gu) ?? [];
-  const initials = secondWord ? firstWord.charAt(0) + secondWord.charAt(0) : firstWord.slice(0, 2);
-  return initials.toUpperCase();
+  const [firstWord = '', secondWord = ''] = name.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (firstWord.charAt(0) + secondWord.charAt(0)).toUpperCase();
 }
 
 /** A company's initials, in a tone derived from them so that it is the same on every screen. */

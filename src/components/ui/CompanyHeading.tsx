@@ -2,6 +2,9 @@ import { CompanyAvatar } from './CompanyAvatar';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+// Three lines of the larger type on a phone.
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 type CompanyHeadingProps = { company: string; title: string; subtitle: string };
 
 /** The heading of a role, an application or a sponsor. */
@@ -10,7 +13,7 @@ export function CompanyHeading({ company, title, subtitle }: CompanyHeadingProps
     <Row>
       <CompanyAvatar name={company} />
       <Column gap="none" isFlexible>
-        <Text variant="heading" role="heading">
+        <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'} role="heading">
           {title}
         </Text>
         <Text variant="small" tone="muted">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Icon } from './Icon';
 import { Column } from './Layout';
@@ -9,7 +10,13 @@ import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type RowTextProps = { title: string; subtitle?: string; isStruckThrough?: boolean };
+type RowTextProps = {
+  title: string;
+  subtitle?: string;
+  isStruckThrough?: boolean;
+  /** Cuts the title and the subtitle to a line each, for a row that opens the full text. */
+  isTruncated?: boolean;
+};
 
 type ListRowProps = RowTextProps & {
   /** An IconDisc or a CompanyAvatar. */
@@ -25,19 +32,20 @@ type ListRowProps = RowTextProps & {
 
 type OptionRowProps = RowTextProps & { leading?: ReactNode; isSelected: boolean; onPress: () => void };
 
-function RowText({ title, subtitle, isStruckThrough }: RowTextProps) {
+function RowText({ title, subtitle, isStruckThrough, isTruncated }: RowTextProps) {
+  const lineCount = isTruncated ? 1 : 2;
   return (
     <Column gap="none" isFlexible>
       <Text
         variant="label"
         tone={isStruckThrough ? 'muted' : 'primary'}
-        numberOfLines={2}
+        numberOfLines={lineCount}
         style={isStruckThrough && styles.struckThrough}
       >
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="small" tone="muted" numberOfLines={2}>
+        <Text variant="small" tone="muted" numberOfLines={lineCount}>
           {subtitle}
         </Text>
       ) : null}
@@ -49,8 +57,12 @@ function buildRowLabel({ title, subtitle }: RowTextProps): string {
   return subtitle ? `${title}, ${subtitle}` : title;
 }
 
+function useContentStyle(hasLeading: boolean) {
+  return [styles.content, useIsNarrowScreen() && hasLeading && styles.narrowContent];
+}
+
 export function ListRow({ leading, trailing, control, onPress, label, ...text }: ListRowProps) {
-  const contentStyle = [styles.content, control ? styles.contentBeforeControl : null];
+  const contentStyle = [useContentStyle(Boolean(leading)), control ? styles.contentBeforeControl : null];
   const content = (
     <>
       {leading}
@@ -74,6 +86,7 @@ export function ListRow({ leading, trailing, control, onPress, label, ...text }:
 
 /** One option of a single choice. The parent has `role="radiogroup"`. */
 export function OptionRow({ leading, isSelected, onPress, ...text }: OptionRowProps) {
+  const contentStyle = useContentStyle(Boolean(leading));
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       <Touchable
@@ -82,7 +95,7 @@ export function OptionRow({ leading, isSelected, onPress, ...text }: OptionRowPr
         aria-checked={isSelected}
         haptic="choice"
         onPress={onPress}
-        style={styles.content}
+        style={contentStyle}
       >
         {leading}
         <RowText {...text} />
@@ -111,6 +124,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  narrowContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
   contentBeforeControl: { paddingRight: 0 },
   control: { paddingRight: spacing.sm },
   struckThrough: { textDecorationLine: 'line-through' },

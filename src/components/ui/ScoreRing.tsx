@@ -10,7 +10,7 @@ import { Text } from './Text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-type ScoreRingProps = {
+export type ScoreRingProps = {
   /** The text alternative, such as "CV score 72 out of 100". */
   label: string;
   /** From 0 to 1. */

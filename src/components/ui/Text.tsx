@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { tones, typography, type TextVariant, type Tone } from '@/constants/theme';
 
@@ -8,8 +8,17 @@ export function Text({ variant = 'body', tone = 'primary', isCentered, style, ..
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typography[variant], { color: tones[tone] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: tones[tone] },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );
 }
+
+// On the web, text in a row is otherwise at least as wide as its longest word.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

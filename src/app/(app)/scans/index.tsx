@@ -17,7 +17,8 @@ function ScanRow({ scan }: { scan: CvScan }) {
     <ListRow
       leading={<BandedScoreRing label={scoreLabel} score={score} />}
       title={document.fileName}
-      subtitle={`${formatDate(createdAt)} · ${scan.targetRole}`}
+      subtitle={formatDate(createdAt)}
+      isTruncated
       label={`${document.fileName}, ${formatDate(createdAt)}, ${scoreLabel}`}
       onPress={() => router.push(`/scans/${scan.id}`)}
     />

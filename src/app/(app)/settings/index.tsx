@@ -26,6 +26,7 @@ export default function SettingsScreen() {
         leading={<IconDisc icon="flag" />}
         title="Your goal"
         subtitle={`${targetRole} · ${dailyMinutes} min`}
+        isTruncated
         onPress={() => router.push('/settings/goal')}
       />
       <ListRow
