@@ -61,7 +61,10 @@ export const INTERVIEW_SCREENS: ScreenDefinition[] = [
         persona: 'student',
         interact: runSteps(pressButton('Start recording'), waitForText(/^0:0[1-9]/)),
       },
-      ...NETWORK_STATES,
+      // Opening this screen starts a drill, which would change the shared account.
+      loading: { persona: 'student', network: 'stalled' },
+      error: { persona: 'student', network: 'failing' },
+      offline: { persona: 'student', network: 'disconnected' },
     },
   },
   {
