@@ -16,18 +16,18 @@ export function formatChange(change: number): string {
 }
 
 /** "14 January", with the year when it is not the current one. */
-export function formatDate(isoDate: string): string {
+export function formatDate(isoDate: string, monthPattern: 'MMMM' | 'MMM' = 'MMMM'): string {
   const date = parseISO(isoDate);
-  return format(date, isSameYear(date, new Date()) ? 'd MMMM' : 'd MMMM yyyy');
+  return format(date, isSameYear(date, new Date()) ? `d ${monthPattern}` : `d ${monthPattern} yyyy`);
 }
 
-/** "today", "tomorrow", "in 5 days", "2 weeks ago", or the date when it is over four weeks away. */
+/** "today", "tomorrow", "in 5 days", "2 weeks ago", or a short date when it is over four weeks away. */
 export function formatRelativeDay(isoDate: string): string {
   const dayOffset = differenceInCalendarDays(parseISO(isoDate), new Date());
   const dayCount = Math.abs(dayOffset);
   if (dayCount === 0) return 'today';
   if (dayCount === 1) return dayOffset > 0 ? 'tomorrow' : 'yesterday';
-  if (dayCount > 28) return formatDate(isoDate);
+  if (dayCount > 28) return formatDate(isoDate, 'MMM');
   const distance =
     dayCount < 14 ? formatCount(dayCount, 'day') : formatCount(Math.floor(dayCount / 7), 'week');
   return dayOffset > 0 ? `in ${distance}` : `${distance} ago`;

@@ -1,9 +1,11 @@
-import { StyleSheet } from 'react-native';
-
+import { spacing } from '@/constants/theme';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Chip } from './Chip';
 import { Row } from './Layout';
+
+// Lets six chips of the minimum width share a line on a narrow phone.
+const NARROW_GAP = 3;
 
 type ChipGroupProps<Value> = {
   label: string;
@@ -19,15 +21,10 @@ export function ChipGroup<Value extends string | number>({
   value,
   onChange,
 }: ChipGroupProps<Value>) {
-  const isNarrow = useIsNarrowScreen();
+  const columnGap = useIsNarrowScreen() ? NARROW_GAP : spacing.sm;
+  // Each chip's touch target already adds vertical space, so lines need no gap.
   return (
-    <Row
-      role="radiogroup"
-      aria-label={label}
-      gap="sm"
-      isWrapping
-      style={[styles.group, isNarrow && styles.narrow]}
-    >
+    <Row role="radiogroup" aria-label={label} isWrapping style={{ columnGap, rowGap: 0 }}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -40,10 +37,3 @@ export function ChipGroup<Value extends string | number>({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  // Each chip's touch target already adds vertical space.
-  group: { rowGap: 0 },
-  // Six chips of the minimum width fit on one line.
-  narrow: { columnGap: 3 },
-});

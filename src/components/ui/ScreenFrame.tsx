@@ -7,7 +7,7 @@ import { colors } from '@/constants/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-const GLOW_HEIGHT = 280;
+const GLOW_HEIGHT = 520;
 
 /** The background, top inset and header that Screen and ListScreen share. */
 export function ScreenFrame({ children, ...header }: ScreenHeaderProps & { children: ReactNode }) {
@@ -17,7 +17,7 @@ export function ScreenFrame({ children, ...header }: ScreenHeaderProps & { child
     <View style={[styles.frame, { paddingTop: insets.top }]}>
       <Svg width="100%" height={GLOW_HEIGHT} style={styles.glow} aria-hidden>
         <Defs>
-          <RadialGradient id={gradientId} cx="50%" cy="0%" fx="50%" fy="0%" r="85%">
+          <RadialGradient id={gradientId} cx="50%" cy="0%" fx="50%" fy="0%" r="50%">
             <Stop offset="0" stopColor={colors.glow} stopOpacity={0.5} />
             <Stop offset="1" stopColor={colors.glow} stopOpacity={0} />
           </RadialGradient>
