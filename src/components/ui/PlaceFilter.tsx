@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from './Button';
 import { Chip } from './Chip';
-import { Row } from './Layout';
+import { ChipGroup } from './ChipGroup';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -53,17 +53,12 @@ function PlaceForm({ value, onChange, emptyLabel, suggestions }: PlaceFilterProp
         onChangeText={setText}
         onSubmitEditing={() => onChange(text)}
       />
-      <Row role="radiogroup" aria-label="Popular places" gap="xs" isWrapping>
-        {['', ...suggestions].map((place) => (
-          <Chip
-            key={place}
-            role="radio"
-            label={place || emptyLabel}
-            isSelected={place === text}
-            onPress={() => onChange(place)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Popular places"
+        options={['', ...suggestions].map((place) => ({ value: place, label: place || emptyLabel }))}
+        value={text}
+        onChange={onChange}
+      />
       <Button label="Show results" onPress={() => onChange(text)} />
     </>
   );
