@@ -9,7 +9,7 @@ from itertools import pairwise
 from gradlane.analysis.interview.content import WordSet, load_fields, load_grammar, load_rubrics, load_topics
 from gradlane.analysis.interview.topics import find_question_topics
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import Word, is_past_tense, split_words
+from gradlane.analysis.interview.words import Word, is_content_word, is_past_tense, split_words, stem_phrases
 from gradlane.content.loader import ContentModel, load_content
 
 QUESTION_ID_LENGTH = 16
@@ -71,11 +71,25 @@ def classify_question(text: str) -> QuestionType:
 
 
 def find_asked_topics(text: str) -> list[str]:
+    return find_question_topics(split_asking_words(text))
+
+
+def split_asking_words(text: str) -> list[Word]:
     """Ignore a quoted CV line or advert, so that "you updated care plans" is not a question on planning."""
     openings = load_question_type_rules().background_openings
     sentences = SENTENCE_END_PATTERN.split(text)
-    asking_sentences = [sentence for sentence in sentences if not _starts_with(sentence.lower(), openings)]
-    return find_question_topics(split_words(" ".join(asking_sentences)))
+    return split_words(" ".join(item for item in sentences if not _starts_with(item.lower(), openings)))
+
+
+def find_subject_words(text: str) -> list[Word]:
+    """Return the content words of a question, without those that only frame it, such as "describe"."""
+    frame_stems = _get_frame_stems()
+    return [word for word in split_words(text) if is_content_word(word.text) and word.stem not in frame_stems]
+
+
+@cache
+def _get_frame_stems() -> frozenset[str]:
+    return stem_phrases(load_question_type_rules().frame_words)
 
 
 def _is_scenario(sentences: Sequence[str]) -> bool:

@@ -144,6 +144,17 @@ class Topic(ContentModel):
     needs_people: bool = False
 
 
+class SubjectVocabulary(ContentModel):
+    triggers: WordSet
+    cues: WordSet
+
+
+class SubjectGroup(ContentModel):
+    rival_margins: dict[QuestionType, int]
+    subjects: dict[str, SubjectVocabulary]
+    is_required: bool = False
+
+
 class Criterion(ContentModel):
     dimension: Dimension
     weight: float
@@ -167,8 +178,8 @@ class Rubric(ContentModel):
     rating_thresholds: tuple[float, float, float]
     # In topic cues. Below the first an answer's relevance is in doubt, and from the second it is not.
     # Between them, it is in doubt if the answer has another subject.
-    min_topic_fit: float
-    safe_topic_fit: float
+    min_topic_fit: float = 0
+    safe_topic_fit: float = 0
     # The topic that every question of this type is about.
     topic: str | None = None
     limitation: str | None = None
@@ -207,6 +218,11 @@ def load_topics() -> Mapping[str, Topic]:
 @cache
 def load_fields() -> Mapping[str, Topic]:
     return load_content("interview/fields.yaml", dict[str, Topic])
+
+
+@cache
+def load_subject_groups() -> Mapping[str, SubjectGroup]:
+    return load_content("interview/subjects.yaml", dict[str, SubjectGroup])
 
 
 @cache

@@ -34,6 +34,12 @@ class PhraseTagger(Generic[TagT]):
                 end += 1
         return spans_by_tag
 
+    def count_distinct_phrases(self, words: Sequence[str]) -> dict[TagT, int]:
+        return {
+            tag: len({tuple(words[start:end]) for start, end in spans}) if spans else 0
+            for tag, spans in self.find_spans(words).items()
+        }
+
 
 def _add_span(spans: list[Span], span: Span) -> None:
     if spans and span.start < spans[-1].end:

@@ -2,18 +2,14 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
 
-from gradlane.analysis.interview.classification import find_asked_topics, load_question_type_rules
+from gradlane.analysis.interview.classification import find_asked_topics, find_subject_words
 from gradlane.analysis.interview.content import Signal, Topic, load_fields, load_rubrics, load_topics
 from gradlane.analysis.interview.predicates import Subject, Tense
 from gradlane.analysis.interview.signals import ParsedAnswer, is_generic_word
-from gradlane.analysis.interview.topics import (
-    get_topics_and_fields,
-    score_answer_topics,
-)
+from gradlane.analysis.interview.subjects import compare_subjects
+from gradlane.analysis.interview.topics import score_answer_topics
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import Word, is_content_word, split_words, stem_phrases
 
 # Fit is the evidence that an answer is on the question's subject, measured in topic cues.
 SHARED_WORD_FIT = 1.0
@@ -25,7 +21,13 @@ RELATED_TOPIC_WEIGHT = 0.25
 # With this fit an answer is on the subject, whatever its form.
 FULL_FIT = 3.5
 # Another topic is the answer's real subject when its score is this far above the fit.
-RIVAL_MARGIN = 2.3
+RIVAL_MARGIN = 1.5
+# For answers that are not stories, and for calling an answer off topic instead of doubtful.
+WIDE_RIVAL_MARGIN = 2.3
+# With this fit to the subject that a question names, an answer may say as much as it likes of others.
+SAFE_SUBJECT_FIT = 2.5
+# Good plans often have one or two cues of another scenario.
+MIN_OTHER_SCENARIO_CUE_COUNT = 3
 # No more than one hint.
 NEGLIGIBLE_FIT = 0.3
 MIN_CENTRAL_PERSON_COUNT = 3
@@ -58,38 +60,72 @@ DOUBTFUL = Relevance(0.3, is_doubtful=True)
 
 def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     rubric = load_rubrics()[question.type]
-    question_words = split_words(question.text)
     topic_ids = find_asked_topics(question.text)
     is_about_weakness = question.type is QuestionType.STRENGTHS and WEAKNESS_TOPIC_ID in topic_ids
     if rubric.topic and not is_about_weakness:
         topic_ids.insert(0, rubric.topic)
     scores = score_answer_topics(answer.words)
-    fit = _calculate_topic_fit(question.type, topic_ids, scores) + _calculate_word_fit(question_words, answer)
+    word_fit = _calculate_word_fit(question, answer)
+    fit = _calculate_topic_fit(question.type, topic_ids, scores) + word_fit
     relevant = Relevance(MIN_RELEVANT_SCORE + (1 - MIN_RELEVANT_SCORE) * min(fit / FULL_FIT, 1))
     has_subject = answer.count_signal(Signal.CONCRETE_DETAIL) >= MIN_DETAIL_COUNT or _is_pitch(answer)
-    if fit >= FULL_FIT or not has_subject:
+    if not has_subject:
         return relevant
-    if _has_other_form(question.type, answer, fit):
+    if fit < FULL_FIT and _has_other_form(question.type, answer, fit):
         return OFF_TOPIC
-    main_topic = _get_main_topic(question.type, topic_ids)
+    if _has_other_subject(question, answer, word_fit, fit):
+        return DOUBTFUL
+    return _find_topic_mismatch(question.type, answer, topic_ids, scores, fit) or relevant
+
+
+def _has_other_subject(question: Question, answer: ParsedAnswer, word_fit: float, fit: float) -> bool:
+    """Tell whether the answer omits the sector, scenario or issue of the question, or favours another."""
+    comparisons = list(compare_subjects(question, answer.words))
+    for group, is_asked, asked_cue_count, rival_cue_count in comparisons:
+        subject_fit = asked_cue_count + word_fit
+        is_missing = group.is_required and subject_fit < WEAK_FIT
+        has_rival = rival_cue_count >= subject_fit + group.rival_margins[question.type]
+        if is_asked and subject_fit < SAFE_SUBJECT_FIT and (is_missing or has_rival):
+            return True
+    # No list has every scenario, but a plan for an unlisted one still refers to something in the question.
+    return (
+        question.type is QuestionType.SITUATIONAL
+        and fit + sum(item.asked_cue_count for item in comparisons) < WEAK_FIT
+        and max(item.rival_cue_count for item in comparisons) >= MIN_OTHER_SCENARIO_CUE_COUNT
+    )
+
+
+def _find_topic_mismatch(
+    question_type: QuestionType,
+    answer: ParsedAnswer,
+    topic_ids: Sequence[str],
+    scores: Mapping[str, float],
+    fit: float,
+) -> Relevance | None:
+    rubric = load_rubrics()[question_type]
+    expects_story = question_type is QuestionType.COMPETENCY
+    main_topic = _get_main_topic(question_type, topic_ids)
     if main_topic is None:
-        return relevant
-    if question.type is QuestionType.COMPETENCY and main_topic.related_ids:
+        return None
+    if expects_story and main_topic.related_ids:
         fit += RELATED_TOPIC_WEIGHT * max(scores[topic_id] for topic_id in main_topic.related_ids)
-        topic_ids += main_topic.related_ids
+        topic_ids = [*topic_ids, *main_topic.related_ids]
     if fit >= rubric.safe_topic_fit:
-        return relevant
+        return None
 
     people_count = sum(word.text in OTHER_PEOPLE_WORDS for word in answer.words)
     # Topics about people blur into each other, so any story with another person at its centre may fit.
-    has_central_person = question.type is QuestionType.COMPETENCY and people_count >= MIN_CENTRAL_PERSON_COUNT
+    has_central_person = expects_story and people_count >= MIN_CENTRAL_PERSON_COUNT
     if main_topic.needs_people and has_central_person:
         fit += CENTRAL_PERSON_FIT
-    has_rival = _score_rival(question.type, topic_ids, scores) >= fit + RIVAL_MARGIN
-    if has_rival and fit < NEGLIGIBLE_FIT and not (main_topic.needs_people and people_count):
+    rival_lead = _score_rival(question_type, topic_ids, scores) - fit
+    has_no_link = fit < NEGLIGIBLE_FIT and not (main_topic.needs_people and people_count)
+    if has_no_link and rival_lead >= WIDE_RIVAL_MARGIN:
         return OFF_TOPIC
+    # Answers of the other types draw their examples from any topic, so they need the wider margin.
+    has_rival = rival_lead >= (RIVAL_MARGIN if expects_story else WIDE_RIVAL_MARGIN)
     is_doubtful = has_rival or fit < rubric.min_topic_fit or (main_topic.needs_people and not people_count)
-    return DOUBTFUL if is_doubtful else relevant
+    return DOUBTFUL if is_doubtful else None
 
 
 def _get_main_topic(question_type: QuestionType, topic_ids: Sequence[str]) -> Topic | None:
@@ -98,7 +134,8 @@ def _get_main_topic(question_type: QuestionType, topic_ids: Sequence[str]) -> To
         case QuestionType.TECHNICAL:
             topics = load_fields()
         case QuestionType.SITUATIONAL:
-            topics = get_topics_and_fields()
+            # A topic's cues are the words of a story. A plan is compared with the scenarios instead.
+            return None
         case _:
             topics = load_topics()
     topic = next((topics[topic_id] for topic_id in topic_ids if topic_id in topics), None)
@@ -123,12 +160,12 @@ def _calculate_topic_fit(
     return sum(topic_scores[:1]) + SECONDARY_TOPIC_WEIGHT * max(topic_scores[1:], default=0)
 
 
-def _calculate_word_fit(question_words: Sequence[Word], answer: ParsedAnswer) -> float:
-    answer_stems = {word.stem for word in answer.words} - _get_frame_stems()
+def _calculate_word_fit(question: Question, answer: ParsedAnswer) -> float:
+    answer_stems = {word.stem for word in answer.words}
     fits = {
         word.stem: SHARED_GENERIC_WORD_FIT if is_generic_word(word) else SHARED_WORD_FIT
-        for word in question_words
-        if word.stem in answer_stems and is_content_word(word.text)
+        for word in find_subject_words(question.text)
+        if word.stem in answer_stems
     }
     return min(sum(fits.values()), MAX_SHARED_WORD_FIT)
 
@@ -180,8 +217,3 @@ def _is_pitch(answer: ParsedAnswer) -> bool:
 
 def _addresses_employer(answer: ParsedAnswer) -> bool:
     return any(word.text in ("your", "yours") for word in answer.words)
-
-
-@cache
-def _get_frame_stems() -> frozenset[str]:
-    return stem_phrases(load_question_type_rules().frame_words)

@@ -103,7 +103,8 @@ vagueness: >-
   sort something, sets me apart, throughout my life, learn and grow, good communicator, good communication,
   learned a lot, learnt a lot, a few things, rewarding, no two days, amazing, fantastic, got used to, try to,
   extremely important, highest standards, very seriously, think carefully, at the heart of, than ever,
-  well placed, real value, whatever steps, number of, in the circumstances
+  well placed, real value, whatever steps, number of, in the circumstances, great question,
+  interesting question, glad you asked, several ways, many ways, full answer, best answer, this answer
 buzzword: >-
   leverage, leveraged, leverages, leveraging, synergy, synergies, synergise, synergistic, stakeholder,
   stakeholders, cross functional, results driven, results oriented, data driven, detail oriented,

@@ -8,7 +8,7 @@ competency:
   label: Your experience
   opening: "This happened when [where you were and what your role was]."
   rating_thresholds: [0.18, 0.48, 0.82]
-  min_topic_fit: 0.5
+  min_topic_fit: 0.3
   safe_topic_fit: 1.5
   outline: >-
     When I was [where you were and what your role was], [what happened that fits the question]. I [the first
@@ -185,8 +185,6 @@ situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
   rating_thresholds: [0.12, 0.45, 0.72]
-  min_topic_fit: 0
-  safe_topic_fit: 1.5
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you

@@ -57,12 +57,12 @@ customers:
     dissatisfied, rude, the public
   cues: >-
     customer, client, guest, complain, complaint, refund, replacement, patient, resident, passenger, caller,
-    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, sold, voucher,
-    receipt, came in, head office, her order, his order, their order
+    tenant, visitor, shopper, diner, lady, gentleman, a man, a woman, a couple, a regular, voucher, receipt,
+    came in, head office, her order, his order, their order, bride, landlady, thank you card, came back for
   hints: >-
-    order, apologise, shop, store, till, table, serve, service, exchange, booking, man, woman, review, tip,
-    angry, upset, reception, parent, branch, relative, family, delivery, cafe, restaurant, hotel, bar, phone,
-    thank, manager, member, user
+    order, apologise, shop, store, till, table, serve, service, exchange, man, woman, review, tip, angry,
+    upset, reception, parent, branch, relative, family, delivery, cafe, restaurant, hotel, bar, phone, thank,
+    member, user
 feedback:
   label: Using feedback
   related_ids: mistakes
@@ -72,7 +72,8 @@ feedback:
     feedback, criticism, criticise, comment, told me, tell me, said my, said i, said that, say my, say i,
     reviewer, pointed out, point out, defensive, sting, stung, hurt, painful, crit, appraisal, my review,
     wrote that, hard to hear, was right, marker, manager said, supervisor said, tutor said, mentor said,
-    lecturer said, boss said, told her, told him
+    lecturer said, boss said, told her, told him, described my, called my, described me, called me,
+    thought my, marked me, too long, too much
   hints: >-
     review, mark, tutor, supervisor, mentor, manager, lecturer, advice, draft, observe, suggest, example,
     improve, rewrite, redo, user, said, too, honest
@@ -88,7 +89,8 @@ mistakes:
     mistake, error, wrong, fail, failure, forget, forgotten, miss, my fault, apologise, apology, admit,
     own up, accidentally, by accident, overlook, should have, assume, reject, resit, underestimate,
     overestimate, typo, sorry, incorrect, mix up, flop, was mine, my call, felt sick, embarrass, came last,
-    too late, misread, misjudge, had not, not check, messed up, badly, disaster, mortified, short of, blame
+    too late, misread, misjudge, had not, not check, messed up, badly, disaster, mortified, short of, blame,
+    lost by, i lost, we lost, not get, turned down, ashamed, i had spent, i had thought, i thought
   hints: >-
     correct, fix, lose, realise, notice, did not, late, redo, spot, nobody, only, check, again, never, told,
     instead, could not, too
@@ -107,7 +109,7 @@ leadership:
     team of, who would, roles, volunteers, head of, directed, coach, stepped up, step in
   hints: >-
     team, group, volunteer, committee, member, meeting, brief, check in, everyone, recruit, crew, squad,
-    organise, staff, praise, each, them, people, set up, manager, players
+    organise, staff, praise, each, people, set up, players
 influence:
   label: Influencing
   related_ids: conflict
@@ -116,7 +118,8 @@ influence:
     persuade, convince, influence, negotiate, negotiation, change their mind, change someones mind, win over,
     win support, buy in, sell, pitch, say no, push back, no for an answer, bring round, make a case,
     make the case, sceptical, talk someone, consensus, get agreement, gain agreement, get someone to,
-    get others to, get people to, on board, won someone, advocate for an
+    get others to, get people to, on board, won someone, advocate for an, no into a yes, stand your ground,
+    recommendation, set a boundary
   cues: >-
     persuade, convince, agree, negotiate, propose, proposal, pitch, sceptical, reluctant, not keen, objection,
     refuse, turn down, turned me down, trial, pilot, discount, compromise, approve, in return, resist,
@@ -133,8 +136,8 @@ communication:
   triggers: >-
     explain, communicate, communication, presentation, present, audience, bad news, difficult news,
     difficult message, misunderstanding, non expert, non specialist, non technical, public speaking,
-    speak in front, plain words, listen, speech, get across, simple terms, complex idea,
-    complex information, technical concept, written, jargon
+    speak in front, plain words, listen, speech, get across, simple terms, complex idea, complex information,
+    technical concept, written, jargon, easier to understand, you wrote, simplified something, tailor your
   cues: >-
     explain, explanation, presentation, presented, audience, slide, jargon, plain, simplify, analogy, diagram,
     drew, understand, rehearse, confuse, translate, leaflet, had to tell, break the news, the news, a talk,
@@ -143,7 +146,7 @@ communication:
     engage
   hints: >-
     talk, speak, simple, picture, chart, example, question, listen, word, language, summary, describe, show,
-    tell, message, compare, write, follow, nervous, story, ring, phone, sorry, ask, clear
+    message, compare, follow, nervous, story, phone, sorry, clear, bored, instead of
 support:
   label: Supporting others
   related_ids: customers, communication
@@ -154,7 +157,7 @@ support:
     rapport, relationship, included, inclusion, inclusive, diversity, diverse, background, culture,
     different from you, struggling, bully, withdrawn, advocate, dignity, relative, empathise, comfort someone,
     reassure, looked after, welcome, new starter, someone in need, develop someone, develop others,
-    showed kindness, act of kindness, kind to
+    showed kindness, act of kindness, kind to, fairness, someones needs, someones confidence
   cues: >-
     listen, sat with, sat down, sit with, cry, tears, upset, worry, scare, frighten, anxious, nervous,
     reassure, comfort, trust, helped her, helped him, helped them, help her, help him, support, confidence,
@@ -171,36 +174,45 @@ teamwork:
   triggers: >-
     team, teamwork, teammate, collaborate, collaboration, group, with others, other people,
     other professionals, together, colleague, their share, their weight, cooperate, team player, partnership,
-    alongside
+    alongside, work with someone, stakeholder
   cues: >-
     team, teammate, group, together, colleague, each other, partner, committee, crew, of us, we agree,
-    we split, we divide, we meet, we work, we decide, the others, coursemate, classmate
+    we split, we divide, we meet, we work, we decide, coursemate, classmate, we built, we had, we used,
+    we each, we delivered
   hints: >-
     we, us, our, member, share, split, divide, meeting, everyone, role, cover, help, support, staff, pair,
-    handover, them, workload, with
+    handover, workload
 planning:
   label: Planning
   related_ids: leadership
   triggers: >-
     deadline, prioritise, priority, plan, organise, juggle, balance, time management, manage your time,
-    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, budget,
-    limited resources, few resources, schedule, on time, timescale, short of time, lot on, multitask,
-    against the clock, limited time, under time, coordinate, many things, several projects, several things
+    several tasks, multiple tasks, competing, workload, too much, urgent, same time, at once, schedule,
+    on time, timescale, short of time, lot on, multitask, against the clock, limited time, under time,
+    coordinate, many things, several projects, several things, managed a project, at pace, trade off
   cues: >-
     deadline, due, priority, prioritise, plan, planner, schedule, timetable, calendar, diary, urgent, on time,
-    in time, extension, budget, same week, one week, all due, three weeks, same day, same fortnight,
-    milestone, juggle, to do list, a list, days before, night before, day before, hours before, hours to,
-    days to, weeks to, organise, rank, could wait, gantt, clash, ahead of, cheapest, timeline, at once,
-    same time, first because, most important, overnight, by friday, by monday, booked
+    in time, extension, same week, one week, all due, same day, same fortnight, milestone, juggle, to do list,
+    a list, days before, night before, day before, hours before, hours to, days to, weeks to, organise, rank,
+    could wait, gantt, clash, ahead of, timeline, at once, same time, first because, most important,
+    overnight, by friday, by monday
   hints: >-
-    list, first, went to, other, both, next, order, late, early, cost, spreadsheet, task, swap, shift, exam,
-    essay, wait, track, delay, date, drop, finish, hours, minutes, week, money, submit, then, while
+    list, first, went to, both, order, late, early, cost, spreadsheet, task, swap, shift, exam, essay, wait,
+    track, delay, date, drop, finish, hours, minutes, money, submit, while
+resources:
+  label: Managing resources
+  related_ids: planning
+  triggers: budget, limited resources, few resources, very little, little money, shoestring
+  cues: >-
+    budget, cost, spend, cheap, cheapest, free, donate, borrow, money, pounds, afford, sponsor, quote,
+    second hand, discount, fund, treasurer, price, pay, reuse, spare, leftover, hire
+  hints: save, left, instead, only, spreadsheet, buy, raise, share
 detail:
   label: Attention to detail
   related_ids: analysis
   triggers: >-
     detail, accuracy, accurate, spot, error, thorough, quality, notice, safety, hazard, high standards,
-    careful, precise, overlooked, meticulous, proofread
+    careful, precise, overlooked, meticulous, proofread, to check, tedious
   cues: >-
     check, double check, notice, spot, error, mistake, mismatch, not match, proofread, discrepancy, reconcile,
     duplicate, checklist, verify, typo, accurate, hazard, inspect, line by line, cross check, incorrect,
@@ -208,7 +220,7 @@ detail:
     out of date
   hints: >-
     match, figure, number, record, compare, correct, missing, label, trace, total, line, safe, risk, report,
-    stop, dose, formula, find, saw, odd, every, each
+    stop, dose, formula, saw, odd
 improvement:
   label: Improving things
   related_ids: creativity
@@ -217,23 +229,23 @@ improvement:
     better way, optimise, save time, saved money, simplify a process, made something better
   cues: >-
     process, system, automate, quicker, quickly, faster, slow, manual, by hand, template, save, waste, reduce,
-    script, checklist, queue, improve, efficient, easier, instead of, macro, reorganise, redesign, bottleneck,
+    script, checklist, queue, improve, efficient, easier, macro, reorganise, redesign, bottleneck,
     used to take, fell from, halved, label, simplify
   hints: >-
-    spreadsheet, cut, step, trial, minute, hour, notice, change, new, every, each, suggest, move, form, sort,
-    took, time, now
+    spreadsheet, cut, step, trial, minute, hour, notice, change, new, every, suggest, move, form, sort, took
 analysis:
   label: Analysis
   related_ids: detail
   triggers: >-
-    data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers
+    data, analyse, analysis, analytical, research, evidence, of information, complex information, numbers,
+    messy information
   cues: >-
     data, analyse, analysis, survey, spreadsheet, chart, figures, pattern, compare, sample, model, records,
     trend, evidence, source, regression, excel, research, responses, dissertation, calculate, tally,
     dashboard, found that, statistic, dataset, logs, graph, literature
   hints: >-
-    interview, result, read, percent, count, clean, study, paper, theme, find, number, report, show, test,
-    check, look
+    interview, result, read, percent, count, clean, study, paper, theme, find, number, report, test, table,
+    guidance, grouped
 learning:
   label: Learning
   triggers: >-
@@ -244,10 +256,10 @@ learning:
     tutorial, course, practise, video, documentation, shadow, taught myself, teach myself, never used,
     never done, beginner, revise, flashcard, to learn, from scratch, stuck, textbook, manual, no experience,
     youtube, picked up, the basics, lessons, asked for help, notebook, by myself, showed me, ruled out,
-    get to grips
+    get to grips, had never, did not know how, new to, worked through
   hints: >-
-    learn, read, notes, ask, question, study, understand, help, never, new, online, watch, explain, research,
-    first, small, week, evening
+    learn, read, notes, question, study, understand, help, never, new, online, watch, explain, research,
+    small, evening, software, helpline, training, until, guide, copied
 creativity:
   label: Creativity
   related_ids: improvement
@@ -256,8 +268,9 @@ creativity:
     inventive, novel, think differently
   cues: >-
     idea, design, invent, create, creative, poster, game, theme, prototype, sketch, turned it into,
-    came up with, instead, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
-  hints: video, thought, different, new, made, built, competition, story, fun, bored, try, film, wrote
+    came up with, twist, unusual, clue, suggest, nobody had, propose, experiment, what if, homemade
+  hints: >-
+    video, thought, different, new, made, built, competition, story, fun, bored, try, film, wrote, instead
 adaptability:
   label: Adaptability
   is_open: true

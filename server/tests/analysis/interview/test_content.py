@@ -46,6 +46,12 @@ def test_rubric_topics_exist():
     assert {rubric.topic for rubric in load_rubrics().values()} <= {None, *load_topics()}
 
 
+def test_related_topics_exist():
+    assert {topic_id for topic in load_topics().values() for topic_id in topic.related_ids} <= set(
+        load_topics()
+    )
+
+
 def test_every_defect_has_a_rule():
     assert set(load_defect_rules()) == set(DefectName)
 

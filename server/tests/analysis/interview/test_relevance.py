@@ -1,0 +1,82 @@
+import pytest
+
+from tests.analysis.interview.factories import rate_answer
+
+# Each case is an answer, the question that it was written for, and another question of the same type.
+CASES = {
+    "scenario": (
+        "I would apologise and listen, because a calm voice usually settles things. I'd offer an exchange or "
+        "a voucher for the jacket, and if they were still unhappy I would fetch the duty manager.",
+        "A shopper is angry about a refund. What would you do?",
+        "You find a security hole in your team's code. What would you do?",
+    ),
+    "unlisted scenario": (
+        "I would reproduce the fault and read the logs, because the cause decides the remedy. I'd roll back "
+        "last night's patch, and if that failed I would restart the gateway and warn the helpdesk.",
+        "The payment server goes down. What would you do?",
+        "A neighbour asks to borrow the company ladder. What would you do?",
+    ),
+    "sector": (
+        "Discounters have taken a fifth of grocery sales, so the big chains cut prices on the basic basket. "
+        "That squeezes the margin in every store, and I think own brand ranges will grow because they cost "
+        "less to stock.",
+        "What is the biggest challenge facing supermarkets?",
+        "What is the biggest challenge facing the NHS?",
+    ),
+    "business issue": (
+        "Borrowing costs more, so buyers can raise less debt and offer a lower price. Firms with a loan to "
+        "refinance will cut investment, and I think restructuring fees will grow because lenders worry.",
+        "How do interest rates affect our clients?",
+        "What does net zero mean for our sector?",
+    ),
+    "reason for the employer": (
+        "I ran the bookings for a climbing wall and loved finding out why Tuesdays were empty. I moved the "
+        "beginners' night and it filled, because students were free then. I want a career in which I solve "
+        "puzzles like that, and I hope to qualify as an analyst.",
+        "What motivates you?",
+        "Why do you want to work for us?",
+    ),
+    "weakness": (
+        "I tend to avoid phone calls, because I get nervous without a script. At the letting agency I used "
+        "to email tenants instead and repairs waited for days. I now make myself ring three before lunch.",
+        "What is your biggest weakness?",
+        "What is your greatest strength?",
+    ),
+}
+parametrize_cases = pytest.mark.parametrize(
+    ("answer", "own_question", "other_question"), CASES.values(), ids=CASES
+)
+
+
+@parametrize_cases
+def test_answer_passes_for_its_own_question(answer, own_question, other_question):
+    assert rate_answer(answer, own_question).rating >= 3
+
+
+@parametrize_cases
+def test_answer_to_another_question_of_the_same_type_is_limited_without_praise(
+    answer, own_question, other_question
+):
+    feedback = rate_answer(answer, other_question)
+
+    assert feedback.rating <= 2
+    assert feedback.strengths == []
+
+
+def test_plan_that_repeats_no_word_of_its_scenario_is_relevant():
+    answer = (
+        "I'd ring or walk over, since an email is easy to miss. I would say what is held up and the date it "
+        "matters by. If that failed I'd carry on with an estimate, clearly marked in the forecast."
+    )
+
+    assert rate_answer(answer, "Another team is not replying to you. What would you do?").rating >= 3
+
+
+def test_motive_can_come_from_another_sector():
+    answer = (
+        "In the shop where I worked the till never matched the stock, and I found that returns were scanned "
+        "twice. I loved proving what had happened. I want a job where that is the point, and your firm gives "
+        "first years whole engagements."
+    )
+
+    assert rate_answer(answer, "Why do you want to become an auditor?").rating >= 3
