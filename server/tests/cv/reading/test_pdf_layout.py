@@ -3,7 +3,7 @@ import pytest
 from gradlane.analysis.cv.document import FormatRisk
 from gradlane.analysis.cv.reading.reader import read_cv
 from tests.cv.factories import CONTACT, CV_LINES, EDUCATION, EXPERIENCE, SKILLS, SUMMARY, build_cv_pdf
-from tests.cv.pdf_builder import Text, build_column, build_pdf
+from tests.cv.pdf_builder import LEADING, Text, build_column, build_pdf
 from tests.cv.reading.support import COVER_LETTER, EXPECTED_SECTIONS, read_sections
 
 MAIN_COLUMN = SUMMARY + EXPERIENCE + EDUCATION
@@ -130,3 +130,25 @@ def test_attached_cover_letter_is_left_out(pages):
 
     assert read_sections(content) == EXPECTED_SECTIONS
     assert (cv.page_count, cv.format_risks) == (1, {FormatRisk.COVER_LETTER})
+
+
+def test_vertically_centred_side_headings_start_their_sections():
+    items = build_column(CONTACT)
+    for (heading, *lines), top in [(SUMMARY, 100), (EXPERIENCE, 130), (EDUCATION, 190), (SKILLS, 220)]:
+        items += build_column([heading], 30, y=top + (len(lines) - 1) * LEADING / 2)
+        items += build_column(lines, 150, y=top)
+
+    assert read_sections(build_pdf(items)) == EXPECTED_SECTIONS
+
+
+def test_entries_side_by_side_are_read_one_after_the_other():
+    degree = ["* BSc Economics", "University of York", "2021 - 2024"]
+    school = ["* A levels", "Thornby College", "2019 - 2021"]
+    items = [
+        *build_column([*CONTACT, *EXPERIENCE, "# Education"]),
+        *build_column(degree, y=150),
+        *build_column(school, 300, y=150),
+        *build_column(SKILLS, y=210),
+    ]
+
+    assert read_sections(build_pdf(items))["education"] == "\n".join(degree + school).replace("* ", "")

@@ -192,3 +192,17 @@ def test_only_a_portrait_sized_picture_is_a_photo(width, height, is_photo):
     cv = read_cv(build_pdf([Picture(width, height), *build_column(CV_LINES)]))
 
     assert (FormatRisk.PHOTO in cv.format_risks) is is_photo
+
+
+def test_dark_text_on_a_dark_panel_is_hidden():
+    panel = [Rectangle(0, 280, 595, 40, "black"), Text(KEYWORDS, y=300, color="#080808")]
+    content = build_pdf([*panel, *build_column(CV_LINES)])
+
+    assert read_sections(content) == EXPECTED_SECTIONS
+    assert read_cv(content).hidden_text == KEYWORDS
+
+
+def test_dark_text_on_a_white_panel_over_a_dark_page_is_ordinary_text():
+    panels = [Rectangle(0, 0, 595, 842, "black"), Rectangle(20, 20, 555, 800, "white")]
+
+    assert read_sections(build_pdf([*panels, *build_column(CV_LINES)])) == EXPECTED_SECTIONS

@@ -8,6 +8,7 @@ from gradlane.analysis.cv.document import FormatRisk
 from gradlane.analysis.cv.reading.blocks import TextBlock, find_first_section_index, join_cells, merge_columns
 from gradlane.analysis.cv.reading.columns import ColumnOrderer, count_characters, has_heading
 from gradlane.analysis.cv.reading.docx.structure import Cell, Node, Table, TextBox, iterate_blocks
+from gradlane.analysis.cv.reading.side_headings import align_side_headings
 
 # Above this share of the text, the boxes are the layout and the body only anchors them.
 MIN_BOX_LAYOUT_SHARE = 0.7
@@ -65,7 +66,8 @@ class NodeOrderer:
                 line.left, line.right = box.left, box.left + box.width * BOX_TEXT_WIDTH_SHARE
                 line.baseline = top + index * BOX_LINE_STEP + box.left * BOX_LINE_STEP
                 lines.append(line)
-        return ColumnOrderer(list).order_blocks(sorted(lines, key=lambda line: line.baseline))
+        lines.sort(key=lambda line: line.baseline)
+        return ColumnOrderer(list).order_blocks(align_side_headings(lines))
 
     def _order_anchored_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:
         """Return the lines that belong at the anchor. Whole sections are read after the body."""

@@ -22,6 +22,7 @@ from gradlane.analysis.cv.reading.pdf.rows import merge_runs, merge_wrapped_head
 from gradlane.analysis.cv.reading.pdf.runs import RunReader
 from gradlane.analysis.cv.reading.pdf.visibility import find_hidden_blocks
 from gradlane.analysis.cv.reading.phrases import load_phrases
+from gradlane.analysis.cv.reading.side_headings import align_side_headings
 from gradlane.analysis.cv.reading.text import clean_text
 
 # Pages are stacked one line apart, so that columns and wrapped bullets continue across them.
@@ -98,7 +99,7 @@ def read_document(pdf: pypdfium2.PdfDocument) -> ExtractedDocument:
     blocks = merge_wrapped_headings(stack_pages(pages)) if pages else []
     mark_headings(blocks)
     orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated(pdf)))
-    document.lines = orderer.order_blocks(blocks)
+    document.lines = orderer.order_blocks(align_side_headings(blocks))
     if orderer.has_columns:
         document.format_risks.add(FormatRisk.COLUMNS)
     return document

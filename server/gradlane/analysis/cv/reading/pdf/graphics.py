@@ -27,14 +27,17 @@ class Graphic(NamedTuple):
 
 
 def read_graphics(page: pypdfium2.PdfPage, *, is_exhaustive: bool = False) -> list[Graphic]:
+    """Return the graphics in painting order."""
     handle = page.raw
     indexes = range(pdfium.FPDFPage_CountObjects(handle))
     bounds = [ctypes.c_float() for _ in range(4)]
     color, fill_mode, is_stroked = ColorBuffer(), ctypes.c_int(), ctypes.c_int()
     graphics = []
-    for index in (
-        indexes if is_exhaustive else {*indexes[:LEADING_OBJECT_COUNT], *indexes[-TRAILING_OBJECT_COUNT:]}
-    ):
+    outer_indexes = [
+        *indexes[:LEADING_OBJECT_COUNT],
+        *indexes[LEADING_OBJECT_COUNT:][-TRAILING_OBJECT_COUNT:],
+    ]
+    for index in indexes if is_exhaustive else outer_indexes:
         page_object = pdfium.FPDFPage_GetObject(handle, index)
         object_type = pdfium.FPDFPageObj_GetType(page_object)
         if object_type not in GRAPHIC_TYPES:

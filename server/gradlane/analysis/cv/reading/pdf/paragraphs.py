@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, join_cells
 from gradlane.analysis.cv.reading.continuations import starts_in_lowercase
+from gradlane.analysis.cv.reading.pdf.entry_grid import stack_entry_columns
 from gradlane.analysis.cv.reading.pdf.rows import group_rows
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, DATE_TEXT_PATTERN, is_date_cell
@@ -198,7 +199,7 @@ def move_dates_to_titles(rows: list[list[TextBlock]]) -> None:
 
 
 def build_lines(blocks: list[TextBlock], is_hyphenated: bool) -> list[TextBlock]:
-    rows = join_wrapped_rows(blocks, is_hyphenated)
+    rows = [row for group in stack_entry_columns(blocks) for row in join_wrapped_rows(group, is_hyphenated)]
     first_section_index = next((index for index, row in enumerate(rows) if row[0].is_section_start), 0)
     mark_indented_bullets(rows[first_section_index:])
     move_dates_to_titles(rows)

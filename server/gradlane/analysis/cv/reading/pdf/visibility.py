@@ -9,6 +9,7 @@ from gradlane.analysis.cv.reading.blocks import (
     MIN_VISIBLE_FONT_SIZE,
     WHITE_GRAY_LEVEL,
     TextBlock,
+    exclude_blocks,
 )
 from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 
@@ -45,6 +46,24 @@ def remove_blocks_on_panels(
     return [block for block in blocks if not is_on_panel(*get_center(block))]
 
 
+def find_low_contrast_blocks(blocks: list[TextBlock], graphics: list[Graphic]) -> list[TextBlock]:
+    """Return the blocks that have about the same grey level as the topmost shape behind them."""
+    panel_levels = {graphic.gray_level for graphic in graphics if graphic.gray_level is not None}
+    similar_levels = {
+        text_level: {level for level in panel_levels if abs(level - text_level) < MIN_VISIBLE_CONTRAST}
+        for text_level in {block.style.gray_level for block in blocks}
+    }
+
+    def has_low_contrast(block: TextBlock) -> bool:
+        _, y = get_center(block)
+        for panel in reversed(graphics):
+            if panel.left <= block.left and block.right <= panel.right and panel.bottom < y < panel.top:
+                return panel.gray_level in similar_levels[block.style.gray_level]
+        return False
+
+    return [block for block in blocks if similar_levels[block.style.gray_level] and has_low_contrast(block)]
+
+
 def is_overprinted(block: TextBlock, blocks: list[TextBlock]) -> bool:
     x, _ = get_center(block)
     return any(
@@ -72,9 +91,9 @@ class PageImage:
 
 
 def find_unseen_blocks(
-    page: pypdfium2.PdfPage, faint: list[TextBlock], others: list[TextBlock]
+    page: pypdfium2.PdfPage, doubtful: list[TextBlock], others: list[TextBlock]
 ) -> list[TextBlock]:
-    """Return the faint blocks that leave no mark on the rendered page.
+    """Return the blocks in `doubtful` that leave no mark on the rendered page.
 
     Unpainted text is visible when it lies over a drawing of the same words, as in a searchable scan.
     """
@@ -88,13 +107,13 @@ def find_unseen_blocks(
             return max(gray_levels) - min(gray_levels) < MIN_VISIBLE_CONTRAST
         return abs(median(gray_levels) - block.style.gray_level) < MIN_VISIBLE_CONTRAST
 
-    return list(filter(is_unseen, faint))
+    return list(filter(is_unseen, doubtful))
 
 
 def find_hidden_blocks(
     page: pypdfium2.PdfPage, blocks: list[TextBlock], graphics: list[Graphic]
 ) -> list[TextBlock]:
-    """Return the blocks that are tiny, off the page, unpainted, or white on a white background."""
+    """Return the blocks that are tiny, off the page, unpainted, or the colour of their background."""
     left, bottom, right, top = page.get_bbox()
     width = right - left
     hidden, unpainted, white, others = [], [], [], []
@@ -118,4 +137,7 @@ def find_hidden_blocks(
         white = remove_blocks_on_panels(white, graphics, page_area)
     if white:
         white = remove_blocks_on_panels(white, read_graphics(page, is_exhaustive=True), page_area)
-    return hidden + find_unseen_blocks(page, white + unpainted, others) if white or unpainted else hidden
+    low_contrast = find_low_contrast_blocks(others, graphics) if graphics else []
+    if doubtful := white + unpainted + low_contrast:
+        hidden += find_unseen_blocks(page, doubtful, exclude_blocks(others, low_contrast))
+    return hidden
