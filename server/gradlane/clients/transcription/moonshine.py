@@ -22,6 +22,8 @@ INT16_FULL_SCALE = 32_768
 # The voice detector reports clicks, and its own state from the previous segment, as very short lines,
 # for which the model invents a word.
 MIN_LINE_SECONDS = 0.5
+# On a busy machine a worker gets a third of the CPU share of a request.
+WORKER_NICENESS = 5
 MODEL_OPTIONS = {
     "return_audio_data": "false",
     # Segments are already split at pauses; the default of 15 s would split them again inside words.
@@ -51,7 +53,12 @@ class MoonshineTranscriber:
     def __init__(self, worker_count: int) -> None:
         self._worker_count = worker_count
         # Workers start on first use. Forking a threaded server is unsafe.
-        self._pool = ProcessPool(worker_count, context=multiprocessing.get_context("spawn"))
+        self._pool = ProcessPool(
+            worker_count,
+            context=multiprocessing.get_context("spawn"),
+            initializer=os.nice,
+            initargs=[WORKER_NICENESS],
+        )
 
     def transcribe_samples(self, samples: Samples) -> str:
         deadline = time.monotonic() + TRANSCRIPTION_TIMEOUT_SECONDS
