@@ -6,7 +6,7 @@ sign_offs:
    best wishes, respectfully, many thanks]
 
 # Found beside a name, and not part of it.
-document_title_words: [curriculum, vitae, vitæ, cv, resume, résumé, name, full, of]
+document_title_words: [curriculum, vitae, vitæ, cv, resume, résumé, name, full, of, email, e-mail, phone, mobile, address]
 
 # Written by an employer, not by a candidate.
 advert_phrases:
@@ -17,6 +17,9 @@ advert_phrases:
 education_terms:
   [university, college, school, sixth form, bsc, msc, beng, meng, llb, phd, bachelor, master's, degree, a level,
    a-level, gcse, btec, diploma]
+
+# A table column's title starts with one of these, and a section heading does not.
+table_column_titles: [year, date, duration, grade, percentage, marks, cgpa, gpa, result, institut, board, employer]
 
 # A line that ends with one of these continues on the next line.
 connectives:

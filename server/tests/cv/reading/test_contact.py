@@ -28,7 +28,8 @@ def test_postal_code_is_not_part_of_the_phone_number():
 
 
 @pytest.mark.parametrize(
-    "text", ["2019 - 2023 2024", "01.09.2021 - 30.06.2024", "example.com/in/maya-1234567890"]
+    "text",
+    ["2019 - 2023 2024", "29.11.2018 (2 days)", "01.09.2021 - 30.06.2024", "example.com/in/maya-1234567890"],
 )
 def test_dates_and_addresses_are_not_phone_numbers(text):
     assert find_phone(text) is None

@@ -1,4 +1,5 @@
 import pytest
+from docx.opc.constants import RELATIONSHIP_TYPE
 
 from gradlane.analysis.cv.document import FormatRisk
 from gradlane.analysis.cv.reading.reader import read_cv
@@ -186,3 +187,38 @@ def test_attached_cover_letter_is_left_out():
 
 def test_page_count_follows_the_amount_of_text():
     assert read_cv(build_docx(build_paragraphs(CV_LINES + ["Excel"] * 70))).page_count == 3
+
+
+def test_table_column_titles_are_not_headings():
+    rows = [["# Course", "# Institution", "# Year"], ["BSc Economics", "University of York", "2024"]]
+    table = build_table(*([build_paragraphs([cell]) for cell in row] for row in rows))
+
+    sections = read_sections(
+        build_docx(build_paragraphs([*CONTACT, *EXPERIENCE, *SKILLS, "# Education"]), table)
+    )
+
+    assert sections["education"] == "Course\tInstitution\tYear\nBSc Economics\tUniversity of York\t2024"
+
+
+def test_vertically_centred_heading_boxes_start_their_sections():
+    boxes = [build_text_box(build_paragraphs(CONTACT), 200, 20)]
+    for (heading, *lines), top in [(SUMMARY, 100), (EXPERIENCE, 200), (EDUCATION, 380), (SKILLS, 480)]:
+        boxes.append(build_text_box(build_paragraphs([heading]), 20, top + (len(lines) - 1) * 20))
+        boxes += [
+            build_text_box(build_paragraphs([line]), 200, top + index * 40)
+            for index, line in enumerate(lines)
+        ]
+
+    assert read_sections(build_docx(build_paragraph(*boxes))) == EXPECTED_SECTIONS
+
+
+@pytest.mark.parametrize(
+    ("character_count", "expected_page_count"), [(330, 3), (9000, 1)], ids=["current", "stale"]
+)
+def test_saved_page_count_is_used_only_if_it_describes_the_text(character_count, expected_page_count):
+    document = build_document(build_paragraphs(CV_LINES))
+    part = document.part.package.part_related_by(RELATIONSHIP_TYPE.EXTENDED_PROPERTIES)
+    statistics = f"<Pages>3</Pages><CharactersWithSpaces>{character_count}</CharactersWithSpaces>"
+    part._blob = f"<Properties>{statistics}</Properties>".encode()
+
+    assert read_cv(save_document(document)).page_count == expected_page_count

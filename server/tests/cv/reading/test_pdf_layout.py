@@ -152,3 +152,24 @@ def test_entries_side_by_side_are_read_one_after_the_other():
     ]
 
     assert read_sections(build_pdf(items))["education"] == "\n".join(degree + school).replace("* ", "")
+
+
+def test_stacked_labels_are_not_one_wrapped_heading():
+    rows = build_column(["Technologies:", "Core:"], y=200) + build_column(["Python", "Scrum"], 150, 200)
+
+    sections = read_sections(build_pdf(build_column([*CONTACT, *MAIN_COLUMN, "# Skills"], y=40) + rows))
+
+    assert sections["skills"] == "Technologies:\tPython\nCore:\tScrum"
+
+
+def test_row_of_skill_tags_under_contact_details_is_not_a_sidebar():
+    tags = ["Python", "Tableau", "Excel", "Stata", "Looker", "Airflow", "Spark", "Kafka", "Docker", "Linux"]
+    items = [
+        *build_column([CONTACT[0], *SUMMARY[1:] * 4], y=22),
+        *build_column(["maya@example.com", "07700 900123"], 450, 64),
+        *build_column(["# Skills"], y=110),
+        *(Text(tag, 50 + 50 * index, 124) for index, tag in enumerate(tags)),
+        *build_column(EXPERIENCE + EDUCATION, y=150),
+    ]
+
+    assert read_sections(build_pdf(items))["skills"].split() == tags

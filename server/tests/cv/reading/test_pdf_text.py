@@ -34,6 +34,7 @@ HEADINGS = {
     "small_caps": build_pieces([("S", {"size": 15}), ("KILLS", {"size": 11})], y=300),
     "two_colors": build_pieces([("Ski", {"size": 15, "color": "red"}), ("lls", {"size": 15})], y=300),
     "icon": [Text("✈", 36, 300, font="ZapfDingbats"), *build_column(["# Skills"], y=300)],
+    "dash_rule": build_column(["# Skills ————————"], y=300),
     "typed_rule": build_column(["# Skills ____________"], y=300),
 }
 HIDDEN_TEXTS = {
@@ -206,3 +207,25 @@ def test_dark_text_on_a_white_panel_over_a_dark_page_is_ordinary_text():
     panels = [Rectangle(0, 0, 595, 842, "black"), Rectangle(20, 20, 555, 800, "white")]
 
     assert read_sections(build_pdf([*panels, *build_column(CV_LINES)])) == EXPECTED_SECTIONS
+
+
+def test_tiny_white_bullet_does_not_hide_the_first_word():
+    items = [Text("•", 61.7, 134, size=0.8, color="white"), Text("Led a team of four", 62, 134)]
+
+    assert read_experience(items) == "• Led a team of four"
+
+
+def test_detached_accent_is_composed_with_its_letter():
+    assert restore_glyphs("Zo¨e Fran¸cois, caf´e, Master´s") == "Zoë François, café, Master´s"
+
+
+def test_hanging_indent_after_a_comma_continues_the_line():
+    items = [Text("Reported to Finance, Sales,", y=134), Text("Legal and Human Resources", 75, 148)]
+
+    assert read_experience(items) == "Reported to Finance, Sales, Legal and Human Resources"
+
+
+def test_contact_label_is_not_the_name():
+    items = [Text("Maya Lindqvist", y=20), Text("Email: maya@example.com", y=34, size=11)]
+
+    assert read_cv(build_pdf(items + build_column(CV_LINES[2:]))).name == "Maya Lindqvist"

@@ -16,6 +16,8 @@ MIN_COLUMN_WIDTH = 50
 # A long word may run this far into the next column.
 OVERFLOW_TOLERANCE = 5
 ALIGNMENT_TOLERANCE = 2
+MAX_TAG_GAP = 25
+MAX_TAG_LENGTH = 20
 MIN_SIDEBAR_BLOCK_COUNT = 3
 MAX_SIDEBAR_DATE_SHARE = 0.2
 MAX_SIDEBAR_ALIGNED_SHARE = 0.5
@@ -50,6 +52,18 @@ def count_characters(blocks: list[TextBlock]) -> int:
     return sum(len(block.text) for block in blocks)
 
 
+def is_tag_row_cut(left: list[TextBlock], right: list[TextBlock]) -> bool:
+    """Return whether the gutter is only the space between two tags in one row, as in a list of skills."""
+    return any(
+        0 < second.left - first.right < MAX_TAG_GAP
+        and abs(first.baseline - second.baseline) < ALIGNMENT_TOLERANCE
+        and first.style == second.style
+        for first in left
+        if len(first.text) <= MAX_TAG_LENGTH
+        for second in right
+    )
+
+
 def is_unheaded_sidebar(side: list[TextBlock], main: list[TextBlock]) -> bool:
     main_character_count = count_characters(main)
     if (
@@ -74,7 +88,9 @@ def are_independent(split: ColumnSplit) -> bool:
         return is_side_by_side and has_content(left) and has_content(right)
     if has_heading(split.above):
         return False
-    return is_unheaded_sidebar(right, left) if has_heading(left) else is_unheaded_sidebar(left, right)
+    if has_heading(left):
+        return is_unheaded_sidebar(right, left) and not is_tag_row_cut(left, right)
+    return is_unheaded_sidebar(left, right)
 
 
 def split_band(blocks: list[TextBlock], start: int, end: int, x: int) -> ColumnSplit:

@@ -22,6 +22,7 @@ PHONE_PATTERN = re.compile(
     re.VERBOSE,
 )
 MIN_PHONE_DIGIT_COUNT = 9
+NUMERIC_DATE_PATTERN = re.compile(r"(?P<day>\d\d?)[.-](?P<month>\d\d?)[.-](?P<year>(?:19|20)\d\d)\b")
 LINK_PATTERN = re.compile(
     r"""(?:https?://|www\.)\S+
     | (?P<bare_domain>[\w-]+(?:\.[\w-]+)*\.(?:com|org|net|io|dev|me|uk|co|ai))(?P<path>/\S*)?""",
@@ -34,7 +35,7 @@ MAX_LINK_COUNT = 10
 
 
 def is_phone_number(candidate: str) -> bool:
-    if sum(map(str.isdigit, candidate)) < MIN_PHONE_DIGIT_COUNT:
+    if sum(map(str.isdigit, candidate)) < MIN_PHONE_DIGIT_COUNT or NUMERIC_DATE_PATTERN.match(candidate):
         return False
     if DATE_RANGE_PATTERN.search(candidate) and not candidate.startswith(("+", "0", "(")):
         return False

@@ -12,6 +12,7 @@ from gradlane.analysis.cv.reading.heading_vocabulary import (
     match_heading,
     match_heading_words,
 )
+from gradlane.analysis.cv.reading.table_headers import unmark_table_headers
 
 # Long enough for a letter-spaced "Positions of responsibility".
 MAX_HEADING_LENGTH = 64
@@ -212,3 +213,4 @@ def mark_headings(blocks: Sequence[TextBlock]) -> None:
     """Set `heading` on each block that is a section heading or a label."""
     if blocks:
         HeadingMarker(blocks).mark_blocks()
+        unmark_table_headers(blocks)

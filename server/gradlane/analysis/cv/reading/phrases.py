@@ -11,6 +11,7 @@ class Phrases(ContentModel):
     document_title_words: frozenset[str]
     advert_phrases: tuple[str, ...]
     education_terms: tuple[str, ...]
+    table_column_titles: tuple[str, ...]
     connectives: frozenset[str]
     statement_openers: frozenset[str]
     bold_font_markers: tuple[str, ...]

@@ -175,5 +175,6 @@ def group_sections(lines: Sequence[TextBlock]) -> dict[SectionKind, SectionPart]
     sections: dict[SectionKind, SectionPart] = {}
     for part in parts:
         section = sections.setdefault(part.kinds[0], SectionPart(part.title, part.kinds))
+        section.title = section.title or part.title
         section.lines += part.lines
     return sections

@@ -1,6 +1,5 @@
 """Moves side headings that are centred vertically beside their sections to the top of those sections."""
 
-import math
 from bisect import bisect_left
 from functools import partial
 from itertools import groupby
@@ -11,6 +10,8 @@ from gradlane.analysis.cv.reading.blocks import TextBlock
 # Distances are in points. A wrapped heading's first baseline is about a line above its centre.
 CENTRING_TOLERANCE = 16
 ROW_TOLERANCE = 4
+# A page's first row can continue a section, so it counts as an ordinary next line.
+PAGE_TOP_GAP = 14
 MIN_SIDE_HEADING_COUNT = 3
 
 
@@ -25,10 +26,8 @@ def find_side_headings(blocks: list[TextBlock]) -> list[TextBlock]:
 
 
 def measure_gap(baselines: list[float], index: int) -> float:
-    """Return the space above the row at `index`, or 0 past the last row."""
-    if index >= len(baselines):
-        return 0
-    return baselines[index] - baselines[index - 1] if index else math.inf
+    """Return the space above the row at `index`."""
+    return baselines[index] - baselines[index - 1] if index else PAGE_TOP_GAP
 
 
 def find_centred_starts(headings: list[TextBlock], baselines: list[float]) -> list[int] | None:
@@ -47,6 +46,13 @@ def find_centred_starts(headings: list[TextBlock], baselines: list[float]) -> li
     return starts[:-1]
 
 
+def is_top_aligned(baselines: list[float], heading: TextBlock, start: int) -> bool:
+    """A top-aligned heading can be central by chance, but the gap above its own row is then the wider."""
+    index = bisect_left(baselines, heading.baseline - ROW_TOLERANCE)
+    is_level = index < len(baselines) and baselines[index] - heading.baseline < CENTRING_TOLERANCE
+    return is_level and measure_gap(baselines, index) > measure_gap(baselines, start)
+
+
 def align_page_headings(blocks: list[TextBlock]) -> list[TextBlock]:
     headings = find_side_headings(blocks)
     if not MIN_SIDE_HEADING_COUNT <= len(headings) < len(blocks):
@@ -55,12 +61,7 @@ def align_page_headings(blocks: list[TextBlock]) -> list[TextBlock]:
     starts = find_centred_starts(headings, baselines)
     if starts is None:
         return blocks
-    level_starts = [bisect_left(baselines, heading.baseline - ROW_TOLERANCE) for heading in headings]
-    # Top-aligned headings can be central by chance, but then the wider gaps are directly above them.
-    if any(
-        measure_gap(baselines, start) < measure_gap(baselines, level_start)
-        for start, level_start in zip(starts, level_starts, strict=True)
-    ):
+    if any(map(partial(is_top_aligned, baselines), headings, starts)):
         return blocks
     for heading, start in zip(headings, starts, strict=True):
         heading.baseline = min(heading.baseline, baselines[start])

@@ -21,7 +21,7 @@ BULLET_PATTERN = re.compile(
     rf"[{BULLET_GLYPHS}]\s*|[{re.escape(AMBIGUOUS_BULLETS)}](?:\s+|$)|-(?=[A-Z])|o(?:\t|\s+(?=[A-Z])|$)"
 )
 
-TYPED_RULE_PATTERN = re.compile(r" ?(?:_{3,}|-{3,}|\.{4,}) ?")
+TYPED_RULE_PATTERN = re.compile(r" ?(?:_{3,}|[-—─]{3,}|\.{4,}) ?")
 
 EMAIL_PATTERN = re.compile(r"(?<![\w.+-])(?P<user>\w[\w.+'-]{0,63})@(?P<domain>(?:[\w-]+\.)+[A-Za-z]{2,})")
 YEAR_PATTERN = re.compile(r"(?<!\d)(?:19|20)(?:\d\d|[Xx]{2}|\d[Xx])(?!\d)")
@@ -49,7 +49,7 @@ def clean_text(text: str) -> str:
     """Expand ligatures, and remove icons, control characters and typed rules."""
     if not (text.isascii() and text.isprintable()):
         text = NON_TEXT_PATTERN.sub("", unicodedata.normalize("NFKC", text))
-    if "___" in text or "---" in text or "...." in text:
+    if "___" in text or "---" in text or "...." in text or "———" in text or "───" in text:
         text = TYPED_RULE_PATTERN.sub("\t", text)
     return text.strip()
 

@@ -1,6 +1,5 @@
 """Extracts a DOCX file's logical lines in reading order."""
 
-import math
 import re
 import zipfile
 import zlib
@@ -14,12 +13,13 @@ from docx.opc.part import XmlPart
 from lxml.etree import XMLSyntaxError
 
 from gradlane.analysis.cv.document import FormatRisk
-from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, ExtractedDocument, TextBlock, exclude_blocks
+from gradlane.analysis.cv.reading.blocks import WHITE_GRAY_LEVEL, ExtractedDocument, exclude_blocks
 from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.docx.markup import Element, R, W, get_child_value, parse_number
 from gradlane.analysis.cv.reading.docx.ordering import NodeOrderer
-from gradlane.analysis.cv.reading.docx.shapes import PAGE_HEIGHT, has_backdrop, has_photo
-from gradlane.analysis.cv.reading.docx.structure import Node, TextBox, iterate_blocks
+from gradlane.analysis.cv.reading.docx.pages import estimate_page_count, read_saved_page_count
+from gradlane.analysis.cv.reading.docx.shapes import has_backdrop, has_photo
+from gradlane.analysis.cv.reading.docx.structure import iterate_blocks
 from gradlane.analysis.cv.reading.docx.styles import StyleSheet, parse_gray_level
 from gradlane.analysis.cv.reading.docx.walker import DocumentWalker
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
@@ -110,15 +110,6 @@ def find_markup_risks(roots: list[Element]) -> set[FormatRisk]:
     return {risk for risk, is_found in findings.items() if is_found}
 
 
-def estimate_page_count(nodes: list[Node], letter: set[TextBlock], column_count: float) -> int:
-    """A DOCX has no pages until it is laid out, so count its page breaks and the overflow between them."""
-    heights = {block.page_index: 0.0 for block in iterate_blocks(nodes) if block not in letter}
-    for block in iterate_blocks([node for node in nodes if not isinstance(node, TextBox)]):
-        if block not in letter:
-            heights[block.page_index] = max(heights[block.page_index], block.baseline / column_count)
-    return sum(math.ceil(height / PAGE_HEIGHT) or 1 for height in heights.values())
-
-
 def extract_docx(content: bytes) -> ExtractedDocument:
     document = open_document(content)
     parts: list[XmlPart] = [document.part, *find_margin_parts(document)]
@@ -136,7 +127,8 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     lines = exclude_blocks(orderer.order_body(body_nodes), letter)
     if letter and not lines:
         raise CvReadError(ReadFailure.NOT_A_CV, "the document is only a letter")
-    page_count = estimate_page_count(body_nodes, letter, count_columns(roots[0]))
+    saved_page_count = None if letter else read_saved_page_count(document, body_nodes)
+    page_count = saved_page_count or estimate_page_count(body_nodes, letter, count_columns(roots[0]))
     check_page_count(page_count)
 
     margin_lines = {block.text: block for nodes in margin_nodes for block in iterate_blocks(nodes)}

@@ -1,6 +1,7 @@
 """Restores the characters that a PDF's fonts map wrongly or not at all."""
 
 import re
+import unicodedata
 
 from gradlane.analysis.cv.reading.phrases import load_phrases
 
@@ -23,6 +24,14 @@ UNMAPPED_LIGATURE_PATTERN = re.compile(
     r"(?<![A-Za-z])(?P<head>[A-Za-z]*)[\x00\x0b\x0c\x0e\x1b-\x1f](?P<tail>[a-z]*)"
 )
 MOST_COMMON_LIGATURE = "fi"
+# TeX's default fonts store an accent as a separate glyph before its letter.
+DETACHED_ACCENT_PATTERN = re.compile(r"[´¨ˆ][AEIOUaeiouı]|¸[Cc]|˜[ANOano]")
+COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "ˆ": "\u0302", "¸": "\u0327", "˜": "\u0303"}
+
+
+def compose_accent(match: re.Match[str]) -> str:
+    pair = match.group().replace("ı", "i")
+    return unicodedata.normalize("NFC", pair[1] + COMBINING_ACCENTS[pair[0]])
 
 
 def restore_ligature(match: re.Match[str]) -> str:
@@ -40,5 +49,5 @@ def restore_ligature(match: re.Match[str]) -> str:
 def restore_glyphs(text: str) -> str:
     if text.isascii() and text.isprintable():
         return text
-    text = text.translate(REPLACEMENTS)
+    text = DETACHED_ACCENT_PATTERN.sub(compose_accent, text.translate(REPLACEMENTS))
     return text if text.isprintable() else UNMAPPED_LIGATURE_PATTERN.sub(restore_ligature, text)

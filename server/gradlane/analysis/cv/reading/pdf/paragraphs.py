@@ -43,7 +43,7 @@ def is_aligned(paragraph: Paragraph, block: TextBlock) -> bool:
         return True
     if last is paragraph.line and abs(indent) < size * MAX_LIST_INDENT_EM:
         is_unfinished = paragraph.last_text.rpartition(" ")[2] in load_phrases().connectives
-        if is_unfinished or block.text[0].islower():
+        if is_unfinished or paragraph.last_text.endswith(",") or block.text[0].islower():
             return True
     is_centred = abs(block.left + block.right - last.left - last.right) < tolerance
     return not last.is_bullet and (is_centred or abs(block.right - last.right) < tolerance / 2)

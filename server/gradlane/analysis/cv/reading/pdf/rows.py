@@ -95,6 +95,7 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
                 and second.text.isupper() == first.text.isupper()
                 and second.style.is_bold == first.style.is_bold
                 and second not in merged_pieces
+                and not first.text.endswith(":")
                 and is_next_heading_piece(first, second)
                 and is_wrapped_heading(first.text, second.text)
             ):

@@ -85,7 +85,8 @@ class RunReader:
         is_glyph = end - start == 1 and not self._text[start].isdigit()
         is_bullet = is_glyph and font.role is not FontRole.ICON
         if is_bullet and (font.role is FontRole.BULLET or BULLET_PATTERN.match(self._text, start, end + 2)):
-            style = TextStyle(span.size, False, font.name, 0)
+            # CV builders draw a bullet as a shape and mark it with a tiny glyph.
+            style = TextStyle(max(span.size, MIN_VISIBLE_FONT_SIZE), False, font.name, 0)
             self._runs.append(TextBlock("•", style, left=left, right=left + span.size / 2, baseline=-span.y))
             self._add_words(words[1:], span.y)
             return

@@ -10,7 +10,8 @@ from gradlane.analysis.cv.reading.pdf.characters import CharacterReader
 
 # PDFium reports a hyphen at the end of a line as one of these, and omits the line break.
 LINE_END_HYPHENS = "\x02\ufffe"
-WORD_PATTERN = re.compile(rf"[^ \r\n\t\xa0{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
+# A bullet is a word of its own even with no space after it, because its size and colour can differ.
+WORD_PATTERN = re.compile(rf"•(?=\w)|[^ \r\n\t\xa0{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
 INNER_SPACE_PATTERN = re.compile(r"(?<=\w) (?=\w)")
 
 # Distances are in ems: multiples of the font size.
