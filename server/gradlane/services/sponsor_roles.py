@@ -44,6 +44,10 @@ def get_company_details(user: User, sponsor: Sponsor) -> CompanyDetails:
         .order_by(Role.posted_at.desc())
         .limit(1)
     )
+    [open_role_count] = count_open_roles([sponsor])
+    # Most sponsors have no open role, and ranking none still takes a query for each batch.
+    if open_role_count == 0:
+        return CompanyDetails(website_url, hiring_locations=[], open_role_count=0, matches=[])
     locations = db.session.scalars(
         select(Role.location)
         .where(is_own_role, Role.is_open(), Role.location != "")
@@ -52,4 +56,4 @@ def get_company_details(user: User, sponsor: Sponsor) -> CompanyDetails:
         .limit(MAX_HIRING_LOCATION_COUNT)
     ).all()
     matches = list_page(user, [is_own_role], PageQuery(limit=MAX_LISTED_ROLE_COUNT)).items
-    return CompanyDetails(website_url, locations, count_open_roles([sponsor])[0], matches)
+    return CompanyDetails(website_url, locations, open_role_count, matches)
