@@ -189,4 +189,5 @@ def test_outcome_fix_asks_for_another_point_when_every_point_has_a_result():
 
     fix = get_fixes(cv)["experience.few_outcomes"]
 
-    assert (fix.quote, fix.rewrite[:12]) == ("Automated a report, saving six hours", "Add a point:")
+    assert fix.quote == "Automated a report, saving six hours"
+    assert fix.rewrite.startswith("Add a point such as ")

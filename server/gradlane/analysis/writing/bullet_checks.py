@@ -64,7 +64,9 @@ def check_substance(bullets: Sequence[Statement], expected_count: int) -> Findin
     if not severity:
         return None
     quote = get_first_sentence(bullets[-1]).text if bullets else None
-    return Finding("thin_experience", rewrite=EXAMPLE_BULLET, quote=quote, severity=severity)
+    return Finding(
+        "thin_experience", rewrite=f"Add a point such as {EXAMPLE_BULLET}", quote=quote, severity=severity
+    )
 
 
 def check_relevance(candidate: Candidate, shown_skills: set[str]) -> Finding | None:
@@ -194,7 +196,9 @@ def _build_shortfall_finding(
 ) -> Finding:
     if example is None:
         quote = get_first_sentence(bullets[0]).text if bullets else None
-        return Finding(check_id, rewrite=f"Add a point: {EXAMPLE_BULLET}", quote=quote, severity=severity)
+        return Finding(
+            check_id, rewrite=f"Add a point such as {EXAMPLE_BULLET}", quote=quote, severity=severity
+        )
     return Finding(
         check_id, rewrite=rewrite(example), quote=get_first_sentence(example).text, severity=severity
     )
