@@ -24,7 +24,7 @@ async function captureViewport(page: Page, viewport: typeof PHONE_VIEWPORT, path
 /** Screens scroll inside the page, so Playwright's `fullPage` option does not reach their end. */
 function measureOverflowHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
-    const scrollViews = [...document.querySelectorAll('div')].filter(
+    const scrollViews = Array.from(document.querySelectorAll('div')).filter(
       (element) => getComputedStyle(element).overflowY === 'auto',
     );
     return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
