@@ -3,7 +3,7 @@
 # The last subject decides the section: "Project experience" is experience.
 subjects:
   contact:
-    [contact, contacts, contact me, get in touch, reach me, personal details, personal information, personal info,
+    [contact, contacts, contact me, contact me at, get in touch, reach me, personal details, personal information, personal info,
      personal data, links, social, socials, social media, find me online, online presence, follow me, connect with me, coordinates]
   summary:
     [about me, about myself, objective, objectives, statement, career goal, career goals, career aim, career aims,

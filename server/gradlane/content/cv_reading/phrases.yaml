@@ -6,7 +6,9 @@ sign_offs:
    best wishes, respectfully, many thanks]
 
 # Found beside a name, and not part of it.
-document_title_words: [curriculum, vitae, vitæ, cv, resume, résumé, name, full, of, email, e-mail, phone, mobile, address]
+document_title_words:
+  [curriculum, vitae, vitæ, cv, resume, résumé, name, full, of, email, e-mail, phone, mobile, address,
+   linkedin, github]
 
 # Written by an employer, not by a candidate.
 advert_phrases:

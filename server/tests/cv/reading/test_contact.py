@@ -10,6 +10,7 @@ from gradlane.analysis.cv.reading.contact import find_contact, find_phone
         "07700900123",
         "+44 (0)7700 900 123",
         "+447700900123",
+        "+(44)7700 900 123",
         "0044 7700 900123",
         "(0161) 496 0342",
         "020-7946-0958",

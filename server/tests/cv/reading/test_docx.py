@@ -222,3 +222,17 @@ def test_saved_page_count_is_used_only_if_it_describes_the_text(character_count,
     part._blob = f"<Properties>{statistics}</Properties>".encode()
 
     assert read_cv(save_document(document)).page_count == expected_page_count
+
+
+def test_education_heading_that_mentions_it_is_not_a_skill_category():
+    lines = [
+        *CONTACT,
+        *SUMMARY,
+        "# Education and IT Training",
+        "# Harbour Academy",
+        "# Modules:",
+        "Databases and networks",
+    ]
+    bold_lines = [line.replace("# ", "* ") for line in lines + EXPERIENCE + SKILLS]
+
+    assert read_sections(build_docx(build_paragraphs(bold_lines)))["education"].startswith("Harbour Academy")

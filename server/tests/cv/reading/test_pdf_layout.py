@@ -1,4 +1,7 @@
+from dataclasses import replace
+
 import pytest
+from reportlab.pdfbase.pdfmetrics import stringWidth
 
 from gradlane.analysis.cv.document import FormatRisk
 from gradlane.analysis.cv.reading.reader import read_cv
@@ -173,3 +176,22 @@ def test_row_of_skill_tags_under_contact_details_is_not_a_sidebar():
     ]
 
     assert read_sections(build_pdf(items))["skills"].split() == tags
+
+
+def test_left_aligned_subheading_among_centred_headings_stays_in_its_section():
+    items = build_column([*CV_LINES, "# Fullstack", "React, Django"])
+    known_headings = {"Profile", "Experience", "Education", "Skills"}
+    centred_items = [
+        replace(item, x=300 - stringWidth(item.content, item.font, item.size) / 2)
+        if item.content in known_headings
+        else item
+        for item in items
+    ]
+
+    assert read_sections(build_pdf(centred_items))["skills"] == f"{SKILLS[1]}\nFullstack\nReact, Django"
+
+
+def test_contact_details_after_the_letter_on_its_page_belong_to_the_cv():
+    content = build_pdf(build_column(COVER_LETTER + CONTACT), build_column(CV_LINES[2:]))
+
+    assert read_sections(content) == EXPECTED_SECTIONS

@@ -16,7 +16,7 @@ from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, find_email
 PHONE_REGIONS = ("GB", "US")
 PHONE_PATTERN = re.compile(
     r"""(?<![\w/=-])
-    \(? (?:\+\ ?)?                  # bracket and international prefix
+    (?:\(?\+\ ?)? \(?               # bracket and international prefix
     \d (?:[\ ().–‐-]{0,3}\d){8,16}   # digits with separators
     (?![\w/@])""",
     re.VERBOSE,

@@ -104,8 +104,10 @@ def split_terms(text: str) -> list[Term]:
 
 def is_skill_category(text: str) -> bool:
     """Return whether a skills heading names only a category, as "Tools" does and "Key skills" does not."""
-    skill_terms = [term for term in split_terms(text) if term.kind is SectionName.SKILLS]
-    return bool(skill_terms) and all(term.is_category or term.is_fallback for term in skill_terms)
+    terms = split_terms(text)
+    return resolve_kinds(terms)[:1] == (SectionName.SKILLS,) and all(
+        term.is_category or term.is_fallback for term in terms if term.kind is SectionName.SKILLS
+    )
 
 
 def match_heading(text: str) -> tuple[SectionKind, ...]:

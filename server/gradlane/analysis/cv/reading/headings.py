@@ -22,6 +22,8 @@ MAX_UNKNOWN_LABEL_WORD_COUNT = 3
 SIZE_TOLERANCE_RATIO = 1.06
 # A style is reserved for headings when at least this share of its uses are known headings.
 MIN_KNOWN_HEADING_SHARE = 0.4
+# In points.
+CENTRE_TOLERANCE = 6
 MAX_NAME_INDEX = 12
 # The first name, the surname and the tagline.
 TITLE_BLOCK_COUNT = 3
@@ -143,6 +145,15 @@ def find_title_blocks(blocks: Sequence[TextBlock]) -> Sequence[TextBlock]:
     return blocks[:1] if blocks[name_index].heading else blocks[: name_index + TITLE_BLOCK_COUNT]
 
 
+def is_off_centre(block: TextBlock, group: Sequence[Candidate]) -> bool:
+    """Return whether the known headings are centred on the page and `block` is not."""
+    headings = [candidate.block for candidate in group]
+    centre = (headings[0].left + headings[0].right) / 2
+    offsets = [abs((item.left + item.right) / 2 - centre) for item in (block, *headings)]
+    is_ragged = any(abs(heading.left - headings[0].left) > CENTRE_TOLERANCE for heading in headings)
+    return is_ragged and offsets[0] > CENTRE_TOLERANCE >= max(offsets[1:])
+
+
 class HeadingMarker:
     def __init__(self, blocks: Sequence[TextBlock]) -> None:
         self._blocks = blocks
@@ -206,7 +217,10 @@ class HeadingMarker:
         if len(group) > 1 and not appearance.is_inline:
             title_blocks = find_title_blocks(self._blocks)
             for block in lookalikes:
-                mark_unknown_heading(block, is_reserved_style and block not in title_blocks)
+                is_heading = (
+                    is_reserved_style and block not in title_blocks and not is_off_centre(block, group)
+                )
+                mark_unknown_heading(block, is_heading)
 
 
 def mark_headings(blocks: Sequence[TextBlock]) -> None:

@@ -53,6 +53,7 @@ class ColorBuffer:
 
     def __init__(self) -> None:
         self.channels = tuple(ctypes.c_uint() for _ in "rgba")
+        self.references = tuple(map(ctypes.byref, self.channels))
 
     def get_gray_level(self) -> int | None:
         """Return None if the colour is transparent."""
@@ -67,6 +68,8 @@ class CharacterReader:
         self._text_page = text_page
         self._handle = text_page.raw
         self._x, self._y = ctypes.c_double(), ctypes.c_double()
+        # ctypes would otherwise build these references on every call.
+        self._x_reference, self._y_reference = ctypes.byref(self._x), ctypes.byref(self._y)
         self._color = ColorBuffer()
         self._box = pdfium.FS_RECTF()
         self._matrix = pdfium.FS_MATRIX()
@@ -86,9 +89,8 @@ class CharacterReader:
         )
 
     def get_origin(self, index: int) -> tuple[float, float]:
-        x, y = self._x, self._y
-        pdfium.FPDFText_GetCharOrigin(self._handle, index, x, y)
-        return x.value, y.value
+        pdfium.FPDFText_GetCharOrigin(self._handle, index, self._x_reference, self._y_reference)
+        return self._x.value, self._y.value
 
     def get_right(self, index: int) -> float:
         pdfium.FPDFText_GetLooseCharBox(self._handle, index, self._box)
@@ -96,7 +98,7 @@ class CharacterReader:
         return right
 
     def get_gray_level(self, index: int) -> int | None:
-        pdfium.FPDFText_GetFillColor(self._handle, index, *self._color.channels)
+        pdfium.FPDFText_GetFillColor(self._handle, index, *self._color.references)
         return self._color.get_gray_level()
 
     def get_font(self, index: int) -> Font:

@@ -19,6 +19,8 @@ UNPAINTED_GRAY_LEVEL = WHITE_GRAY_LEVEL + 1
 RENDER_SIZE = 300
 # A graphic that covers more of the page may be a border or a white background picture.
 MAX_PANEL_AREA_SHARE = 0.8
+# In grey levels. Text on a shape is checked by rendering, which is slow, only if they are this close.
+SAME_COLOR_TOLERANCE = 12
 
 
 def is_faint(gray_level: int | None) -> bool:
@@ -50,7 +52,7 @@ def find_low_contrast_blocks(blocks: list[TextBlock], graphics: list[Graphic]) -
     """Return the blocks that have about the same grey level as the topmost shape behind them."""
     panel_levels = {graphic.gray_level for graphic in graphics if graphic.gray_level is not None}
     similar_levels = {
-        text_level: {level for level in panel_levels if abs(level - text_level) < MIN_VISIBLE_CONTRAST}
+        text_level: {level for level in panel_levels if abs(level - text_level) < SAME_COLOR_TOLERANCE}
         for text_level in {block.style.gray_level for block in blocks}
     }
 
