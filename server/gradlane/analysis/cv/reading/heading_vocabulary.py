@@ -99,6 +99,10 @@ def is_job_title(terms: list[Term]) -> bool:
 
 
 def split_terms(text: str) -> list[Term]:
+    # Most lines are ruled out by their first letters, which is much faster than normalising them.
+    prefix = text[:INDEX_PREFIX_LENGTH].lower()
+    if prefix.isascii() and prefix.isalpha() and prefix not in load_term_index():
+        return []
     return segment_terms(extract_letters(CONJUNCTION_PATTERN.sub(CONJUNCTION, text))) or []
 
 

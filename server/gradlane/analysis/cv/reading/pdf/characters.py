@@ -68,11 +68,12 @@ class CharacterReader:
         self._text_page = text_page
         self._handle = text_page.raw
         self._x, self._y = ctypes.c_double(), ctypes.c_double()
-        # ctypes would otherwise build these references on every call.
-        self._x_reference, self._y_reference = ctypes.byref(self._x), ctypes.byref(self._y)
         self._color = ColorBuffer()
         self._box = pdfium.FS_RECTF()
         self._matrix = pdfium.FS_MATRIX()
+        # ctypes would otherwise build these references on every call.
+        self._x_reference, self._y_reference = ctypes.byref(self._x), ctypes.byref(self._y)
+        self._box_reference, self._matrix_reference = ctypes.byref(self._box), ctypes.byref(self._matrix)
         self._font_name = ctypes.create_string_buffer(FONT_NAME_BUFFER_SIZE)
 
     def read_text(self) -> str:
@@ -93,7 +94,7 @@ class CharacterReader:
         return self._x.value, self._y.value
 
     def get_right(self, index: int) -> float:
-        pdfium.FPDFText_GetLooseCharBox(self._handle, index, self._box)
+        pdfium.FPDFText_GetLooseCharBox(self._handle, index, self._box_reference)
         right: float = self._box.right
         return right
 
@@ -109,7 +110,7 @@ class CharacterReader:
 
     def get_size(self, index: int) -> float:
         matrix = self._matrix
-        pdfium.FPDFText_GetMatrix(self._handle, index, matrix)
+        pdfium.FPDFText_GetMatrix(self._handle, index, self._matrix_reference)
         size: float = abs(pdfium.FPDFText_GetFontSize(self._handle, index)) * math.hypot(matrix.c, matrix.d)
         if size < MIN_VISIBLE_FONT_SIZE:
             # A Type 3 font can carry its scale in its glyphs and report a nominal size.

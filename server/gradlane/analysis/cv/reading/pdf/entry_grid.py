@@ -3,13 +3,13 @@
 from itertools import pairwise
 
 from gradlane.analysis.cv.reading.blocks import TextBlock
-from gradlane.analysis.cv.reading.pdf.rows import group_rows
 from gradlane.analysis.cv.reading.text import YEAR_PATTERN, is_date_cell
 
 # The most entries that fit across a page.
 MAX_ENTRY_COLUMN_COUNT = 3
 # In points. A bullet or an icon can start left of its entry's title.
 ENTRY_EDGE_TOLERANCE = 6
+TITLE_BASELINE_TOLERANCE = 2
 
 
 def is_dated_entry(blocks: list[TextBlock]) -> bool:
@@ -21,7 +21,11 @@ def is_dated_entry(blocks: list[TextBlock]) -> bool:
 
 def split_section(blocks: list[TextBlock]) -> list[list[TextBlock]]:
     """Return one group for each column of entries, or `blocks` as the only group."""
-    titles = group_rows(blocks[:MAX_ENTRY_COLUMN_COUNT])[0]
+    titles = [
+        block
+        for block in blocks[:MAX_ENTRY_COLUMN_COUNT]
+        if abs(block.baseline - blocks[0].baseline) < TITLE_BASELINE_TOLERANCE
+    ]
     if len(titles) < 2 or len({(title.style, is_date_cell(title.text)) for title in titles}) > 1:
         return [blocks]
     edges = [float("-inf"), *(title.left - ENTRY_EDGE_TOLERANCE for title in titles[1:]), float("inf")]

@@ -49,5 +49,5 @@ def restore_ligature(match: re.Match[str]) -> str:
 def restore_glyphs(text: str) -> str:
     if text.isascii() and text.isprintable():
         return text
-    text = DETACHED_ACCENT_PATTERN.sub(compose_accent, text.translate(REPLACEMENTS))
+    text = DETACHED_ACCENT_PATTERN.sub(compose_accent, text).translate(REPLACEMENTS)
     return text if text.isprintable() else UNMAPPED_LIGATURE_PATTERN.sub(restore_ligature, text)

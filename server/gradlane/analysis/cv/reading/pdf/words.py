@@ -61,11 +61,12 @@ class WordReader:
 
     def read_spans(self) -> Iterator[Span]:
         characters = self._characters
+        get_origin = characters.get_origin
         words: list[Word] = []
         size = span_y = tolerance = previous_left = expected_left = 0.0
         for match in WORD_PATTERN.finditer(self.text):
             start, end = match.span()
-            left, y = characters.get_origin(start)
+            left, y = get_origin(start)
             if (
                 not -tolerance < y - span_y < tolerance
                 or left < previous_left
@@ -94,7 +95,7 @@ class WordReader:
             return text[words[0][0] : words[0][1]]
         pieces = [text[start:end] for start, end, _ in words]
         joined_text = " ".join(pieces)
-        letter_count = sum([len(piece) == 1 and piece.isalnum() for piece in pieces])
+        letter_count = len([start for start, end, _ in words if end - start == 1 and text[start].isalnum()])
         is_letter_spaced = letter_count > 2 and len(joined_text) < len(words) * MAX_LETTER_SPACED_WORD_LENGTH
         is_kerned = letter_count >= MIN_FRAGMENTED_LETTER_COUNT or (
             self._has_stored_spaces
