@@ -53,7 +53,6 @@ class ColorBuffer:
 
     def __init__(self) -> None:
         self.channels = tuple(ctypes.c_uint() for _ in "rgba")
-        self.references = tuple(map(ctypes.byref, self.channels))
 
     def get_gray_level(self) -> int | None:
         """Return None if the colour is transparent."""
@@ -71,9 +70,6 @@ class CharacterReader:
         self._color = ColorBuffer()
         self._box = pdfium.FS_RECTF()
         self._matrix = pdfium.FS_MATRIX()
-        # ctypes would otherwise build these references on every call.
-        self._x_reference, self._y_reference = ctypes.byref(self._x), ctypes.byref(self._y)
-        self._box_reference, self._matrix_reference = ctypes.byref(self._box), ctypes.byref(self._matrix)
         self._font_name = ctypes.create_string_buffer(FONT_NAME_BUFFER_SIZE)
 
     def read_text(self) -> str:
@@ -90,16 +86,17 @@ class CharacterReader:
         )
 
     def get_origin(self, index: int) -> tuple[float, float]:
-        pdfium.FPDFText_GetCharOrigin(self._handle, index, self._x_reference, self._y_reference)
-        return self._x.value, self._y.value
+        x, y = self._x, self._y
+        pdfium.FPDFText_GetCharOrigin(self._handle, index, x, y)
+        return x.value, y.value
 
     def get_right(self, index: int) -> float:
-        pdfium.FPDFText_GetLooseCharBox(self._handle, index, self._box_reference)
+        pdfium.FPDFText_GetLooseCharBox(self._handle, index, self._box)
         right: float = self._box.right
         return right
 
     def get_gray_level(self, index: int) -> int | None:
-        pdfium.FPDFText_GetFillColor(self._handle, index, *self._color.references)
+        pdfium.FPDFText_GetFillColor(self._handle, index, *self._color.channels)
         return self._color.get_gray_level()
 
     def get_font(self, index: int) -> Font:
@@ -110,7 +107,7 @@ class CharacterReader:
 
     def get_size(self, index: int) -> float:
         matrix = self._matrix
-        pdfium.FPDFText_GetMatrix(self._handle, index, self._matrix_reference)
+        pdfium.FPDFText_GetMatrix(self._handle, index, matrix)
         size: float = abs(pdfium.FPDFText_GetFontSize(self._handle, index)) * math.hypot(matrix.c, matrix.d)
         if size < MIN_VISIBLE_FONT_SIZE:
             # A Type 3 font can carry its scale in its glyphs and report a nominal size.

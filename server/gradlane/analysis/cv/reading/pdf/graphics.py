@@ -50,7 +50,7 @@ def read_graphics(page: pypdfium2.PdfPage, *, is_exhaustive: bool = False) -> li
             graphics.append(Graphic(left, bottom, right, top, None))
             continue
         pdfium.FPDFPath_GetDrawMode(page_object, fill_mode, is_stroked)
-        pdfium.FPDFPageObj_GetFillColor(page_object, *color.references)
+        pdfium.FPDFPageObj_GetFillColor(page_object, *color.channels)
         if (
             fill_mode.value != pdfium.FPDF_FILLMODE_NONE
             and (gray_level := color.get_gray_level()) is not None
