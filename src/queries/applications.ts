@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { subscribeToChanges } from '@/api/socket';
 import { useApplications, useTracker, useTrackerState } from '@/stores/tracker';
 
+import { useInvalidateActivity } from './activity';
+
 const SYNC_QUERY_KEY = ['tracker-sync'];
 const RETRY_INTERVAL_MS = 15_000;
 // Covers other devices' changes when the socket is unavailable.
@@ -14,9 +16,16 @@ const SYNC_DELAY_MS = 100;
 /** The tracker store owns the applications. This query schedules its sync and reports how that went. */
 export function useTrackerSync() {
   const tracker = useTracker();
+  const invalidateActivity = useInvalidateActivity();
   return useQuery({
     queryKey: SYNC_QUERY_KEY,
-    queryFn: () => tracker.sync().then(() => null),
+    queryFn: async () => {
+      const hasPendingChanges = Object.keys(tracker.store.getState().pending).length > 0;
+      await tracker.sync();
+      // Applying completes a plan task, and the socket that would report it may be unavailable.
+      if (hasPendingChanges) invalidateActivity();
+      return null;
+    },
     refetchOnReconnect: 'always',
     refetchOnWindowFocus: 'always',
     refetchInterval: (query) => (query.state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),

@@ -18,7 +18,7 @@ import { playHaptic } from '@/utils/haptics';
 import { useInvalidateActivity } from './activity';
 import { buildPagedOptions } from './pagination';
 
-export const interviewKeys = {
+const interviewKeys = {
   overview: ['interviews', 'overview'],
   drill: ['interviews', 'overview', 'drill'],
   active: ['interviews', 'overview', 'active'],
@@ -73,16 +73,21 @@ export function useStartInterview() {
   return useMutation({ mutationFn: startInterview, onSuccess: useStoreInterview(), meta: INLINE_ERROR });
 }
 
-export function useSubmitAnswer(id: string) {
+/** Returns an error handler that refetches the interview when another device has ended it. */
+function useRefetchEndedInterview(id: string): (error: Error) => void {
   const queryClient = useQueryClient();
+  return (error) => {
+    if (hasErrorCode(error, 'interview_ended')) {
+      void queryClient.invalidateQueries({ queryKey: interviewKeys.detail(id) });
+    }
+  };
+}
+
+export function useSubmitAnswer(id: string) {
   return useMutation({
     mutationFn: (body: Schemas['TurnRequest']) => submitAnswer(id, body),
     onSuccess: useStoreInterview(),
-    onError: (error) => {
-      if (hasErrorCode(error, 'interview_ended')) {
-        void queryClient.invalidateQueries({ queryKey: interviewKeys.detail(id) });
-      }
-    },
+    onError: useRefetchEndedInterview(id),
     meta: INLINE_ERROR,
   });
 }
@@ -97,6 +102,7 @@ export function useFinishInterview(id: string) {
       invalidateActivity();
       playHaptic('result');
     },
+    onError: useRefetchEndedInterview(id),
     meta: INLINE_ERROR,
   });
 }

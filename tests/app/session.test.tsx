@@ -47,6 +47,18 @@ test("the next account is not shown the previous account's plan", async () => {
   expect(screen.queryByText('Upload your CV')).toBeNull();
 });
 
+test('a reply that arrives after sign-out is not stored', async () => {
+  server.reply('get', '/plan', buildPlan());
+  await renderApp('/settings');
+  server.reply('get', '/plan', buildPlan(), { delayMs: 5000 });
+  await act(async () => standInSocket.emit('changed', { type: 'plan', id: USER_ID }));
+  await pressControl('Sign out');
+
+  await advanceTime(10_000);
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['session']);
+});
+
 test('a live event refreshes the tier', async () => {
   server.reply('get', '/me', buildUser());
   await renderApp('/settings');
