@@ -6,7 +6,7 @@ import { getSession } from '@/stores/session';
 
 import { buildFakeReceipt } from './fakeReceipt';
 
-export type PurchaseOutcome = 'success' | 'cancelled' | 'failed';
+type PurchaseOutcome = 'success' | 'cancelled' | 'failed';
 
 export const useFakeStore = create<{ outcome: PurchaseOutcome }>(() => ({ outcome: 'success' }));
 

@@ -6,7 +6,7 @@ export async function saveProfile(body: Schemas['ProfileRequest']): Promise<Sche
 }
 
 export async function fetchRoleSuggestions(q: string): Promise<string[]> {
-  const { data } = await apiClient.get<{ items: { title: string }[] }>('/role-suggestions', {
+  const { data } = await apiClient.get<Schemas['RoleSuggestionPageResponse']>('/role-suggestions', {
     params: { q },
   });
   return data.items.map((suggestion) => suggestion.title);

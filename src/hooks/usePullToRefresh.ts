@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useIsOnline } from './useIsOnline';
 
-export type PullToRefresh = { refreshing: boolean; onRefresh: () => void };
+type PullToRefresh = { refreshing: boolean; onRefresh: () => void };
 
 /** Props for a RefreshControl. The spinner shows only for a pull, never for a background refetch. */
 export function usePullToRefresh(refetch?: () => Promise<unknown>): PullToRefresh {

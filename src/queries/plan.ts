@@ -3,11 +3,11 @@ import { startOfTomorrow } from 'date-fns';
 
 import { fetchPlan, fetchProgress, updateTask } from '@/api/plan';
 import {
-  addPendingTick,
-  applyPendingTicks,
-  removePendingTick,
+  addPendingTaskUpdate,
+  applyPendingTaskUpdates,
+  removePendingTaskUpdate,
   usePlanStore,
-  type PendingTick,
+  type PendingTaskUpdate,
 } from '@/stores/plan';
 
 import { sharedKeys } from './keys';
@@ -16,11 +16,11 @@ import { sharedKeys } from './keys';
 const MIDNIGHT_MARGIN_MS = 30_000;
 
 export function usePlan() {
-  const pendingTicks = usePlanStore((state) => state.pendingTicks);
+  const pendingTaskUpdates = usePlanStore((state) => state.pendingTaskUpdates);
   return useQuery({
     queryKey: sharedKeys.plan,
     queryFn: fetchPlan,
-    select: (plan) => applyPendingTicks(plan, pendingTicks),
+    select: (plan) => applyPendingTaskUpdates(plan, pendingTaskUpdates),
     refetchInterval: () => startOfTomorrow().getTime() + MIDNIGHT_MARGIN_MS - Date.now(),
   });
 }
@@ -28,13 +28,13 @@ export function usePlan() {
 export function useSetTaskDone() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ taskId, done }: PendingTick) => updateTask(taskId, { done }),
-    // One scope sends quick successive ticks in order.
+    mutationFn: ({ taskId, done }: PendingTaskUpdate) => updateTask(taskId, { done }),
+    // One scope sends quick successive updates in order.
     scope: { id: 'plan-tasks' },
-    onMutate: addPendingTick,
+    onMutate: addPendingTaskUpdate,
     onSuccess: (plan) => queryClient.setQueryData(sharedKeys.plan, plan),
-    onSettled: (_plan, _error, tick) => {
-      removePendingTick(tick);
+    onSettled: (_plan, _error, update) => {
+      removePendingTaskUpdate(update);
       // A CV fix follows its task. Refetching the plan also updates its offline copy.
       void queryClient.invalidateQueries({ queryKey: sharedKeys.cvScans });
       void queryClient.invalidateQueries({ queryKey: sharedKeys.plan });

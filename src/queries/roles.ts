@@ -4,8 +4,7 @@ import { fetchMatches, fetchRole, type MatchFilters } from '@/api/roles';
 
 import { buildPagedOptions } from './pagination';
 
-export const roleKeys = {
-  all: ['roles'],
+const roleKeys = {
   matches: (filters: MatchFilters) => ['roles', 'matches', filters],
   detail: (id: string) => ['roles', 'detail', id],
 } as const;

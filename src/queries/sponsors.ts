@@ -20,11 +20,11 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { buildPagedOptions } from './pagination';
 import { searchSavedRegister } from './sponsorRegister';
 
-type SponsorPage = { items: SponsorResult[]; nextCursor: string | null };
+type SponsorPage = Pick<Schemas['SponsorPageResponse'], 'items' | 'nextCursor'>;
 type RequestContext = Pick<QueryFunctionContext, 'client' | 'signal'>;
 
 /** The saved register has no company details. */
-export type SponsorDetail = SponsorResult | Schemas['SponsorDetailResponse'];
+type SponsorDetail = SponsorResult | Schemas['SponsorDetailResponse'];
 
 const SAVED_PAGE_SIZE = 60;
 const SAVED_CURSOR_PREFIX = 'saved:';

@@ -1,6 +1,6 @@
 import type { Tone } from '@/constants/theme';
 
-export type ScoreBand = { tone: Tone; label: 'Strong' | 'Fair' | 'Weak' };
+type ScoreBand = { tone: Tone; label: 'Strong' | 'Fair' | 'Weak' };
 
 export const SCORE_BANDS: Record<'strong' | 'fair' | 'weak', ScoreBand> = {
   strong: { tone: 'green', label: 'Strong' },

@@ -1,7 +1,7 @@
 import type { MatchFilters } from '@/api/roles';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
-import { PlaceFilter } from '@/components/ui/PlaceFilter';
+import { LocationFilter } from '@/components/ui/LocationFilter';
 import { SearchField } from '@/components/ui/SearchField';
 
 const SUGGESTED_LOCATIONS = ['London', 'Manchester', 'Birmingham', 'Leeds', 'Bristol', 'Edinburgh', 'Remote'];
@@ -24,7 +24,7 @@ export function MatchFilterBar({ filters, onChange }: MatchFilterBarProps) {
           isSelected={filters.sponsorsOnly}
           onPress={() => onChange({ ...filters, sponsorsOnly: !filters.sponsorsOnly })}
         />
-        <PlaceFilter
+        <LocationFilter
           emptyLabel="Anywhere"
           suggestions={SUGGESTED_LOCATIONS}
           value={filters.location}

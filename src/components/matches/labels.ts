@@ -14,7 +14,7 @@ const SHORTFALL_LABELS: Record<Schemas['SalaryShortfall'], string> = {
   below_general_minimum: 'Pay under standard visa rate',
 };
 
-export type RoleNotice = { label: string; tone: Tone };
+type RoleNotice = { label: string; tone: Tone };
 
 export function formatRoleTiming({ postedAt, closesAt }: Role): string {
   if (closesAt && differenceInCalendarDays(parseISO(closesAt), new Date()) <= CLOSING_SOON_DAY_COUNT) {

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Layout';
 const MAX_SKILL_COUNT = 50;
 const MAX_SKILL_LENGTH = 60;
 
-export type SkillsValues = { skills: string[]; newSkill: string };
+type SkillsValues = { skills: string[]; newSkill: string };
 
 /** The saved skills plus the one still in the text field, unless it is blank or already listed. */
 export function mergeSkills({ skills, newSkill }: SkillsValues): string[] {

@@ -4,7 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { formatRoute, SKILLED_WORKER_ROUTE } from './labels';
 
 /** Green only when the organisation can sponsor a graduate hire. */
-export function RatingBadge({ sponsor }: { sponsor: Sponsor }) {
+export function LicenceRatingBadge({ sponsor }: { sponsor: Sponsor }) {
   if (sponsor.typeRating === 'B rating')
     return <Badge label={sponsor.typeRating} tone="gold" icon="warning" />;
   return sponsor.standing === 'licensed' ? (

@@ -8,7 +8,7 @@ import { useRegisterInfo } from '@/queries/sponsorRegister';
 import { formatDate } from '@/utils/format';
 
 import { formatSponsorLocation, STANDING_EXPLANATIONS } from './labels';
-import { RatingBadge, RouteBadges } from './LicenceBadges';
+import { LicenceRatingBadge, RouteBadges } from './LicenceBadges';
 
 export function LicenceDetails({ sponsor }: { sponsor: Sponsor }) {
   const register = useRegisterInfo();
@@ -21,7 +21,7 @@ export function LicenceDetails({ sponsor }: { sponsor: Sponsor }) {
           <Text variant="label" role="heading" aria-level={2}>
             Sponsor licence
           </Text>
-          <RatingBadge sponsor={sponsor} />
+          <LicenceRatingBadge sponsor={sponsor} />
         </Row>
         <IconLine icon={canSponsor ? 'checkmark-circle' : 'warning'} tone={canSponsor ? 'green' : 'gold'}>
           {STANDING_EXPLANATIONS[sponsor.standing]}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
 import { formatOpenRoleCount, formatRoute, formatSponsorLocation, listRouteGroups } from './labels';
-import { RatingBadge, RouteBadges } from './LicenceBadges';
+import { LicenceRatingBadge, RouteBadges } from './LicenceBadges';
 import { openSponsor } from './navigation';
 
 const MAX_ROUTE_BADGE_COUNT = 2;
@@ -45,7 +45,7 @@ export function SponsorCard({ sponsor }: { sponsor: SponsorResult }) {
           </Column>
         </Row>
         <Row gap="sm" isWrapping>
-          <RatingBadge sponsor={sponsor} />
+          <LicenceRatingBadge sponsor={sponsor} />
           <RouteBadges routes={routeGroups.slice(0, MAX_ROUTE_BADGE_COUNT)} />
           {hiddenRouteCount > 0 && <Badge label={`+${hiddenRouteCount} more`} tone="muted" />}
         </Row>

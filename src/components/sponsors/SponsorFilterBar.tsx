@@ -1,6 +1,6 @@
 import type { SponsorFilters } from '@/api/sponsors';
 import { Row } from '@/components/ui/Layout';
-import { PlaceFilter } from '@/components/ui/PlaceFilter';
+import { LocationFilter } from '@/components/ui/LocationFilter';
 import { SearchField } from '@/components/ui/SearchField';
 
 import { RouteFilter } from './RouteFilter';
@@ -18,7 +18,7 @@ export function SponsorFilterBar({ filters, onChange }: SponsorFilterBarProps) {
         onChangeText={(q) => onChange({ ...filters, q })}
       />
       <Row gap="sm" isWrapping>
-        <PlaceFilter
+        <LocationFilter
           emptyLabel="Any town"
           suggestions={SUGGESTED_TOWNS}
           value={filters.town}

@@ -11,7 +11,12 @@ import { FormField } from '@/components/ui/FormField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useApplications, useTracker } from '@/stores/tracker';
-import { EMPTY_CONTENT, listAllowedStatuses, type ApplicationVersion } from '@/utils/tracker/application';
+import {
+  EMPTY_CONTENT,
+  isInProgress,
+  listAllowedStatuses,
+  type ApplicationVersion,
+} from '@/utils/tracker/application';
 import { findDuplicate } from '@/utils/tracker/selectors';
 
 import { applicationSchema, convertToContent } from './validation';
@@ -20,7 +25,7 @@ import { DeadlineRemindersRow } from './DeadlineRemindersRow';
 import { STATUS_STYLES } from './labels';
 
 const INITIAL_STATUS_OPTIONS = listAllowedStatuses('saved')
-  .filter((status) => status !== 'rejected' && status !== 'withdrawn')
+  .filter((status) => isInProgress({ status }))
   .map((status) => ({ value: status, label: STATUS_STYLES[status].label }));
 
 /** Edits `application`, or adds a new one when it is omitted. */

@@ -5,7 +5,7 @@ import type { ApplicationStatus, TrackedApplication } from '@/utils/tracker/appl
 import { ApplicationRow } from './ApplicationRow';
 import { STATUS_STYLES } from './labels';
 
-export type TrackerItem =
+type TrackerItem =
   | { type: 'heading'; key: string; status: ApplicationStatus; count: number }
   | { type: 'application'; key: string; application: TrackedApplication };
 

@@ -3,7 +3,7 @@ import { object, string } from 'yup';
 import { LIMITS, type ApplicationContent } from '@/utils/tracker/application';
 import { formatNumber } from '@/utils/format';
 
-export type ApplicationValues = Pick<ApplicationContent, 'company' | 'title' | 'closingDate'> & {
+type ApplicationValues = Pick<ApplicationContent, 'company' | 'title' | 'closingDate'> & {
   url: string;
 };
 

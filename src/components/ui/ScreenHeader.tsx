@@ -13,17 +13,16 @@ export type ScreenHeaderProps = {
   subtitle?: string;
   /** Adds a back or close button and makes the title compact. Tab screens omit it. */
   exit?: 'back' | 'close';
-  onExit?: () => void;
   action?: ReactNode;
 };
 
-export function ScreenHeader({ title, subtitle, exit, onExit = navigateBack, action }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, exit, action }: ScreenHeaderProps) {
   if (!title && !exit) return null;
   return (
     <Column gap="none" style={styles.header}>
       <Row gap="xs" style={[styles.titleRow, exit && styles.titleRowWithExit]}>
-        {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={onExit} />}
-        {exit === 'close' && <IconButton icon="close" label="Close" onPress={onExit} />}
+        {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
+        {exit === 'close' && <IconButton icon="close" label="Close" onPress={navigateBack} />}
         <Column isFlexible>
           {title && (
             <Text

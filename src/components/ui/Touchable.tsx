@@ -2,7 +2,7 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { playHaptic, type HapticKind } from '@/utils/haptics';
 
-export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   label: string;
   onPress: () => void;
   haptic?: HapticKind;

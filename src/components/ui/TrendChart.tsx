@@ -4,6 +4,7 @@ import Svg, { Circle, Defs, LinearGradient, Polygon, Polyline, Stop } from 'reac
 
 import { tones, type Tone } from '@/constants/theme';
 
+const HEIGHT = 56;
 const PADDING = 6;
 
 type TrendChartProps = {
@@ -13,11 +14,10 @@ type TrendChartProps = {
   values: number[];
   /** The smallest range that the vertical axis spans, so that a small change looks small. */
   minRange: number;
-  height?: number;
   tone?: Tone;
 };
 
-export function TrendChart({ label, values, minRange, height = 56, tone = 'accent' }: TrendChartProps) {
+export function TrendChart({ label, values, minRange, tone = 'accent' }: TrendChartProps) {
   const gradientId = useId();
   const [width, setWidth] = useState(0);
 
@@ -25,7 +25,7 @@ export function TrendChart({ label, values, minRange, height = 56, tone = 'accen
   const range = Math.max(minRange, highestValue - Math.min(...values));
   const points = values.map((value, index) => ({
     x: PADDING + (index / Math.max(1, values.length - 1)) * (width - 2 * PADDING),
-    y: PADDING + ((highestValue - value) / range) * (height - 3 * PADDING),
+    y: PADDING + ((highestValue - value) / range) * (HEIGHT - 3 * PADDING),
   }));
   const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
   const lastPoint = points.at(-1);
@@ -36,10 +36,10 @@ export function TrendChart({ label, values, minRange, height = 56, tone = 'accen
       role="img"
       aria-label={`${label}, oldest first: ${values.join(', ')}`}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height }}
+      style={{ height: HEIGHT }}
     >
       {width > 0 && lastPoint && (
-        <Svg width={width} height={height} style={{ position: 'absolute' }}>
+        <Svg width={width} height={HEIGHT} style={{ position: 'absolute' }}>
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={tones[tone]} stopOpacity={0.4} />
@@ -47,7 +47,7 @@ export function TrendChart({ label, values, minRange, height = 56, tone = 'accen
             </LinearGradient>
           </Defs>
           <Polygon
-            points={`${PADDING},${height} ${linePoints} ${lastPoint.x},${height}`}
+            points={`${PADDING},${HEIGHT} ${linePoints} ${lastPoint.x},${HEIGHT}`}
             fill={`url(#${gradientId})`}
           />
           <Polyline

@@ -16,7 +16,7 @@ const BATCH_SIZE = 50;
 
 export type TrackerState = TrackerData & { isLoaded: boolean };
 
-export type TrackerDependencies = {
+type TrackerDependencies = {
   storage: TrackerStorage;
   sendChanges(changes: Change[]): Promise<Schemas['ApplicationBatchResponse']>;
   fetchChanges(afterRevision: number): Promise<Schemas['ApplicationChangesResponse']>;

@@ -52,6 +52,6 @@ export function listAllowedStatuses(currentStatus: ApplicationStatus): Applicati
   return STATUSES.filter((status) => status !== 'offer' || STATUSES_BEFORE_OFFER.includes(currentStatus));
 }
 
-export function isInProgress({ status }: ApplicationContent): boolean {
+export function isInProgress({ status }: { status: ApplicationStatus }): boolean {
   return status !== 'rejected' && status !== 'withdrawn';
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { DaySummaryCard } from '@/components/plan/DaySummaryCard';
 import { StatTiles } from '@/components/plan/StatTiles';
 import { TaskRow } from '@/components/plan/TaskRow';
-import { ComingUp } from '@/components/tracker/ComingUp';
+import { UpcomingEvents } from '@/components/tracker/UpcomingEvents';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -46,7 +46,7 @@ export default function TodayScreen() {
           </>
         )}
       </QueryState>
-      <ComingUp />
+      <UpcomingEvents />
       {planQuery.data && (
         <>
           <SectionHeading title="The bigger picture" />

@@ -1,6 +1,8 @@
 import { ApplicationForm } from '@/components/tracker/ApplicationForm';
-import { ApplicationGate } from '@/components/tracker/ApplicationGate';
+import { ApplicationLoader } from '@/components/tracker/ApplicationLoader';
 
 export default function EditApplicationScreen() {
-  return <ApplicationGate>{(application) => <ApplicationForm application={application} />}</ApplicationGate>;
+  return (
+    <ApplicationLoader>{(application) => <ApplicationForm application={application} />}</ApplicationLoader>
+  );
 }

@@ -1,8 +1,8 @@
 import { ApplicationDetail } from '@/components/tracker/ApplicationDetail';
-import { ApplicationGate } from '@/components/tracker/ApplicationGate';
+import { ApplicationLoader } from '@/components/tracker/ApplicationLoader';
 
 export default function ApplicationScreen() {
   return (
-    <ApplicationGate>{(application) => <ApplicationDetail application={application} />}</ApplicationGate>
+    <ApplicationLoader>{(application) => <ApplicationDetail application={application} />}</ApplicationLoader>
   );
 }

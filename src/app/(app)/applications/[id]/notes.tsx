@@ -1,6 +1,6 @@
 import { NotesForm } from '@/components/tracker/NotesForm';
-import { ApplicationGate } from '@/components/tracker/ApplicationGate';
+import { ApplicationLoader } from '@/components/tracker/ApplicationLoader';
 
 export default function NotesScreen() {
-  return <ApplicationGate>{(application) => <NotesForm application={application} />}</ApplicationGate>;
+  return <ApplicationLoader>{(application) => <NotesForm application={application} />}</ApplicationLoader>;
 }

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ApplicationGate } from '@/components/tracker/ApplicationGate';
+import { ApplicationLoader } from '@/components/tracker/ApplicationLoader';
 import { RoundForm } from '@/components/tracker/RoundForm';
 
 export default function RoundScreen() {
   const { roundId } = useLocalSearchParams<{ roundId?: string }>();
   return (
-    <ApplicationGate>
+    <ApplicationLoader>
       {(application) => <RoundForm application={application} roundId={roundId} />}
-    </ApplicationGate>
+    </ApplicationLoader>
   );
 }

@@ -10,7 +10,11 @@ import { useApplicationsQuery } from '@/queries/applications';
 import type { TrackedApplication } from '@/utils/tracker/application';
 
 /** Renders its children with the application that the route's `id` names, or the reason that it cannot. */
-export function ApplicationGate({ children }: { children: (application: TrackedApplication) => ReactNode }) {
+export function ApplicationLoader({
+  children,
+}: {
+  children: (application: TrackedApplication) => ReactNode;
+}) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const applicationsQuery = useApplicationsQuery();
   const application = applicationsQuery.data?.find((candidate) => candidate.id === id);

@@ -6,21 +6,21 @@ import { ChipGroup } from './ChipGroup';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
-type PlaceFilterProps = {
+type LocationFilterProps = {
   /** An empty value is no filter. */
   value: string;
-  onChange: (place: string) => void;
+  onChange: (location: string) => void;
   emptyLabel: string;
   suggestions: string[];
 };
 
 /** A filter chip that opens a sheet in which to pick or type a town. */
-export function PlaceFilter({ value, onChange, emptyLabel, suggestions }: PlaceFilterProps) {
+export function LocationFilter({ value, onChange, emptyLabel, suggestions }: LocationFilterProps) {
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectPlace(place: string): void {
+  function selectLocation(location: string): void {
     setIsOpen(false);
-    onChange(place.trim());
+    onChange(location.trim());
   }
 
   return (
@@ -33,14 +33,19 @@ export function PlaceFilter({ value, onChange, emptyLabel, suggestions }: PlaceF
       />
       {isOpen && (
         <Sheet title="Location" onClose={() => setIsOpen(false)}>
-          <PlaceForm value={value} onChange={selectPlace} emptyLabel={emptyLabel} suggestions={suggestions} />
+          <LocationForm
+            value={value}
+            onChange={selectLocation}
+            emptyLabel={emptyLabel}
+            suggestions={suggestions}
+          />
         </Sheet>
       )}
     </>
   );
 }
 
-function PlaceForm({ value, onChange, emptyLabel, suggestions }: PlaceFilterProps) {
+function LocationForm({ value, onChange, emptyLabel, suggestions }: LocationFilterProps) {
   const [text, setText] = useState(value);
   return (
     <>
@@ -55,7 +60,7 @@ function PlaceForm({ value, onChange, emptyLabel, suggestions }: PlaceFilterProp
       />
       <ChipGroup
         label="Popular places"
-        options={['', ...suggestions].map((place) => ({ value: place, label: place || emptyLabel }))}
+        options={['', ...suggestions].map((location) => ({ value: location, label: location || emptyLabel }))}
         value={text}
         onChange={onChange}
       />

@@ -11,7 +11,7 @@ import { formatEventTime } from './labels';
 const MAX_EVENT_COUNT = 3;
 
 /** The next rounds and closing dates, for Today. */
-export function ComingUp() {
+export function UpcomingEvents() {
   const events = listUpcomingEvents(useApplications(), new Date()).slice(0, MAX_EVENT_COUNT);
   if (events.length === 0) return null;
   return (
