@@ -1,7 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 
 import { prepareContext } from '../support/accounts';
-import { expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { NETWORK_CONDITIONS } from './network';
 import { getPersona } from './personas';
 import type { ScreenDefinition, ScreenPath, ScreenState } from './types';
@@ -16,6 +16,8 @@ async function signInAndResolvePath(page: Page, browser: Browser, state: ScreenS
 
 /** Loads `screen` in `state`, and resolves once it has stopped changing. */
 export async function openScreen(page: Page, browser: Browser, screen: ScreenDefinition, state: ScreenState) {
+  // The first screen of each persona also builds that account's history.
+  test.slow();
   const path = await signInAndResolvePath(page, browser, state, state.path ?? screen.path);
   const isStalled = state.network === 'stalled';
   const skeletons = page.getByRole('progressbar', { name: 'Loading', exact: true });
