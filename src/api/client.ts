@@ -35,21 +35,40 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
   throw new ApiError(error);
 });
 
+type CountedRequestOptions = {
+  /** Identifies the input of a multipart body. A JSON body identifies itself. */
+  fingerprint?: string;
+  timeout?: number;
+};
+
+/** The idempotency keys of calls that the server may have completed without the app learning of it. */
+const unansweredKeys = new Map<string, string>();
+
 /**
  * Posts a call that counts towards a monthly limit, and retries once after a timeout or a server failure.
- * Both attempts share an idempotency key, so a lost reply is not counted twice.
+ * The same input keeps its idempotency key until the server answers, so a lost reply is not counted twice,
+ * even when the user presses the button again.
  */
 export async function postCountedRequest<Reply>(
   url: string,
   body?: unknown,
-  timeout = REQUEST_TIMEOUT_MS,
+  { fingerprint = JSON.stringify(body), timeout = REQUEST_TIMEOUT_MS }: CountedRequestOptions = {},
 ): Promise<Reply> {
-  const headers = { 'Idempotency-Key': randomUUID(), Authorization: getAuthorizationHeader() };
-  const sendRequest = async () => (await apiClient.post<Reply>(url, body, { headers, timeout })).data;
-  try {
-    return await sendRequest();
-  } catch (error) {
-    if (error instanceof ApiError && error.isTransient) return sendRequest();
-    throw error;
+  const requestId = `${getSession()?.user.id} ${url} ${fingerprint}`;
+  const idempotencyKey = unansweredKeys.get(requestId) ?? randomUUID();
+  const headers = { 'Idempotency-Key': idempotencyKey, Authorization: getAuthorizationHeader() };
+
+  async function sendRequest(): Promise<Reply> {
+    unansweredKeys.delete(requestId);
+    try {
+      return (await apiClient.post<Reply>(url, body, { headers, timeout })).data;
+    } catch (error) {
+      if (error instanceof ApiError && error.isTransient) unansweredKeys.set(requestId, idempotencyKey);
+      throw error;
+    }
   }
+
+  return sendRequest().catch((error: unknown) =>
+    error instanceof ApiError && error.isTransient ? sendRequest() : Promise.reject(error),
+  );
 }

@@ -8,10 +8,14 @@ export type CvFix = Schemas['CvFixResponse'];
 // Each item is a whole scan, and the pages are stored for offline use.
 const SCAN_PAGE_SIZE = 10;
 
-export async function uploadCv(file: LocalFile, jobDescription?: string): Promise<CvScan> {
+export async function uploadCv(
+  file: LocalFile & { sizeBytes: number },
+  jobDescription?: string,
+): Promise<CvScan> {
   const form = await buildFileForm('file', file);
   if (jobDescription) form.append('jobDescription', jobDescription);
-  return postCountedRequest<CvScan>('/cv', form);
+  const fingerprint = JSON.stringify([file.name, file.sizeBytes, jobDescription]);
+  return postCountedRequest<CvScan>('/cv', form, { fingerprint });
 }
 
 export async function fetchScanPage(cursor?: string): Promise<Schemas['CvScanPageResponse']> {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import { apiClient, postCountedRequest } from './client';
 import type { Schemas } from './types';
 import { buildFileForm, type LocalFile } from './upload';
@@ -40,11 +42,10 @@ export function submitAnswer(id: string, body: Schemas['TurnRequest']): Promise<
 
 export async function transcribeRecording(id: string, file: LocalFile): Promise<string> {
   const form = await buildFileForm('audio', file);
-  const { transcript } = await postCountedRequest<Interview>(
-    `/interviews/${id}/turn`,
-    form,
-    RECORDING_TIMEOUT_MS,
-  );
+  const { transcript } = await postCountedRequest<Interview>(`/interviews/${id}/turn`, form, {
+    fingerprint: randomUUID(),
+    timeout: RECORDING_TIMEOUT_MS,
+  });
   return transcript ?? '';
 }
 

@@ -36,7 +36,13 @@ export function createStoreBilling(store: StoreBillingModule): Billing {
       return createReceipt(result.signedTransaction);
     },
 
-    restore: async () => (await store.restore()).map(createReceipt),
+    async restore() {
+      const signedTransactions = await store.restore().catch((cause: unknown) => {
+        throw new PurchaseError('restoreFailed', { cause });
+      });
+      return signedTransactions.map(createReceipt);
+    },
+
     listUnfinished: async () => (await store.listUnfinished()).map(createReceipt),
     finish: (receipt) => store.finish(receipt.signedTransaction),
   };

@@ -31,7 +31,7 @@ export async function pickCvFile(): Promise<DocumentPickerAsset | undefined> {
 }
 
 /** Throws a UserFacingError for a file that the server would refuse by its type or size. */
-export function validateCvFile(asset: DocumentPickerAsset): LocalFile {
+export function validateCvFile(asset: DocumentPickerAsset): LocalFile & { sizeBytes: number } {
   const extension = asset.name.split('.').at(-1)?.toLowerCase() ?? '';
   if (extension === 'doc') {
     throw new UserFacingError(
@@ -44,12 +44,13 @@ export function validateCvFile(asset: DocumentPickerAsset): LocalFile {
   if (!type)
     throw new UserFacingError("That file isn't a PDF or DOCX. Save your CV in one of those formats.");
 
-  const megabytes = getFileSize(asset) / BYTES_PER_MEGABYTE;
+  const sizeBytes = getFileSize(asset);
+  const megabytes = sizeBytes / BYTES_PER_MEGABYTE;
   if (megabytes > MAX_FILE_MEGABYTES) {
     const sizeText = (Math.ceil(megabytes * 10) / 10).toFixed(1);
     throw new UserFacingError(
       `That file is ${sizeText} MB. Choose one that is ${MAX_FILE_MEGABYTES} MB or smaller.`,
     );
   }
-  return { uri: asset.uri, name: asset.name, type };
+  return { uri: asset.uri, name: asset.name, type, sizeBytes };
 }

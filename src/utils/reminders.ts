@@ -79,6 +79,8 @@ export function useReminderNavigation(): void {
     const path = response?.notification.request.content.data?.path;
     if (typeof path !== 'string') return;
     Notifications.clearLastNotificationResponse();
-    router.navigate(path);
+    // Navigating to a tab from above the tabs would stack a second copy of them.
+    if (path === '/') router.dismissTo(path);
+    else router.navigate(path);
   }, [response]);
 }

@@ -79,6 +79,16 @@ test('a lost reply is retried once with the same idempotency key', async () => {
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
+test('uploading the same file again after lost replies keeps the idempotency key', async () => {
+  server.dropConnection('post', '/cv');
+  await uploadFile();
+
+  await pressControl('Upload your CV');
+
+  const keys = server.getRequests('post', '/cv').map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual(Array(4).fill(keys[0]));
+});
+
 test('a 402 opens the paywall and names the limit', async () => {
   server.reply('get', '/usage', buildUsage({ cvScans: 1 }));
   server.replyWithLimitReached('/cv', 'cvScans');

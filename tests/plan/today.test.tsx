@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildApplication, buildRound, serveApplications } from '../support/applicationFixtures';
 import { buildPlan, buildTask } from '../support/planFixtures';
@@ -21,6 +21,17 @@ test.each([
   await pressControl(/^The task/);
 
   expect(app.getPathname()).toBe(expectedPath);
+});
+
+test('a double tap opens a screen once', async () => {
+  const app = await renderApp('/');
+  const settingsButton = screen.getByRole('button', { name: 'Settings' });
+  fireEvent.press(settingsButton);
+  fireEvent.press(settingsButton);
+
+  await pressControl('Back');
+
+  expect(app.getPathname()).toBe('/');
 });
 
 test('a tick shows before the server answers', async () => {

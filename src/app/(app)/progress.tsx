@@ -50,7 +50,7 @@ export default function ProgressScreen() {
                 points={accuracies}
                 unit="%"
                 minRange={40}
-                start={{ message: 'No tests taken yet', onPress: () => router.push(`/practice/${type}`) }}
+                start={{ message: 'No tests taken yet', onPress: () => router.navigate(`/practice/${type}`) }}
               />
             ))}
             <SectionHeading title="Applications by stage" />

@@ -18,7 +18,7 @@ export default function SignInScreen() {
         <Button
           variant="link"
           label="Forgotten your password?"
-          onPress={() => router.push('/forgot-password')}
+          onPress={() => router.navigate('/forgot-password')}
         />
         <Button variant="link" label="Create a free account" onPress={() => router.replace('/sign-up')} />
       </Column>

@@ -9,8 +9,8 @@ export default function WelcomeScreen() {
     <Screen
       footer={
         <>
-          <Button label="Create free account" onPress={() => router.push('/sign-up')} />
-          <Button label="Sign in" variant="secondary" onPress={() => router.push('/sign-in')} />
+          <Button label="Create free account" onPress={() => router.navigate('/sign-up')} />
+          <Button label="Sign in" variant="secondary" onPress={() => router.navigate('/sign-in')} />
         </>
       }
     >

@@ -13,7 +13,7 @@ export default function TargetRoleScreen() {
 
   async function continueWhenValid(): Promise<void> {
     const errors = await form.setFieldTouched('targetRole');
-    if (!errors?.targetRole) router.push('/visa-route');
+    if (!errors?.targetRole) router.navigate('/visa-route');
   }
 
   return (

@@ -17,7 +17,7 @@ export default function VisaRouteScreen() {
         <Button
           label="Continue"
           isDisabled={!values.visaRoute}
-          onPress={() => router.push('/daily-minutes')}
+          onPress={() => router.navigate('/daily-minutes')}
         />
       }
     >

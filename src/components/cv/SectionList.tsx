@@ -43,7 +43,7 @@ export function SectionList({ scan }: { scan: CvScan }) {
             <Touchable
               key={fix.id}
               label={fix.done ? `${fix.text}, done` : fix.text}
-              onPress={() => router.push(`/fixes/${fix.id}`)}
+              onPress={() => router.navigate(`/fixes/${fix.id}`)}
             >
               <Row gap="sm" style={styles.fix}>
                 <Text variant="small" tone={fix.done ? 'muted' : 'secondary'} style={styles.text}>

@@ -28,7 +28,7 @@ export function ActiveInterviewRow() {
       title="Resume interview"
       subtitle={interview.role}
       leading={<IconDisc icon="play" tone="green" />}
-      onPress={() => router.push(buildInterviewHref(interview.id))}
+      onPress={() => router.navigate(buildInterviewHref(interview.id))}
       control={
         <IconButton
           icon="trash-outline"

@@ -47,7 +47,7 @@ export function DrillCard() {
             variant="secondary"
             label={getButtonLabel(session)}
             isDisabled={!isOnline}
-            onPress={() => router.push(session ? buildInterviewHref(session.id) : '/interviews/drill')}
+            onPress={() => router.navigate(session ? buildInterviewHref(session.id) : '/interviews/drill')}
           />
         </Card>
       )}

@@ -22,7 +22,7 @@ export function FeedbackScreen({ interview }: { interview: Interview }) {
     <Button
       label="Try this answer again"
       isDisabled={!isOnline}
-      onPress={() => router.push({ pathname: '/interviews/[id]/retry', params: { id, turnIndex } })}
+      onPress={() => router.navigate({ pathname: '/interviews/[id]/retry', params: { id, turnIndex } })}
     />
   ) : (
     <Button label="Done" onPress={navigateBack} />

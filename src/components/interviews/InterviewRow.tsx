@@ -24,7 +24,7 @@ export function InterviewRow({ interview }: { interview: InterviewSummary }) {
       label={`${title}, ${subtitle}, rated ${formatRating(rating)}`}
       leading={<IconDisc icon={isDrill ? 'flash' : 'mic'} tone={isDrill ? 'accent' : 'pink'} />}
       trailing={<RatingBadge rating={rating} />}
-      onPress={() => router.push(buildInterviewHref(id))}
+      onPress={() => router.navigate(buildInterviewHref(id))}
     />
   );
 }

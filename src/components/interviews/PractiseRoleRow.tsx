@@ -11,7 +11,7 @@ export function PractiseRoleRow(params: PractiseRoleRowProps) {
       title="Practise for this role"
       subtitle={'roleId' in params ? 'Questions from this advert' : 'Questions for this job'}
       leading={<IconDisc icon="mic" tone="pink" />}
-      onPress={() => router.push({ pathname: '/interviews/new', params })}
+      onPress={() => router.navigate({ pathname: '/interviews/new', params })}
     />
   );
 }

@@ -40,7 +40,7 @@ export function RecentInterviews() {
               <Button
                 variant="link"
                 label="See all interviews"
-                onPress={() => router.push('/interviews/history')}
+                onPress={() => router.navigate('/interviews/history')}
               />
             )}
           </>

@@ -6,8 +6,8 @@ import { Row } from '@/components/ui/Layout';
 export function LegalLinks() {
   return (
     <Row justify="center" isWrapping>
-      <Button variant="link" label="Terms" onPress={() => router.push('/terms')} />
-      <Button variant="link" label="Privacy" onPress={() => router.push('/privacy')} />
+      <Button variant="link" label="Terms" onPress={() => router.navigate('/terms')} />
+      <Button variant="link" label="Privacy" onPress={() => router.navigate('/privacy')} />
     </Row>
   );
 }

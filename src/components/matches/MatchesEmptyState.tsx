@@ -24,7 +24,7 @@ export function MatchesEmptyState({ filters, onClearFilters }: MatchesEmptyState
       title="No open roles yet"
       message="New roles appear here, ranked for you. Meanwhile, see which employers can sponsor a visa."
     >
-      <Button label="Search visa sponsors" onPress={() => router.push('/sponsors')} />
+      <Button label="Search visa sponsors" onPress={() => router.navigate('/sponsors')} />
     </EmptyState>
   );
 }

@@ -33,7 +33,7 @@ export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
   return (
     <Touchable
       label={spokenParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/roles/${role.id}`)}
+      onPress={() => router.navigate(`/roles/${role.id}`)}
     >
       <Card testID="role-card">
         <Row>

@@ -16,7 +16,7 @@ function StatTile({ icon, tone, value, label }: StatTileProps) {
   return (
     <Touchable
       label={`${label}: ${value}. Open your progress`}
-      onPress={() => router.push('/progress')}
+      onPress={() => router.navigate('/progress')}
       style={styles.tile}
     >
       <Card style={styles.card}>

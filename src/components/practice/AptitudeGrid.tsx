@@ -23,7 +23,7 @@ function TypeTile({ type, summary }: { type: AptitudeType; summary?: TestTypeSum
   return (
     <Touchable
       label={status ? `${label}, ${status}` : label}
-      onPress={() => router.push(`/practice/${type}`)}
+      onPress={() => router.navigate(`/practice/${type}`)}
       style={styles.tile}
     >
       <Card style={styles.card}>

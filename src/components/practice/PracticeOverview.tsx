@@ -33,7 +33,7 @@ function HistoryRow({ test }: { test: TestScore }) {
       leading={<BandedScoreRing label={`${test.percentage}%`} score={test.percentage} unit="%" />}
       title={`${test.correct} out of ${test.questions}`}
       subtitle={details.filter(Boolean).join(' · ')}
-      onPress={() => router.push(`/tests/${test.id}`)}
+      onPress={() => router.navigate(`/tests/${test.id}`)}
     />
   );
 }

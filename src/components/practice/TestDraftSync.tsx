@@ -20,7 +20,7 @@ function DraftUploader({ draft }: { draft: TestDraft }) {
     showToast({
       kind: 'success',
       message: `Your test has been marked: ${correct} out of ${questions}.`,
-      action: { label: 'View', onPress: () => router.push(`/tests/${testId}`) },
+      action: { label: 'View', onPress: () => router.navigate(`/tests/${testId}`) },
     });
   }
 

@@ -39,7 +39,7 @@ function NewTestForm({ type, summary }: { type: AptitudeType; summary?: TestType
   function startTest(): void {
     start.mutate(
       { type, questionCount, hasExtraTime },
-      { onSuccess: ({ id }) => router.push(`/tests/${id}`) },
+      { onSuccess: ({ id }) => router.navigate(`/tests/${id}`) },
     );
   }
 
@@ -100,7 +100,7 @@ export function TestSetup({ type }: { type: AptitudeType }) {
           <Text variant="small" tone="secondary">
             Your answers so far are saved. Once its time has run out, it is marked as it stands.
           </Text>
-          <Button label="Resume test" onPress={() => router.push(`/tests/${unfinishedTest.id}`)} />
+          <Button label="Resume test" onPress={() => router.navigate(`/tests/${unfinishedTest.id}`)} />
         </Card>
       ) : (
         <NewTestForm type={type} summary={summary} />

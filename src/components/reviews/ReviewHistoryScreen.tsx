@@ -24,7 +24,7 @@ function ReviewRow({ review }: { review: ProfileReview }) {
       isTruncated
       label={`${title}, ${date}, ${score}`}
       leading={<BandedScoreRing label={score} score={review.total} />}
-      onPress={() => router.push(`/profile-review/${review.id}`)}
+      onPress={() => router.navigate(`/profile-review/${review.id}`)}
     />
   );
 }

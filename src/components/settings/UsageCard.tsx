@@ -38,7 +38,7 @@ export function UsageCard({ user }: { user: Session['user'] }) {
         <Chip
           label={user.tier === 'elite' ? 'Plans' : 'Upgrade'}
           isSelected
-          onPress={() => router.push('/paywall')}
+          onPress={() => router.navigate('/paywall')}
         />
       </Row>
       <QueryState query={usageQuery} skeleton={<Skeleton shapes={[32, 32, 32, 32]} />}>

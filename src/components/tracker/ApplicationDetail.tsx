@@ -45,7 +45,11 @@ export function ApplicationDetail({ application }: { application: TrackedApplica
     <Screen
       exit="back"
       action={
-        <Chip label="Edit" icon="create-outline" onPress={() => router.push(`/applications/${id}/edit`)} />
+        <Chip
+          label="Edit"
+          icon="create-outline"
+          onPress={() => router.navigate(`/applications/${id}/edit`)}
+        />
       }
     >
       <SyncBanner />
@@ -81,7 +85,7 @@ export function ApplicationDetail({ application }: { application: TrackedApplica
           <Button
             variant="link"
             label={notes ? 'Edit notes' : 'Add notes'}
-            onPress={() => router.push(`/applications/${id}/notes`)}
+            onPress={() => router.navigate(`/applications/${id}/notes`)}
           />
         }
       />

@@ -45,7 +45,7 @@ export function ApplicationRow({ application }: { application: TrackedApplicatio
           </Column>
         ) : undefined
       }
-      onPress={() => router.push(`/applications/${id}`)}
+      onPress={() => router.navigate(`/applications/${id}`)}
     />
   );
 }

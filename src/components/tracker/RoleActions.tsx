@@ -63,7 +63,7 @@ export function RoleActions({ role }: { role: Schemas['RoleResponse'] }) {
           variant="secondary"
           icon="bookmark"
           label={STATUS_STYLES[application.status].label}
-          onPress={() => router.push(`/applications/${application.id}`)}
+          onPress={() => router.navigate(`/applications/${application.id}`)}
           style={styles.secondary}
         />
       ) : (

@@ -18,7 +18,7 @@ export function RoundList({ application }: { application: ApplicationVersion }) 
   );
 
   function openRound(roundId?: string): void {
-    router.push({ pathname: '/applications/[id]/round', params: { id: application.id, roundId } });
+    router.navigate({ pathname: '/applications/[id]/round', params: { id: application.id, roundId } });
   }
 
   return (

@@ -24,7 +24,7 @@ export function UpcomingEvents() {
           title={event.title}
           subtitle={`${formatEventTime(event)} · ${event.application.company}`}
           isTruncated
-          onPress={() => router.push(`/applications/${event.application.id}`)}
+          onPress={() => router.navigate(`/applications/${event.application.id}`)}
         />
       ))}
     </>

@@ -29,7 +29,7 @@ export default function CoachScreen() {
         label="Mock interview"
         icon="mic"
         isDisabled={!isOnline}
-        onPress={() => router.push('/interviews/new')}
+        onPress={() => router.navigate('/interviews/new')}
       />
       <ActiveInterviewRow />
       <AptitudeGrid />
@@ -37,7 +37,7 @@ export default function CoachScreen() {
         title="Profile optimiser"
         subtitle="Score your LinkedIn profile"
         leading={<IconDisc icon="person" tone="blue" />}
-        onPress={() => router.push('/profile-review')}
+        onPress={() => router.navigate('/profile-review')}
       />
       <RecentInterviews />
     </Screen>

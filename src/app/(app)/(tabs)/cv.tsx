@@ -83,7 +83,7 @@ export default function CvScreen() {
               leading={<IconDisc icon="time" />}
               title="All scans"
               subtitle="Open or delete a scan"
-              onPress={() => router.push('/scans')}
+              onPress={() => router.navigate('/scans')}
             />
           </>
         )}

@@ -28,7 +28,7 @@ export default function TodayScreen() {
           icon="settings-outline"
           label="Settings"
           isFilled
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       }
       onRefresh={planQuery.refetch}
@@ -54,7 +54,7 @@ export default function TodayScreen() {
             leading={<IconDisc icon="stats-chart" />}
             title="Your progress"
             subtitle="Scores, ratings and applications"
-            onPress={() => router.push('/progress')}
+            onPress={() => router.navigate('/progress')}
           />
         </>
       )}

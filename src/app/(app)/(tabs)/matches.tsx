@@ -31,7 +31,7 @@ export default function MatchesScreen() {
         label="Sponsors"
         icon="shield-checkmark"
         iconTone="green"
-        onPress={() => router.push('/sponsors')}
+        onPress={() => router.navigate('/sponsors')}
       />
     ),
   };

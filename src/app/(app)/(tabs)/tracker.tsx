@@ -19,7 +19,7 @@ import { filterApplications } from '@/utils/tracker/selectors';
 import { formatCount } from '@/utils/format';
 
 function openNewApplication(): void {
-  router.push('/applications/new');
+  router.navigate('/applications/new');
 }
 
 export default function TrackerScreen() {

@@ -19,7 +19,7 @@ export default function InterviewHistoryScreen() {
       skeleton={<Skeleton shapes={[140, 'row', 'row']} />}
       empty={
         <EmptyState icon="mic" title="No interviews yet" message="Your feedback and ratings will be here.">
-          <Button label="Mock interview" onPress={() => router.push('/interviews/new')} />
+          <Button label="Mock interview" onPress={() => router.navigate('/interviews/new')} />
         </EmptyState>
       }
       list={{

@@ -20,7 +20,7 @@ function ScanRow({ scan }: { scan: CvScan }) {
       subtitle={formatDate(createdAt)}
       isTruncated
       label={`${document.fileName}, ${formatDate(createdAt)}, ${scoreLabel}`}
-      onPress={() => router.push(`/scans/${scan.id}`)}
+      onPress={() => router.navigate(`/scans/${scan.id}`)}
     />
   );
 }

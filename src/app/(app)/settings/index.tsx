@@ -27,7 +27,7 @@ export default function SettingsScreen() {
         title="Your goal"
         subtitle={`${targetRole} · ${dailyMinutes} min`}
         isTruncated
-        onPress={() => router.push('/settings/goal')}
+        onPress={() => router.navigate('/settings/goal')}
       />
       <ListRow
         leading={<IconDisc icon="sparkles" tone="pink" />}
@@ -37,14 +37,14 @@ export default function SettingsScreen() {
             ? `${formatCount(skills.length, 'skill')} used for matches`
             : 'Add some for better matches'
         }
-        onPress={() => router.push('/settings/skills')}
+        onPress={() => router.navigate('/settings/skills')}
       />
       {ARE_REMINDERS_SUPPORTED && <DailyReminderRow />}
       <DeadlineRemindersRow />
       <ListRow
         leading={<IconDisc icon="key" tone="blue" />}
         title="Change password"
-        onPress={() => router.push('/settings/password')}
+        onPress={() => router.navigate('/settings/password')}
       />
       {user.tier !== 'free' && <ManageSubscriptionRow />}
       <DownloadDataRow />
