@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test, type APIRequestContext } from '@playwright/test';
+import { expect, test, type APIRequestContext, type APIResponse } from '@playwright/test';
 import * as fc from 'fast-check';
 
 import { TrackerStorage, type KeyValueStore } from '@/stores/tracker/storage';
@@ -85,11 +85,11 @@ class Device {
     this.scenario.lastEdits.set(id, this.client.store.getState().pending[id]!);
   }
 
-  private async sendRequest(send: () => ReturnType<APIRequestContext['get']>) {
+  private async sendRequest<Reply>(send: () => Promise<APIResponse>): Promise<Reply> {
     if (this.network === 'disconnected') throw new Error('The request was not sent.');
     const response = await send();
     if (this.network === 'losing-replies') throw new Error('The reply was lost.');
-    return response.json();
+    return (await response.json()) as Reply;
   }
 
   private createClient() {

@@ -135,7 +135,12 @@ def test_seniority_comes_from_title_and_required_years(title, description, expec
     assert estimate_seniority(title, description) is expected
 
 
-@pytest.mark.parametrize("url", ["", "javascript:alert(1)", "file:///jobs.csv", "https://", "http://[bad"])
+def test_posting_with_no_link_is_rejected():
+    with pytest.raises(ValueError, match="url is missing"):
+        parse_posting(build_raw_posting(url=""))
+
+
+@pytest.mark.parametrize("url", ["javascript:alert(1)", "file:///jobs.csv", "https://", "http://[bad"])
 def test_posting_without_web_link_is_rejected(url):
     with pytest.raises(ValueError, match="not an http"):
         parse_posting(build_raw_posting(url=url))
