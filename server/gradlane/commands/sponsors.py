@@ -1,3 +1,6 @@
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import datetime
 
 import click
@@ -9,6 +12,18 @@ from gradlane.services.sponsor_import import ShrunkenRegisterError, import_regis
 sponsors_group = AppGroup("sponsors", help="Manage the register of licensed sponsors.")
 
 
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """An import allocates millions of acyclic objects, which the collector would scan again and again."""
+    # Frozen objects, here the loaded application, are also skipped by the collections at exit.
+    gc.freeze()
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
 @sponsors_group.command("import")
 @click.argument("source", metavar="[FILE_OR_URL]", required=False)
 @click.option("--force", is_flag=True, help="Accept a file that is much shorter than the loaded register.")
@@ -17,6 +32,7 @@ sponsors_group = AppGroup("sponsors", help="Manage the register of licensed spon
     type=click.DateTime(["%Y-%m-%d"]),
     help="The edition's date. Defaults to the publication's, the one in the file name, or today.",
 )
+@pause_garbage_collection()
 def import_sponsors(source: str | None, force: bool, published_on: datetime | None) -> None:
     """Replace the register with a CSV file, or with the current published file."""
     try:

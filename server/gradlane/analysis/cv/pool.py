@@ -1,5 +1,6 @@
 """Runs CV analysis in warm worker processes, because PDFium is not thread-safe and uploads are untrusted."""
 
+import gc
 import multiprocessing
 import resource
 import sys
@@ -29,6 +30,8 @@ class PoolBusyError(Exception):
 
 def initialize_worker() -> None:
     preload_content()
+    # The content lives as long as the worker, so collections need not scan it.
+    gc.freeze()
     # macOS rejects an address space limit below the address space that it reserves for every process.
     if sys.platform == "linux":
         resource.setrlimit(resource.RLIMIT_AS, (MAX_WORKER_MEMORY_BYTES, MAX_WORKER_MEMORY_BYTES))
