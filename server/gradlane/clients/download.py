@@ -35,7 +35,7 @@ def is_http_url(source: str) -> bool:
     return source.lower().startswith(("http://", "https://"))
 
 
-def download(
+def download_document(
     source: str, *, max_size_bytes: int, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS
 ) -> Download:
     """Read `source`, a path or URL supplied by the operator. Gzip content is decompressed."""

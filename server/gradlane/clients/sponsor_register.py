@@ -14,7 +14,7 @@ from gradlane.analysis.sponsors.organisations import (
     parse_register_row,
 )
 from gradlane.clients.csv_reader import CsvError, CsvRecord, read_csv_records
-from gradlane.clients.download import DownloadError, download, download_url
+from gradlane.clients.download import DownloadError, download_document, download_url
 
 REGISTER_COLUMNS = ("Organisation Name", "Town/City", "County", "Type & Rating", "Route")
 # The published file is about 11 MB.
@@ -84,7 +84,7 @@ def parse_file_name_date(source: str) -> date | None:
 
 def download_register(source: str) -> RegisterEdition:
     try:
-        return parse_register(download(source, max_size_bytes=MAX_REGISTER_SIZE_BYTES).content)
+        return parse_register(download_document(source, max_size_bytes=MAX_REGISTER_SIZE_BYTES).content)
     except (DownloadError, CsvError) as error:
         raise RegisterError(str(error)) from error
 

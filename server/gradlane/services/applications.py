@@ -6,12 +6,12 @@ from gradlane.extensions import db
 from gradlane.models import Application, User
 from gradlane.schemas.applications import ApplicationChangesQuery, ApplicationChangesResponse
 from gradlane.schemas.base import PageQuery
-from gradlane.services.pagination import Page, paginate
+from gradlane.services.pagination import Page, fetch_page
 
 
 def list_applications(user: User, query: PageQuery) -> Page[Application]:
     statement = select(Application).where(Application.user_id == user.id, Application.deleted_at.is_(None))
-    return paginate(statement, query, [Application.revision])
+    return fetch_page(statement, query, [Application.revision])
 
 
 def list_changes(user: User, query: ApplicationChangesQuery) -> ApplicationChangesResponse:

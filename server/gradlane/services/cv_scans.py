@@ -12,7 +12,7 @@ from gradlane.schemas.base import PageQuery
 from gradlane.schemas.events import EventType
 from gradlane.services.activity import record_activity
 from gradlane.services.events import publish_event
-from gradlane.services.pagination import Page, paginate
+from gradlane.services.pagination import Page, fetch_page
 from gradlane.services.records import get_owned_record
 
 
@@ -21,7 +21,7 @@ def select_scans(user: User) -> Select[CvScan]:
 
 
 def list_scans(user: User, query: PageQuery) -> Page[CvScan]:
-    return paginate(select_scans(user), query, [CvScan.created_at, CvScan.id])
+    return fetch_page(select_scans(user), query, [CvScan.created_at, CvScan.id])
 
 
 def select_latest_scan(user: User) -> Select[CvScan]:

@@ -23,7 +23,7 @@ class Page(Generic[ItemT]):
     next_cursor: str | None
 
 
-def paginate(
+def fetch_page(
     statement: Select[ItemT],
     query: PageQuery,
     sort_columns: Sequence[InstrumentedAttribute[Any]],

@@ -11,7 +11,7 @@ from gradlane.models.usage import UsageCounter
 from gradlane.schemas.base import PageQuery
 from gradlane.schemas.reviews import ProfileReviewRequest
 from gradlane.services.activity import record_activity
-from gradlane.services.pagination import Page, paginate
+from gradlane.services.pagination import Page, fetch_page
 from gradlane.services.usage import create_counted_record
 
 
@@ -23,7 +23,7 @@ def create_review(user: User, request: ProfileReviewRequest, idempotency_key: st
 
 def list_reviews(user: User, query: PageQuery) -> Page[ProfileReview]:
     statement = select(ProfileReview).where(ProfileReview.user_id == user.id)
-    return paginate(statement, query, [ProfileReview.created_at, ProfileReview.id])
+    return fetch_page(statement, query, [ProfileReview.created_at, ProfileReview.id])
 
 
 def _build_review(user: User, request: ProfileReviewRequest) -> ProfileReview:

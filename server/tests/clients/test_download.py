@@ -2,7 +2,7 @@ import gzip
 
 import pytest
 
-from gradlane.clients.download import DownloadError, download, download_url
+from gradlane.clients.download import DownloadError, download_document, download_url
 from tests.file_server import Reply, serve_replies
 
 MAX_SIZE_BYTES = 100
@@ -10,26 +10,26 @@ MAX_SIZE_BYTES = 100
 
 def download_reply(reply, **options):
     with serve_replies({"/file": reply}) as base_url:
-        return download(f"{base_url}/file", max_size_bytes=MAX_SIZE_BYTES, **options)
+        return download_document(f"{base_url}/file", max_size_bytes=MAX_SIZE_BYTES, **options)
 
 
 def test_gzip_file_is_decompressed(tmp_path):
     path = tmp_path / "register.csv.gz"
     path.write_bytes(gzip.compress(b"content"))
 
-    assert download(str(path), max_size_bytes=MAX_SIZE_BYTES).content == b"content"
+    assert download_document(str(path), max_size_bytes=MAX_SIZE_BYTES).content == b"content"
 
 
 def test_missing_file_is_named_in_error(tmp_path):
     with pytest.raises(DownloadError, match=r"absent\.csv: No such file"):
-        download(str(tmp_path / "absent.csv"), max_size_bytes=MAX_SIZE_BYTES)
+        download_document(str(tmp_path / "absent.csv"), max_size_bytes=MAX_SIZE_BYTES)
 
 
 def test_redirect_is_followed():
     replies = {"/old": Reply(status=302, headers={"Location": "/new"}), "/new": Reply(b"content")}
 
     with serve_replies(replies) as base_url:
-        result = download(f"{base_url}/old", max_size_bytes=MAX_SIZE_BYTES)
+        result = download_document(f"{base_url}/old", max_size_bytes=MAX_SIZE_BYTES)
 
     assert (result.content, result.url) == (b"content", f"{base_url}/new")
 

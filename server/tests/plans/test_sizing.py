@@ -19,20 +19,20 @@ candidate_lists = st.lists(
 )
 
 
-def select(candidates, daily_minutes, kept_tasks=()):
+def select_sized_tasks(candidates, daily_minutes, kept_tasks=()):
     return select_tasks(kept_tasks, candidates, daily_minutes, "Nurse")
 
 
 @seeded
 @given(candidate_lists, budgets)
 def test_plan_fills_between_half_and_all_of_budget(candidates, daily_minutes):
-    assert daily_minutes / 2 <= sum_minutes(select(candidates, daily_minutes)) <= daily_minutes
+    assert daily_minutes / 2 <= sum_minutes(select_sized_tasks(candidates, daily_minutes)) <= daily_minutes
 
 
 @seeded
 @given(candidate_lists, budgets)
 def test_tasks_are_in_priority_order(candidates, daily_minutes):
-    priorities = [get_priority(task) for task in select(candidates, daily_minutes)]
+    priorities = [get_priority(task) for task in select_sized_tasks(candidates, daily_minutes)]
 
     assert priorities == sorted(priorities)
 
@@ -40,7 +40,7 @@ def test_tasks_are_in_priority_order(candidates, daily_minutes):
 @seeded
 @given(candidate_lists, budgets)
 def test_kind_is_omitted_only_when_it_does_not_fit_after_higher_priorities(candidates, daily_minutes):
-    tasks = select(candidates, daily_minutes)
+    tasks = select_sized_tasks(candidates, daily_minutes)
     best_candidates = {task.kind: task for task in reversed(candidates)}.values()
 
     minutes_with_omitted_task = [
@@ -55,9 +55,11 @@ def test_kind_is_omitted_only_when_it_does_not_fit_after_higher_priorities(candi
 @seeded
 @given(candidate_lists, budgets, budgets, st.data())
 def test_resize_keeps_done_tasks_and_adds_only_what_fits(candidates, old_minutes, new_minutes, data):
-    done_tasks = data.draw(st.lists(st.sampled_from(select(candidates, old_minutes)), unique=True))
+    done_tasks = data.draw(
+        st.lists(st.sampled_from(select_sized_tasks(candidates, old_minutes)), unique=True)
+    )
 
-    tasks = select(candidates, new_minutes, done_tasks)
+    tasks = select_sized_tasks(candidates, new_minutes, done_tasks)
 
     assert set(done_tasks) <= set(tasks)
     assert len(set(tasks)) == len(tasks)
@@ -81,7 +83,7 @@ def test_second_fix_is_taken_only_after_every_other_kind(daily_minutes, expected
         build_task(TaskKind.DRILL),
     ]
 
-    tasks = select(candidates, daily_minutes)
+    tasks = select_sized_tasks(candidates, daily_minutes)
 
     assert [task.kind for task in tasks] == expected_kinds
     assert tasks[0].ref_id == "top"

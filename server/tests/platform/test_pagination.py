@@ -4,7 +4,7 @@ from sqlalchemy import select
 from gradlane.errors import InvalidRequestError
 from gradlane.models import User
 from gradlane.schemas.base import PageQuery
-from gradlane.services.pagination import encode_cursor, paginate
+from gradlane.services.pagination import encode_cursor, fetch_page
 from tests.factories import create_user
 
 
@@ -14,9 +14,9 @@ def test_pages_cover_rows_with_equal_times_once_in_order(descending):
     user_ids = sorted((create_user().id for _ in range(4)), reverse=descending)
     sort_columns = [User.created_at, User.id]
 
-    first_page = paginate(select(User), PageQuery(limit=2), sort_columns, descending=descending)
+    first_page = fetch_page(select(User), PageQuery(limit=2), sort_columns, descending=descending)
     second_query = PageQuery(limit=2, cursor=first_page.next_cursor)
-    second_page = paginate(select(User), second_query, sort_columns, descending=descending)
+    second_page = fetch_page(select(User), second_query, sort_columns, descending=descending)
 
     assert [user.id for user in [*first_page.items, *second_page.items]] == user_ids
     assert second_page.next_cursor is None
@@ -26,4 +26,4 @@ def test_pages_cover_rows_with_equal_times_once_in_order(descending):
 @pytest.mark.parametrize("cursor", ["!", "é", "Nw==", *map(encode_cursor, [[], [1], ["a", "b"], ["\0"]])])
 def test_invalid_cursor_is_refused(cursor):
     with pytest.raises(InvalidRequestError):
-        paginate(select(User), PageQuery(cursor=cursor), [User.email])
+        fetch_page(select(User), PageQuery(cursor=cursor), [User.email])

@@ -36,29 +36,29 @@ BUZZWORD_PROFILE = {
 }
 
 
-def score(**sections):
+def score_sections(**sections):
     return score_profile(**(STRONG_PROFILE | sections), target_role=ROLE)
 
 
 def test_strong_profile_scores_full_marks():
-    assert score().total == 100
+    assert score_sections().total == 100
 
 
 def test_long_buzzword_profile_scores_below_short_specific_one():
-    short_result = score(about="Cut failed deliveries by 9% with SQL analysis.", experience="")
+    short_result = score_sections(about="Cut failed deliveries by 9% with SQL analysis.", experience="")
 
-    assert score(**BUZZWORD_PROFILE).total < short_result.total
+    assert score_sections(**BUZZWORD_PROFILE).total < short_result.total
 
 
 @pytest.mark.parametrize("section", ["headline", "about", "experience"])
 def test_empty_section_scores_zero_and_is_first_fix(section):
-    result = score(**{section: ""})
+    result = score_sections(**{section: ""})
 
     assert (result.criterion_scores[section], result.fixes[0].criterion) == (0, section)
 
 
 def test_headline_rewrite_uses_only_profile_facts():
-    fix = score(headline="Student at the University of Leeds").fixes[0].fix
+    fix = score_sections(headline="Student at the University of Leeds").fixes[0].fix
 
     assert fix.rewrite == "Statistics graduate seeking data analyst roles | SQL, Excel, Data analysis"
 
@@ -66,11 +66,11 @@ def test_headline_rewrite_uses_only_profile_facts():
 def test_paragraph_scores_like_bullets():
     paragraph = STRONG_PROFILE["experience"].replace("mos\n🔹 ", "mos\nI ").replace("\n🔹", ".")
 
-    assert score(experience=paragraph).total == 100
+    assert score_sections(experience=paragraph).total == 100
 
 
 def test_flawless_profile_still_gets_three_fixes():
-    assert len({item.fix.text for item in score().fixes}) == 3
+    assert len({item.fix.text for item in score_sections().fixes}) == 3
 
 
 def test_every_penalty_has_advice():

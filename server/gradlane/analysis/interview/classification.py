@@ -60,7 +60,7 @@ def classify_question(text: str) -> QuestionType:
         (
             rule.type
             for rule in load_question_type_rules().rules
-            if _contains(joined_text, rule.phrases)
+            if _contains_phrase(joined_text, rule.phrases)
             or any(_starts_with(sentence, rule.openings) for sentence in sentences)
         ),
         None,
@@ -96,7 +96,7 @@ def _is_scenario(sentences: Sequence[str]) -> bool:
     """Tell whether a statement sets a scene and a later sentence asks how the candidate would act."""
     rules = load_question_type_rules()
     is_statement = not _starts_with(sentences[0], rules.question_openings | rules.experience_openings)
-    asks_for_action = any(_contains(sentence, rules.action_requests) for sentence in sentences[1:])
+    asks_for_action = any(_contains_phrase(sentence, rules.action_requests) for sentence in sentences[1:])
     return is_statement and asks_for_action
 
 
@@ -109,7 +109,7 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
     has_own_past = any(
         first.text in ("you", "have") and is_past_tense(second.text) for first, second in pairwise(words)
     )
-    is_about_people = _contains(text, rules.scenario_words)
+    is_about_people = _contains_phrase(text, rules.scenario_words)
     if _starts_with(text, rules.story_openings) or (
         has_own_past and _starts_with(text, rules.experience_openings)
     ):
@@ -118,11 +118,13 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
         return QuestionType.MOTIVATIONAL
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
-    if _contains(text, rules.business_words) and not (has_field or _contains(text, ["would you", "explain"])):
+    if _contains_phrase(text, rules.business_words) and not (
+        has_field or _contains_phrase(text, ["would you", "explain"])
+    ):
         return QuestionType.COMMERCIAL_AWARENESS
 
-    is_personal = _contains(text, rules.personal_phrases) or (
-        _contains(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
+    is_personal = _contains_phrase(text, rules.personal_phrases) or (
+        _contains_phrase(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
     )
     return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL
 
@@ -131,11 +133,13 @@ def _is_bare_why(text: str) -> bool:
     """Tell "Why law?" and "Why audit rather than tax?", which ask for a motive, from "Why is steel used?"."""
     grammar = load_grammar()
     texts = text.split()
-    is_choice = len(texts) <= MAX_BARE_WHY_WORD_COUNT or _contains(text, ["rather than", "and not", "over"])
+    is_choice = len(texts) <= MAX_BARE_WHY_WORD_COUNT or _contains_phrase(
+        text, ["rather than", "and not", "over"]
+    )
     return "why" in texts[:2] and is_choice and (grammar.auxiliaries | grammar.modals).isdisjoint(texts)
 
 
-def _contains(text: str, phrases: Iterable[str]) -> bool:
+def _contains_phrase(text: str, phrases: Iterable[str]) -> bool:
     padded_text = f" {text} "
     return any(f" {phrase} " in padded_text for phrase in phrases)
 

@@ -72,7 +72,7 @@ def _list_strengths(assessment: Assessment, segmentation: Segmentation, first_wo
         if not item.is_met and (strengths or assessment.rating <= MIN_ATTEMPT_RATING):
             break
         for signal, quote in _list_quotable_evidence(assessment, segmentation, item.criterion):
-            if quote.start >= first_word_index and not _overlaps(quote, strengths):
+            if quote.start >= first_word_index and not _overlaps_any_span(quote, strengths):
                 quote_text = get_quote_text(assessment.answer, quote)
                 strengths[quote] = item.criterion.strengths[signal].format(quote=quote_text)
                 break
@@ -95,7 +95,7 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
     used_quotes: list[Span] = []
     for template, spans in points[:MAX_POINT_COUNT]:
         quotes = [expand_to_quote(assessment.answer, segmentation, span) for span in spans]
-        quote = next((quote for quote in quotes if not _overlaps(quote, used_quotes)), quotes[0])
+        quote = next((quote for quote in quotes if not _overlaps_any_span(quote, used_quotes)), quotes[0])
         if used_quotes.count(quote) < MAX_QUOTE_USE_COUNT:
             used_quotes.append(quote)
             quote_text = get_quote_text(assessment.answer, quote)
@@ -103,7 +103,7 @@ def _list_improvements(assessment: Assessment, segmentation: Segmentation) -> li
     return improvements
 
 
-def _overlaps(span: Span, others: Iterable[Span]) -> bool:
+def _overlaps_any_span(span: Span, others: Iterable[Span]) -> bool:
     return any(span.start < other.end and other.start < span.end for other in others)
 
 
@@ -160,7 +160,7 @@ def _sort_evidence(answer: ParsedAnswer, signal: Signal) -> list[Span]:
             passage, signal
         )
         # "I noticed" and an opening "I worked at" lead up to the action.
-        is_background = span.start == 0 or _overlaps(span, answer.evidence[Signal.INSIGHT])
+        is_background = span.start == 0 or _overlaps_any_span(span, answer.evidence[Signal.INSIGHT])
         is_event = is_past_tense(answer.words[span.end - 1].text) and not is_background
         return 0 if signal is Signal.OWN_ACTION and not is_event else weight
 

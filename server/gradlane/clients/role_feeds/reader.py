@@ -8,7 +8,13 @@ from functools import partial
 
 from lxml import etree
 
-from gradlane.clients.download import DocumentGoneError, Download, DownloadError, download, download_url
+from gradlane.clients.download import (
+    DocumentGoneError,
+    Download,
+    DownloadError,
+    download_document,
+    download_url,
+)
 from gradlane.clients.role_feeds.csv_feed import parse_csv_feed
 from gradlane.clients.role_feeds.feed import Feed, FeedError, SkippedRecord
 from gradlane.clients.role_feeds.html_page import parse_html_page
@@ -35,7 +41,9 @@ def read_feed(source: str) -> Feed:
     """Read the file or URL `source`. Raise FeedError when it cannot be read as a whole."""
     deadline = time.monotonic() + MAX_CRAWL_SECONDS
     try:
-        document = download(source, max_size_bytes=MAX_FEED_SIZE_BYTES, timeout_seconds=FEED_TIMEOUT_SECONDS)
+        document = download_document(
+            source, max_size_bytes=MAX_FEED_SIZE_BYTES, timeout_seconds=FEED_TIMEOUT_SECONDS
+        )
         prefix = document.content[:FORMAT_PREFIX_LENGTH].removeprefix(codecs.BOM_UTF8).lstrip()
         if prefix.startswith((b"{", b"[")):
             return read_json_list(document, deadline)

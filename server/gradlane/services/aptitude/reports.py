@@ -20,7 +20,7 @@ from gradlane.schemas.aptitude import (
     TestTypeSummaryResponse,
 )
 from gradlane.services.aptitude.sessions import parse_answers, parse_questions
-from gradlane.services.pagination import Page, paginate
+from gradlane.services.pagination import Page, fetch_page
 from gradlane.services.records import get_owned_record
 
 WITHOUT_CONTENT = (defer(AptitudeTest.questions), defer(AptitudeTest.answers))
@@ -66,7 +66,9 @@ def list_completed_tests(user: User, query: TestHistoryQuery) -> Page[AptitudeTe
     )
     if query.type is not None:
         statement = statement.where(AptitudeTest.type == query.type)
-    return paginate(statement.options(*WITHOUT_CONTENT), query, [AptitudeTest.completed_at, AptitudeTest.id])
+    return fetch_page(
+        statement.options(*WITHOUT_CONTENT), query, [AptitudeTest.completed_at, AptitudeTest.id]
+    )
 
 
 def summarize_types(user: User) -> list[TestTypeSummaryResponse]:

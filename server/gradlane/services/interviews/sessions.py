@@ -15,7 +15,7 @@ from gradlane.services.idempotency import create_once
 from gradlane.services.interviews.drills import start_drill
 from gradlane.services.interviews.questions import ask_next_question, plan_questions, select_questions
 from gradlane.services.interviews.targets import get_interview_target
-from gradlane.services.pagination import Page, paginate
+from gradlane.services.pagination import Page, fetch_page
 from gradlane.services.records import acquire_transaction_lock, get_owned_record
 from gradlane.services.usage import ensure_within_limit
 
@@ -65,7 +65,7 @@ def get_interview(user: User, session_id: UUID, *, for_update: bool = False) -> 
 def list_interviews(user: User, query: InterviewListQuery) -> Page[InterviewSession]:
     filters = query.model_dump(include={"kind", "status"}, exclude_none=True)
     statement = select(InterviewSession).filter_by(user_id=user.id, **filters)
-    return paginate(statement, query, [InterviewSession.created_at, InterviewSession.id])
+    return fetch_page(statement, query, [InterviewSession.created_at, InterviewSession.id])
 
 
 def ensure_active(session: InterviewSession) -> None:
