@@ -7,9 +7,9 @@ import pytest
 from cryptography.hazmat.primitives.serialization import Encoding
 
 from dev.settings import DevSettings
+from dev.store_signing import BUNDLE_ID, ENVIRONMENT, build_transaction, create_signer
 from gradlane.clients.app_store import AppStoreVerifier, InvalidReceiptError
 from gradlane.dependencies import build_dependencies
-from tests.billing.store_signing import BUNDLE_ID, ENVIRONMENT, build_transaction, create_signer
 
 
 def create_verifier(signer):

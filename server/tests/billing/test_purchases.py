@@ -3,14 +3,14 @@ import json
 import pytest
 
 from dev.fake_store import FakeReceiptVerifier
-from gradlane.clients.app_store import AppStoreVerifier
-from tests.billing.store_signing import (
+from dev.store_signing import (
     BUNDLE_ID,
     ENVIRONMENT,
     build_transaction,
     create_signer,
     get_store_time,
 )
+from gradlane.clients.app_store import AppStoreVerifier
 from tests.factories import create_user
 from tests.support import get_live_events, run_concurrently
 
