@@ -2,8 +2,6 @@ from uuid import UUID
 
 from apiflask import APIBlueprint, EmptySchema
 
-from gradlane.analysis.cv.document import FormatRisk
-from gradlane.analysis.cv.format_risks import load_risk_descriptions
 from gradlane.analysis.cv.reading.limits import MAX_FILE_BYTES
 from gradlane.authentication import get_current_user
 from gradlane.models import CvScan
@@ -17,25 +15,13 @@ from gradlane.schemas.cv import (
     CvUploadRequest,
 )
 from gradlane.services import cv_scans, cv_uploads
+from gradlane.services.cv_responses import describe_stored_scan
 from gradlane.services.records import get_owned_record
 
 # Room for the job description and the multipart framing.
 MAX_FORM_OVERHEAD_BYTES = 256 * 1024
 
 blueprint = APIBlueprint("cv", __name__)
-
-
-def build_scan_response(scan: CvScan) -> CvScanResponse:
-    descriptions = load_risk_descriptions()
-    fields = {name: getattr(scan, name) for name in CvScanResponse.model_fields}
-    fields["sections"] = [
-        section | {"fixes": [fix for fix in scan.fixes if fix.section == section["name"]]}
-        for section in scan.sections
-    ]
-    fields["format_risks"] = [
-        {"code": code, **dict(descriptions[FormatRisk(code)])} for code in scan.format_risks
-    ]
-    return CvScanResponse.model_validate(fields)
 
 
 @blueprint.post("/cv")
@@ -45,10 +31,9 @@ def build_scan_response(scan: CvScan) -> CvScanResponse:
 @blueprint.output(CvScanResponse, status_code=201)
 def upload_cv(body: CvUploadRequest, headers: IdempotencyHeaders) -> CvScanResponse:
     """Read and score a CV. A file that cannot be read costs no usage and stores nothing."""
-    scan = cv_uploads.create_scan(
+    return cv_uploads.create_scan(
         get_current_user(), body.file, body.job_description, headers.idempotency_key
     )
-    return build_scan_response(scan)
 
 
 @blueprint.get("/cv/scans")
@@ -57,14 +42,14 @@ def upload_cv(body: CvUploadRequest, headers: IdempotencyHeaders) -> CvScanRespo
 def list_scans(query: PageQuery) -> CvScanPageResponse:
     """List the user's scans, newest first."""
     page = cv_scans.list_scans(get_current_user(), query)
-    return CvScanPageResponse(items=list(map(build_scan_response, page.items)), next_cursor=page.next_cursor)
+    return CvScanPageResponse(items=list(map(describe_stored_scan, page.items)), next_cursor=page.next_cursor)
 
 
 @blueprint.get("/cv/scans/<uuid:scan_id>")
 @blueprint.output(CvScanResponse)
 def get_scan(scan_id: UUID) -> CvScanResponse:
     """Get one scan."""
-    return build_scan_response(get_owned_record(CvScan, scan_id, get_current_user()))
+    return describe_stored_scan(get_owned_record(CvScan, scan_id, get_current_user()))
 
 
 @blueprint.delete("/cv/scans/<uuid:scan_id>")

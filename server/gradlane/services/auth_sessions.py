@@ -6,7 +6,8 @@ from uuid import UUID, uuid4
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.orm import joinedload
 
 from gradlane.clock import get_now
 from gradlane.errors import UnauthorizedError
@@ -15,6 +16,13 @@ from gradlane.models import AuthSession, User
 
 # The app renews its token while in use, so this is the longest absence that keeps a sign-in.
 TOKEN_LIFETIME = timedelta(days=30)
+
+# Runs on every request, so it is built once. The purchases decide the user's tier.
+SELECT_AUTH_SESSION = (
+    select(AuthSession)
+    .options(joinedload(AuthSession.user).joinedload(User.purchases))
+    .where(AuthSession.id == bindparam("id"))
+)
 
 
 def start_auth_session(user: User) -> str:
@@ -51,7 +59,7 @@ def authenticate_token(token: str) -> AuthSession:
         claims = decode_token(token)
     except (PyJWTError, JWTExtendedException, UnicodeError) as error:
         raise UnauthorizedError from error
-    auth_session = db.session.get(AuthSession, UUID(claims["sid"]))
+    auth_session = db.session.scalars(SELECT_AUTH_SESSION, {"id": UUID(claims["sid"])}).unique().one_or_none()
     if auth_session is None:
         raise UnauthorizedError
     return auth_session

@@ -30,7 +30,9 @@ def verify_purchase(user: User, receipt: str) -> None:
     if transaction.app_account_token != user.id or lock_and_find_owner(transaction) != user:
         message = "This subscription belongs to another Gradlane account."
         raise ApiError(409, ErrorCode.PURCHASE_OF_OTHER_ACCOUNT, message)
-    if not save_transaction(user, transaction, tier).is_active_at(get_now()):
+    purchase = save_transaction(user, transaction, tier)
+    db.session.refresh(user, ["purchases"])
+    if not purchase.is_active_at(get_now()):
         raise ApiError(422, ErrorCode.PURCHASE_INACTIVE, "This subscription has ended or was refunded.")
 
 
@@ -80,7 +82,10 @@ def lock_and_find_owner(transaction: StoreTransaction) -> User | None:
 def save_transaction(user: User, transaction: StoreTransaction, tier: Tier) -> Purchase:
     """Store `transaction` unless a version that the store signed later is already stored."""
     purchase = db.session.scalar(
-        select(Purchase).where(Purchase.transaction_id == transaction.transaction_id)
+        select(Purchase)
+        .where(Purchase.transaction_id == transaction.transaction_id)
+        # Authentication may have loaded the row before the subscription's lock was held.
+        .execution_options(populate_existing=True)
     )
     if purchase is not None and purchase.signed_at >= transaction.signed_date:
         return purchase

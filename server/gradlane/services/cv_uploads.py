@@ -1,116 +1,77 @@
 """Turns an uploaded file into a stored scan, or into an error that names the cause."""
 
 from concurrent.futures import Future
-from dataclasses import asdict
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
-from uuid import UUID
+from uuid import uuid4
 
 from werkzeug.datastructures import FileStorage
 
-from gradlane.analysis.cv.analyzer import CvAnalysis, analyze_cv
-from gradlane.analysis.cv.document import CvSection, FormatRisk
 from gradlane.analysis.cv.pool import PoolBusyError
-from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
-from gradlane.analysis.cv.reading.file_type import detect_file_type
-from gradlane.analysis.cv.reading.limits import MAX_CHARACTER_COUNT, MAX_FILE_BYTES, MAX_PAGE_COUNT
-from gradlane.analysis.cv.scoring.result import CvScore, SectionStatus
+from gradlane.analysis.cv.reading.errors import CvReadError
+from gradlane.analysis.cv.reading.limits import MAX_FILE_BYTES
+from gradlane.analysis.cv.report import CvReport, build_report
+from gradlane.analysis.cv.scoring.result import SectionStatus
+from gradlane.clock import get_now
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
+from gradlane.extensions import db
 from gradlane.models import CvDocument, CvScan, Fix, User
 from gradlane.models.base import JsonObject
 from gradlane.models.plans import TaskKind
 from gradlane.models.usage import UsageCounter
+from gradlane.schemas.cv import CvScanResponse
 from gradlane.services.activity import record_activity
+from gradlane.services.bulk_insert import insert_rows
+from gradlane.services.cv_read_errors import READ_ERRORS
+from gradlane.services.cv_responses import build_scan_response, describe_stored_scan
 from gradlane.services.cv_scans import find_latest_scan, set_profile_skills
-from gradlane.services.usage import create_counted_record
+from gradlane.services.idempotency import find_created_record, store_idempotency_key
+from gradlane.services.usage import ensure_within_limit, increment_usage
 
 MAX_FILE_NAME_LENGTH = 255
 DEFAULT_FILE_NAME = "CV"
 # Used before onboarding; it resolves to the general graduate profile.
 DEFAULT_TARGET_ROLE = "Graduate"
-MISSING_SECTION = CvSection(heading=None, lines=())
-
-READ_ERRORS = {
-    ReadFailure.UNSUPPORTED_TYPE: (
-        415,
-        ErrorCode.UNSUPPORTED_MEDIA_TYPE,
-        "That file isn't a PDF or DOCX. Save your CV in one of those formats and upload it again.",
-    ),
-    ReadFailure.LEGACY_DOC: (
-        415,
-        ErrorCode.CV_LEGACY_DOC,
-        "That is an old Word (.doc) file. Open it in Word, save it as a DOCX or PDF and upload it again.",
-    ),
-    ReadFailure.PASSWORD_PROTECTED: (
-        422,
-        ErrorCode.CV_PASSWORD_PROTECTED,
-        "That file is password-protected. Save a copy without the password and upload it again.",
-    ),
-    ReadFailure.DAMAGED: (
-        422,
-        ErrorCode.CV_DAMAGED,
-        "That file is damaged or incomplete. Save or export your CV again and upload the new copy.",
-    ),
-    ReadFailure.NO_TEXT: (
-        422,
-        ErrorCode.CV_NO_TEXT,
-        "We couldn't read text from this file; upload a text-based PDF or DOCX",
-    ),
-    ReadFailure.NOT_A_CV: (
-        422,
-        ErrorCode.CV_NOT_RECOGNIZED,
-        "That doesn't look like a CV. Upload one in English with headings such as Experience and Education.",
-    ),
-    ReadFailure.TOO_MANY_PAGES: (
-        422,
-        ErrorCode.CV_TOO_LONG,
-        f"That file has more than {MAX_PAGE_COUNT} pages. Upload just your CV; two pages is usual.",
-    ),
-    ReadFailure.TOO_MUCH_TEXT: (
-        422,
-        ErrorCode.CV_TOO_LONG,
-        f"That file has more than {MAX_CHARACTER_COUNT:,} characters of text. Upload just your CV.",
-    ),
-    ReadFailure.TOO_COMPLEX: (
-        422,
-        ErrorCode.CV_TOO_COMPLEX,
-        "That file is too large or complex to read once opened. Export it as a plain PDF and try again.",
-    ),
-}
 
 
 def create_scan(
     user: User, file: FileStorage, job_description: str | None, idempotency_key: str | None
-) -> CvScan:
+) -> CvScanResponse:
+    """Store and count a scan in one transaction. A repeated `idempotency_key` returns the first scan."""
     content = file.stream.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
         raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, "That file is over 5 MB. Upload a smaller copy.")
+    if stored_scan := find_created_record(user, CvScan, idempotency_key):
+        return describe_stored_scan(stored_scan)
+    ensure_within_limit(user, UsageCounter.CV_SCANS)
 
-    def scan_upload() -> CvScan:
-        target_role = user.profile.target_role if user.profile else DEFAULT_TARGET_ROLE
-        future = get_dependencies().cv_pool.submit_task(analyze_cv, content, target_role, job_description)
-        # Loaded while the worker reads the file.
-        previous_scan = find_latest_scan(user)
-        analysis = wait_for_analysis(future)
-        document = CvDocument(
-            user_id=user.id,
-            file_name=clean_file_name(file.filename),
-            mime_type=detect_file_type(content),
-            size_bytes=len(content),
-            page_count=analysis.cv.page_count,
-            text=analysis.cv.text,
-        )
-        scan = build_scan(document, analysis, target_role)
-        compare_scans(scan, previous_scan)
-        set_profile_skills(user, scan.skills)
-        record_activity(user, TaskKind.CV_FIX)
-        return scan
+    target_role = user.profile.target_role if user.profile else DEFAULT_TARGET_ROLE
+    future = get_dependencies().cv_pool.submit_task(build_report, content, target_role, job_description)
+    # These run while the worker reads the file, and are rolled back if it fails. Until then their locks
+    # delay only this user's other uploads and plan changes.
+    record_activity(user, TaskKind.CV_FIX)
+    increment_usage(user, UsageCounter.CV_SCANS)
+    document_id, scan_id, now = uuid4(), uuid4(), get_now()
+    file_name = clean_file_name(file.filename)
+    previous_scan = find_latest_scan(user)
+    store_idempotency_key(user, CvScan, idempotency_key, scan_id)
+    db.session.flush()
+    report = wait_for_report(future)
 
-    return create_counted_record(user, UsageCounter.CV_SCANS, CvScan, idempotency_key, scan_upload)
+    owner = {"user_id": user.id}
+    document = report.document | owner | {"id": document_id, "file_name": file_name, "uploaded_at": now}
+    scan = report.scan | owner | {"id": scan_id, "cv_id": document_id, "created_at": now}
+    scan |= compare_with_previous(report, previous_scan)
+    fixes = [fix | owner | {"id": uuid4(), "scan_id": scan_id, "done": False} for fix in report.fixes]
+
+    set_profile_skills(user, report.scan["skills"])
+    insert_rows({CvDocument: [document], CvScan: [scan], Fix: fixes})
+    db.session.commit()
+    return build_scan_response(scan | {"document": document}, fixes)
 
 
-def wait_for_analysis(future: Future[CvAnalysis]) -> CvAnalysis:
+def wait_for_report(future: Future[CvReport]) -> CvReport:
     try:
         return get_dependencies().cv_pool.wait_for_result(future)
     except CvReadError as error:
@@ -127,67 +88,20 @@ def clean_file_name(file_name: str | None) -> str:
     return "".join(filter(str.isprintable, base_name))[:MAX_FILE_NAME_LENGTH] or DEFAULT_FILE_NAME
 
 
-def describe_section(name: str, section: CvSection) -> JsonObject:
-    return {"name": name, "heading": section.heading, "text": section.text}
-
-
-def build_fixes(user_id: UUID, score: CvScore) -> list[Fix]:
-    section_fixes = [(section.name, fix) for section in score.sections for fix in section.fixes]
-    section_fixes.sort(key=lambda pair: (-pair[1].impact, -pair[1].points))
-    return [
-        Fix(
-            user_id=user_id,
-            key=fix.key,
-            rank=rank,
-            section=section_name,
-            text=fix.text,
-            quote=fix.quote,
-            highlight=fix.highlight,
-            reason=fix.reason,
-            rewrite=fix.rewrite,
-            skills=list(fix.skills),
-            impact=fix.impact,
-        )
-        for rank, (section_name, fix) in enumerate(section_fixes, start=1)
-    ]
-
-
-def build_scan(document: CvDocument, analysis: CvAnalysis, target_role: str) -> CvScan:
-    cv, score = analysis.cv, analysis.score
-    return CvScan(
-        user_id=document.user_id,
-        document=document,
-        score=score.score,
-        target_role=target_role,
-        role_title=score.role_title,
-        is_role_known=score.is_role_known,
-        skills=list(score.skills),
-        format_risks=[risk.value for risk in FormatRisk if risk in cv.format_risks],
-        contact={"name": cv.name, **asdict(cv.contact)},
-        sections=[
-            describe_section(section.name, cv.sections.get(section.name, MISSING_SECTION))
-            | {"status": section.status, "score": section.score}
-            for section in score.sections
-        ],
-        other_sections=[describe_section(name, section) for name, section in cv.other_sections.items()],
-        advert_match=asdict(score.advert_match) if score.advert_match else None,
-        fixes=build_fixes(document.user_id, score),
-    )
-
-
-def compare_scans(scan: CvScan, previous: CvScan | None) -> None:
-    """Record what changed since `previous`. Scores for different roles are not comparable."""
-    if previous is None or previous.role_title != scan.role_title:
-        scan.score_change, scan.resolved_fixes = None, []
-        return
-    open_keys = {fix.key for fix in scan.fixes}
+def compare_with_previous(report: CvReport, previous: CvScan | None) -> JsonObject:
+    """Return the columns that say what changed. Scores for different roles are not comparable."""
+    if previous is None or previous.role_title != report.scan["role_title"]:
+        return {"score_change": None, "resolved_fixes": []}
+    open_keys = {fix["key"] for fix in report.fixes}
     # Deleting a section removes its fixes without resolving them.
     present_sections = {
-        section["name"] for section in scan.sections if section["status"] != SectionStatus.MISSING
+        section["name"] for section in report.scan["sections"] if section["status"] != SectionStatus.MISSING
     }
-    scan.score_change = scan.score - previous.score
-    scan.resolved_fixes = [
-        {"section": fix.section, "text": fix.text}
-        for fix in previous.fixes
-        if fix.key not in open_keys and fix.section in present_sections
-    ]
+    return {
+        "score_change": report.scan["score"] - previous.score,
+        "resolved_fixes": [
+            {"section": fix.section, "text": fix.text}
+            for fix in previous.fixes
+            if fix.key not in open_keys and fix.section in present_sections
+        ],
+    }

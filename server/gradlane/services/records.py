@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select, text
 
 from gradlane.errors import NotFoundError
 from gradlane.extensions import db
@@ -11,6 +11,8 @@ from gradlane.models import User
 from gradlane.models.base import OwnedRecord
 
 OwnedRecordT = TypeVar("OwnedRecordT", bound=OwnedRecord)
+
+ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
 
 
 def get_owned_record(
@@ -28,4 +30,4 @@ def get_owned_record(
 
 def acquire_transaction_lock(name: str) -> None:
     """Block until no other transaction holds the lock `name`. Commit or rollback releases it."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    db.session.execute(ACQUIRE_LOCK, {"name": name})

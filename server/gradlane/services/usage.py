@@ -16,6 +16,16 @@ from gradlane.services.idempotency import create_once
 from gradlane.services.records import OwnedRecordT
 from gradlane.services.tiers import get_limits
 
+INCREMENT_USAGE = (
+    insert(MonthlyUsage)
+    .values(used_count=1)
+    .on_conflict_do_update(
+        index_elements=[MonthlyUsage.user_id, MonthlyUsage.month_start, MonthlyUsage.counter],
+        set_={"used_count": MonthlyUsage.used_count + 1},
+    )
+    .returning(MonthlyUsage.used_count)
+)
+
 
 def create_counted_record(
     user: User,
@@ -41,22 +51,16 @@ def create_counted_record(
 
 def ensure_within_limit(user: User, counter: UsageCounter) -> None:
     """Refuse before slow work starts. Only `increment_usage` is safe against concurrent requests."""
-    if counter in find_exhausted_counters(user):
+    is_limited = get_limits(user.tier)[counter] is not None
+    if is_limited and counter in find_exhausted_counters(user):
         raise LimitReachedError(counter)
 
 
 def increment_usage(user: User, counter: UsageCounter) -> None:
     """Count one use in the caller's transaction, or raise `LimitReachedError`."""
     limit = get_limits(user.tier)[counter]
-    used_count = db.session.execute(
-        insert(MonthlyUsage)
-        .values(user_id=user.id, month_start=get_month_start(), counter=counter, used_count=1)
-        .on_conflict_do_update(
-            index_elements=[MonthlyUsage.user_id, MonthlyUsage.month_start, MonthlyUsage.counter],
-            set_={"used_count": MonthlyUsage.used_count + 1},
-        )
-        .returning(MonthlyUsage.used_count)
-    ).scalar_one()
+    row_key = {"user_id": user.id, "month_start": get_month_start(), "counter": counter}
+    used_count = db.session.connection().execute(INCREMENT_USAGE, row_key).scalar_one()
     if limit is not None and used_count > limit:
         db.session.rollback()
         raise LimitReachedError(counter)

@@ -185,6 +185,21 @@ def test_retry_with_the_same_key_returns_the_same_scan_at_no_cost(client):
     assert get_scan_usage(client) == 1
 
 
+def test_key_of_a_refused_upload_can_be_used_again(client):
+    headers = {"Idempotency-Key": "first-upload"}
+    upload_cv(client, b"plain text", headers=headers)
+
+    assert upload_cv(client, headers=headers).status_code == 201
+
+
+def test_sql_and_json_syntax_in_a_cv_is_stored_as_text(client):
+    line = r"""Quoted "text", a \u0000 escape, '); DROP TABLE cv_scans; -- and {a,b} :name %s"""
+
+    scan = upload_cv(client, build_cv_pdf([*CV_LINES, line])).json
+
+    assert line in client.get(f"/cv/scans/{scan['id']}").json["sections"][-1]["text"]
+
+
 def test_rescan_reports_the_score_change_and_resolved_fixes(elite_client):
     first_scan = upload_cv(elite_client, build_cv_pdf(CONTACT + EXPERIENCE + EDUCATION + SKILLS)).json
 

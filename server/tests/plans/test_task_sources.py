@@ -43,6 +43,14 @@ def test_doing_the_work_ticks_only_its_task(client, kind, do_work):
     assert get_plan(client)["tasks"] == [task | {"done": task["kind"] == kind} for task in tasks]
 
 
+def test_refused_upload_leaves_the_upload_task_open(client):
+    client.get("/plan")
+
+    upload_cv(client, b"plain text")
+
+    assert client.get("/plan").json["tasks"][0]["done"] is False
+
+
 def test_reopening_a_fix_leaves_the_upload_task_done(client):
     get_plan(client)
     upload_cv(client)

@@ -10,7 +10,7 @@ from gradlane.analysis.cv.format_risks import load_risk_descriptions
 from gradlane.analysis.cv.reading.errors import ReadFailure
 from gradlane.analysis.cv.reading.file_type import ENCRYPTED_STREAM_NAME, OLE_SIGNATURE
 from gradlane.analysis.cv.reading.limits import MAX_CHARACTER_COUNT, MAX_PAGE_COUNT, MAX_UNZIPPED_BYTES
-from gradlane.services.cv_uploads import READ_ERRORS
+from gradlane.services.cv_read_errors import READ_ERRORS
 from tests.cv.docx_builder import PAGE_BREAK, build_docx, build_paragraphs
 from tests.cv.factories import CONTACT, CV_LINES, build_cv_pdf
 from tests.cv.pdf_builder import Text, build_column, build_pdf
