@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -44,6 +44,7 @@ class CvScan(OwnedRecord):
     """A snapshot: only its fixes' `done` flags change. schemas/cv.py defines the JSON columns."""
 
     __tablename__ = "cv_scans"
+    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
 
     cv_id: Mapped[UUID] = mapped_column(ForeignKey("cv_documents.id", ondelete="CASCADE"), unique=True)
     score: Mapped[int]

@@ -2,10 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from pydantic_core import to_json
+from sqlalchemy import Select, delete, select, text
 
 from gradlane.extensions import db
 from gradlane.models import CvDocument, CvScan, Fix, User
+from gradlane.models.base import JsonObject
 from gradlane.models.plans import TaskKind
 from gradlane.schemas.accounts import MAX_SKILL_COUNT
 from gradlane.schemas.base import PageQuery
@@ -14,6 +16,31 @@ from gradlane.services.activity import record_activity
 from gradlane.services.events import publish_event
 from gradlane.services.pagination import Page, fetch_page
 from gradlane.services.records import get_owned_record
+
+NEWEST_FIRST = (CvScan.created_at.desc(), CvScan.id.desc())
+# One statement for any number of fixes. The ORM's flush of the same rows takes several times as long.
+STORE_SCAN = text("""
+    WITH new_document AS (
+        INSERT INTO cv_documents SELECT * FROM json_populate_record(NULL::cv_documents, :document)
+    ), new_scan AS (
+        INSERT INTO cv_scans SELECT * FROM json_populate_record(NULL::cv_scans, :scan)
+    ), new_fixes AS (
+        INSERT INTO cv_fixes SELECT * FROM json_populate_recordset(NULL::cv_fixes, :fixes)
+    )
+    UPDATE profiles SET skills = :skills WHERE user_id = :user_id
+""")
+
+
+def store_scan(document: JsonObject, scan: JsonObject, fixes: list[JsonObject]) -> None:
+    """Insert the rows and copy the scan's skills to the profile. The models' defaults do not apply."""
+    parameters = {
+        "document": to_json(document).decode(),
+        "scan": to_json(scan).decode(),
+        "fixes": to_json(fixes).decode(),
+        "skills": scan["skills"][:MAX_SKILL_COUNT],
+        "user_id": scan["user_id"],
+    }
+    db.session.connection().execute(STORE_SCAN, parameters)
 
 
 def select_scans(user: User) -> Select[CvScan]:
@@ -25,17 +52,11 @@ def list_scans(user: User, query: PageQuery) -> Page[CvScan]:
 
 
 def select_latest_scan(user: User) -> Select[CvScan]:
-    return select_scans(user).order_by(CvScan.created_at.desc(), CvScan.id.desc()).limit(1)
+    return select_scans(user).order_by(*NEWEST_FIRST).limit(1)
 
 
 def find_latest_scan(user: User) -> CvScan | None:
     return db.session.scalar(select_latest_scan(user))
-
-
-def set_profile_skills(user: User, skills: list[str]) -> None:
-    if user.profile and user.profile.skills != skills[:MAX_SKILL_COUNT]:
-        user.profile.skills = skills[:MAX_SKILL_COUNT]
-        publish_event(user.id, EventType.USER, user.id)
 
 
 def delete_scan(user: User, scan_id: UUID) -> None:
@@ -44,7 +65,8 @@ def delete_scan(user: User, scan_id: UUID) -> None:
     db.session.execute(delete(CvDocument).where(CvDocument.id == scan.cv_id))
     if user.profile and user.profile.skills == scan.skills[:MAX_SKILL_COUNT]:
         latest_scan = find_latest_scan(user)
-        set_profile_skills(user, latest_scan.skills if latest_scan else [])
+        user.profile.skills = latest_scan.skills[:MAX_SKILL_COUNT] if latest_scan else []
+        publish_event(user.id, EventType.USER, user.id)
     db.session.commit()
 
 

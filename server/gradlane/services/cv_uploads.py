@@ -11,21 +11,21 @@ from gradlane.analysis.cv.pool import PoolBusyError
 from gradlane.analysis.cv.reading.errors import CvReadError
 from gradlane.analysis.cv.reading.limits import MAX_FILE_BYTES
 from gradlane.analysis.cv.report import CvReport, build_report
-from gradlane.analysis.cv.scoring.result import SectionStatus
 from gradlane.clock import get_now
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
 from gradlane.extensions import db
-from gradlane.models import CvDocument, CvScan, Fix, User
-from gradlane.models.base import JsonObject
+from gradlane.models import CvScan, User
 from gradlane.models.plans import TaskKind
 from gradlane.models.usage import UsageCounter
 from gradlane.schemas.cv import CvScanResponse
+from gradlane.schemas.events import EventType
 from gradlane.services.activity import record_activity
-from gradlane.services.bulk_insert import insert_rows
+from gradlane.services.cv_comparison import compare_with_previous, find_previous_scan
 from gradlane.services.cv_read_errors import READ_ERRORS
 from gradlane.services.cv_responses import build_scan_response, describe_stored_scan
-from gradlane.services.cv_scans import find_latest_scan, set_profile_skills
+from gradlane.services.cv_scans import store_scan
+from gradlane.services.events import publish_event
 from gradlane.services.idempotency import find_created_record, store_idempotency_key
 from gradlane.services.usage import ensure_within_limit, increment_usage
 
@@ -53,10 +53,11 @@ def create_scan(
     record_activity(user, TaskKind.CV_FIX)
     increment_usage(user, UsageCounter.CV_SCANS)
     document_id, scan_id, now = uuid4(), uuid4(), get_now()
-    file_name = clean_file_name(file.filename)
-    previous_scan = find_latest_scan(user)
+    previous_scan = find_previous_scan(user)
     store_idempotency_key(user, CvScan, idempotency_key, scan_id)
+    publish_event(user.id, EventType.USER, user.id)
     db.session.flush()
+    file_name = clean_file_name(file.filename)
     report = wait_for_report(future)
 
     owner = {"user_id": user.id}
@@ -64,9 +65,7 @@ def create_scan(
     scan = report.scan | owner | {"id": scan_id, "cv_id": document_id, "created_at": now}
     scan |= compare_with_previous(report, previous_scan)
     fixes = [fix | owner | {"id": uuid4(), "scan_id": scan_id, "done": False} for fix in report.fixes]
-
-    set_profile_skills(user, report.scan["skills"])
-    insert_rows({CvDocument: [document], CvScan: [scan], Fix: fixes})
+    store_scan(document, scan, fixes)
     db.session.commit()
     return build_scan_response(scan | {"document": document}, fixes)
 
@@ -86,22 +85,3 @@ def clean_file_name(file_name: str | None) -> str:
     # React Native percent-encodes the name in a multipart body.
     base_name = PureWindowsPath(unquote(file_name or "")).name
     return "".join(filter(str.isprintable, base_name))[:MAX_FILE_NAME_LENGTH] or DEFAULT_FILE_NAME
-
-
-def compare_with_previous(report: CvReport, previous: CvScan | None) -> JsonObject:
-    """Return the columns that say what changed. Scores for different roles are not comparable."""
-    if previous is None or previous.role_title != report.scan["role_title"]:
-        return {"score_change": None, "resolved_fixes": []}
-    open_keys = {fix["key"] for fix in report.fixes}
-    # Deleting a section removes its fixes without resolving them.
-    present_sections = {
-        section["name"] for section in report.scan["sections"] if section["status"] != SectionStatus.MISSING
-    }
-    return {
-        "score_change": report.scan["score"] - previous.score,
-        "resolved_fixes": [
-            {"section": fix.section, "text": fix.text}
-            for fix in previous.fixes
-            if fix.key not in open_keys and fix.section in present_sections
-        ],
-    }

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import event, select
+from sqlalchemy import bindparam, event, select
 from sqlalchemy.orm import Session
 
 from gradlane.extensions import db, socketio
@@ -10,6 +10,7 @@ from gradlane.models import AuthSession
 from gradlane.schemas.events import EventType, LiveEvent
 
 SOCKET_EVENT_NAME = "changed"
+SELECT_AUTH_SESSION_IDS = select(AuthSession.id).where(AuthSession.user_id == bindparam("user_id"))
 
 
 def publish_event(user_id: UUID, event_type: EventType, record_id: UUID) -> None:
@@ -27,7 +28,7 @@ def get_room_name(auth_session_id: UUID) -> str:
 
 def list_room_names(user_id: UUID) -> list[str]:
     """There is one room per sign-in, so a socket whose sign-in was revoked receives nothing more."""
-    auth_session_ids = db.session.scalars(select(AuthSession.id).where(AuthSession.user_id == user_id))
+    auth_session_ids = db.session.scalars(SELECT_AUTH_SESSION_IDS, {"user_id": user_id})
     return [get_room_name(auth_session_id) for auth_session_id in auth_session_ids]
 
 

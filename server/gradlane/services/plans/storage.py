@@ -1,6 +1,6 @@
 """Loads today's plan. Every change to a plan starts with `lock_todays_plan`."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from gradlane.extensions import db
 from gradlane.models import Plan, PlanTask, User
@@ -9,10 +9,16 @@ from gradlane.services.events import publish_event
 from gradlane.services.profiles import get_local_date
 from gradlane.services.records import acquire_transaction_lock
 
+SELECT_PLAN = (
+    select(Plan)
+    .where(Plan.user_id == bindparam("user_id"), Plan.date == bindparam("date"))
+    .execution_options(populate_existing=True)
+)
+
 
 def find_todays_plan(user: User) -> Plan | None:
-    statement = select(Plan).where(Plan.user_id == user.id, Plan.date == get_local_date(user))
-    return db.session.scalars(statement.execution_options(populate_existing=True)).unique().one_or_none()
+    parameters = {"user_id": user.id, "date": get_local_date(user)}
+    return db.session.scalars(SELECT_PLAN, parameters).unique().one_or_none()
 
 
 def lock_todays_plan(user: User) -> Plan | None:
