@@ -33,4 +33,5 @@ export const fakeBilling: Billing = {
   restore: async () => purchasedReceipts,
   listUnfinished: async () => [...unfinishedReceipts],
   finish: async (receipt) => void unfinishedReceipts.delete(receipt),
+  subscribeToUpdates: () => () => undefined,
 };

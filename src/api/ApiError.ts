@@ -25,11 +25,11 @@ export class ApiError extends Error {
     this.status = error.response?.status;
     this.reachedCounter = error.response?.data?.counter ?? undefined;
   }
+}
 
-  /** Whether the same request may succeed when sent again. */
-  get isTransient(): boolean {
-    return this.status === undefined || this.status >= 500;
-  }
+/** Whether the request that failed with `error` may succeed when sent again. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === undefined || error.status >= 500);
 }
 
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {

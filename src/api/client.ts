@@ -3,10 +3,11 @@ import { randomUUID } from 'expo-crypto';
 
 import { expireSession, getSession } from '@/stores/session';
 
-import { ApiError } from './ApiError';
+import { ApiError, isTransientError } from './ApiError';
 import type { Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const MAX_ATTEMPT_COUNT = 2;
 
 /** Rejects with an ApiError. `registerApp` sets the base URL. */
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS, transitional: { clarifyTimeoutError: true } });
@@ -58,17 +59,14 @@ export async function postCountedRequest<Reply>(
   const idempotencyKey = unansweredKeys.get(requestId) ?? randomUUID();
   const headers = { 'Idempotency-Key': idempotencyKey, Authorization: getAuthorizationHeader() };
 
-  async function sendRequest(): Promise<Reply> {
+  for (let attemptNumber = 1; ; attemptNumber++) {
     unansweredKeys.delete(requestId);
     try {
       return (await apiClient.post<Reply>(url, body, { headers, timeout })).data;
     } catch (error) {
-      if (error instanceof ApiError && error.isTransient) unansweredKeys.set(requestId, idempotencyKey);
-      throw error;
+      if (!isTransientError(error)) throw error;
+      unansweredKeys.set(requestId, idempotencyKey);
+      if (attemptNumber === MAX_ATTEMPT_COUNT) throw error;
     }
   }
-
-  return sendRequest().catch((error: unknown) =>
-    error instanceof ApiError && error.isTransient ? sendRequest() : Promise.reject(error),
-  );
 }

@@ -45,6 +45,11 @@ export function createStoreBilling(store: StoreBillingModule): Billing {
 
     listUnfinished: async () => (await store.listUnfinished()).map(createReceipt),
     finish: (receipt) => store.finish(receipt.signedTransaction),
+
+    subscribeToUpdates(listener) {
+      const subscription = store.addListener('onTransactionUpdate', listener);
+      return () => subscription.remove();
+    },
   };
 }
 
@@ -55,6 +60,7 @@ const unavailableBilling: Billing = {
   restore: async () => [],
   listUnfinished: async () => [],
   finish: async () => undefined,
+  subscribeToUpdates: () => () => undefined,
 };
 
 export const storeBilling = storeBillingModule ? createStoreBilling(storeBillingModule) : unavailableBilling;

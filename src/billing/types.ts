@@ -16,4 +16,6 @@ export interface Billing {
   /** Receipts that the store keeps delivering until `finish` is called. */
   listUnfinished(): Promise<Receipt[]>;
   finish(receipt: Receipt): Promise<void>;
+  /** Calls `listener` when a transaction arrives outside `buy`. Returns a function that unsubscribes. */
+  subscribeToUpdates(listener: () => void): () => void;
 }

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { ApiError } from '@/api/ApiError';
+import { isTransientError } from '@/api/ApiError';
 import { verifyReceipt } from '@/api/billing';
 import { UserFacingError } from '@/api/errorMessages';
 import type { PaidTier, Receipt } from '@/billing/types';
@@ -32,7 +33,7 @@ export function useBuyTier() {
     mutationFn: async (tier: PaidTier) => {
       const receipt = await billing.buy(tier);
       await redeemReceipt(receipt).catch((error: unknown) => {
-        if (!(error instanceof ApiError && error.isTransient)) throw error;
+        if (!isTransientError(error)) throw error;
         throw new UserFacingError(
           "We couldn't confirm your purchase yet. We'll finish it when you next open Gradlane.",
         );
@@ -56,11 +57,14 @@ export function useRestorePurchases() {
   });
 }
 
-/** Completes purchases whose verification was interrupted, at start-up and on each return to the app. */
+/**
+ * Completes interrupted purchases, approved Ask to Buy requests and renewals: at start-up, on each return
+ * to the app, and when the store reports one.
+ */
 export function useUnfinishedPurchases(): void {
   const { billing } = useServices();
   const redeemReceipt = useRedeemReceipt();
-  useQuery({
+  const { refetch } = useQuery({
     queryKey: ['unfinished-purchases'],
     queryFn: async () => {
       await Promise.allSettled((await billing.listUnfinished()).map(redeemReceipt));
@@ -68,4 +72,5 @@ export function useUnfinishedPurchases(): void {
     },
     staleTime: 0,
   });
+  useEffect(() => billing.subscribeToUpdates(() => void refetch()), [billing, refetch]);
 }

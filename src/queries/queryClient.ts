@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 
-import { ApiError } from '@/api/ApiError';
+import { ApiError, isTransientError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import { showToast } from '@/stores/toast';
 import { setReachedCounter } from '@/stores/usage';
-import { buildAccountKey } from '@/utils/accountStorage';
+import { buildAccountKey, removeAccountValues } from '@/utils/accountStorage';
 
 import { sharedKeys } from './keys';
 
@@ -17,7 +17,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const QUERY_CACHE_NAME = 'cache';
+const QUERY_CACHE_NAME = 'cache';
 
 /** Queries whose key starts with one of these stay readable after a cold start with no network. */
 const PERSISTED_KEY_PREFIXES = [sharedKeys.plan, sharedKeys.progress, sharedKeys.cvScans, sharedKeys.usage];
@@ -32,13 +32,17 @@ function reportMutationError(error: Error, hasInlineError = false): void {
   else if (!hasInlineError) showToast({ kind: 'error', message: getErrorMessage(error) });
 }
 
+export function removeStoredReplies(userId: string): Promise<void> {
+  return removeAccountValues(userId, QUERY_CACHE_NAME);
+}
+
 /** Each account gets its own client, so one account's data is never shown to the next. */
 export function createQueryClient(userId: string | undefined): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
-        retry: (failureCount, error) => failureCount === 0 && error instanceof ApiError && error.isTransient,
+        retry: (failureCount, error) => failureCount === 0 && isTransientError(error),
       },
       // A mutation fails at once while offline, instead of running unannounced on reconnect.
       mutations: { networkMode: 'always' },

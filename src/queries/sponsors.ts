@@ -5,7 +5,7 @@ import {
   type QueryFunctionContext,
 } from '@tanstack/react-query';
 
-import { ApiError } from '@/api/ApiError';
+import { isTransientError } from '@/api/ApiError';
 import { UserFacingError } from '@/api/errorMessages';
 import {
   fetchSponsor,
@@ -83,7 +83,7 @@ async function fetchWithFallback<Result>(
   try {
     return await fetchFromServer();
   } catch (error) {
-    const savedResult = error instanceof ApiError && error.isTransient ? await readSaved() : undefined;
+    const savedResult = isTransientError(error) ? await readSaved() : undefined;
     if (savedResult === undefined) throw error;
     return savedResult;
   }

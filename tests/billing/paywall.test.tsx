@@ -1,10 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { createStoreBilling } from '@/billing/storeBilling';
 import { getSession } from '@/stores/session';
 
 import { buildUsage, buildUser, TIERS, USER_ID } from '../support/accountFixtures';
-import { pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { server } from '../support/standInServer';
 
 function createStoreModule() {
@@ -14,6 +14,7 @@ function createStoreModule() {
     restore: jest.fn().mockResolvedValue([]),
     listUnfinished: jest.fn().mockResolvedValue([]),
     finish: jest.fn(),
+    addListener: jest.fn((_eventName: string, _listener: () => void) => ({ remove: jest.fn() })),
   };
 }
 
@@ -96,6 +97,17 @@ test('an unfinished transaction is completed at the next start', async () => {
   await renderApp('/', { billing: createStoreBilling(store) });
 
   expect(getSession()?.user.tier).toBe('pro');
+});
+
+test('a transaction that arrives while the app is open is completed at once', async () => {
+  await renderApp('/', { billing: createStoreBilling(store) });
+  store.listUnfinished.mockResolvedValue(['signed']);
+
+  await act(async () => store.addListener.mock.lastCall?.[1]());
+  await advanceTime(0);
+
+  expect(getSession()?.user.tier).toBe('pro');
+  expect(store.finish).toHaveBeenCalledWith('signed');
 });
 
 test('restore applies an earlier purchase', async () => {

@@ -1,31 +1,47 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/Layout';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import { spacing } from '@/constants/theme';
+import { removeStoredReplies } from '@/queries/queryClient';
+import { useUserId } from '@/stores/session';
+
+import { AppColumn } from './AppColumn';
 
 /** Replaces a screen that threw while rendering. It uses no provider, since one may be the cause. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  async function restartFromToday(): Promise<void> {
-    router.replace('/');
+  const userId = useUserId();
+
+  async function restartApp(): Promise<void> {
+    // A stored copy of the reply that caused the crash would cause it again.
+    if (userId) await removeStoredReplies(userId);
     await retry();
   }
 
+  async function restartFromToday(): Promise<void> {
+    router.replace('/');
+    await restartApp();
+  }
+
   return (
-    <ScreenFrame>
-      <Column isFlexible style={{ padding: spacing.gutter }}>
-        <EmptyState
-          icon="construct"
-          tone="gold"
-          title="Something went wrong"
-          message="This screen stopped working. Your saved progress is safe."
-        >
-          <Button label="Try again" onPress={retry} />
-          <Button label="Back to the start" variant="secondary" onPress={restartFromToday} />
-        </EmptyState>
-      </Column>
-    </ScreenFrame>
+    <AppColumn>
+      <ScreenFrame>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <EmptyState
+            icon="construct"
+            tone="gold"
+            title="Something went wrong"
+            message="This screen stopped working. Your saved progress is safe."
+          >
+            <Button label="Try again" onPress={restartApp} />
+            <Button label="Back to the start" variant="secondary" onPress={restartFromToday} />
+          </EmptyState>
+        </ScrollView>
+      </ScreenFrame>
+    </AppColumn>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: spacing.gutter } });

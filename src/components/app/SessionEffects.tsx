@@ -4,9 +4,8 @@ import { useUserRefresh } from '@/queries/account';
 import { useTokenRenewal } from '@/queries/auth';
 import { useLiveConnection } from '@/queries/liveUpdates';
 import { useTimeZoneUpdate } from '@/queries/profile';
-import { QUERY_CACHE_NAME } from '@/queries/queryClient';
+import { removeStoredReplies } from '@/queries/queryClient';
 import { getSession } from '@/stores/session';
-import { removeAccountValues } from '@/utils/accountStorage';
 import { cancelAllReminders } from '@/utils/reminders';
 
 /** Background work that lasts for one sign-in. Its key is the user's id. */
@@ -20,7 +19,7 @@ export function SessionEffects({ userId }: { userId: string }) {
   useEffect(
     () => () => {
       if (getSession()?.user.id === userId) return;
-      void removeAccountValues(userId, QUERY_CACHE_NAME);
+      void removeStoredReplies(userId);
       void cancelAllReminders();
     },
     [userId],

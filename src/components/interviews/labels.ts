@@ -1,4 +1,4 @@
-import { ApiError } from '@/api/ApiError';
+import { isTransientError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 import type { InterviewMode } from '@/api/interviews';
 import type { Tone } from '@/constants/theme';
@@ -20,7 +20,5 @@ export function getRatingTone(rating: number): Tone {
 }
 
 export function getFeedbackErrorMessage(error: Error): string {
-  return error instanceof ApiError && error.isTransient
-    ? 'Feedback unavailable, try again'
-    : getErrorMessage(error);
+  return isTransientError(error) ? 'Feedback unavailable, try again' : getErrorMessage(error);
 }
