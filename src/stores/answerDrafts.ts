@@ -22,6 +22,10 @@ export function useAnswerDraft(key: string): AnswerDraft {
   return store.useStore((state) => state.data.find((draft) => draft.key === key) ?? EMPTY_DRAFT);
 }
 
+export function useAnswerDraftCount(): number {
+  return store.useStore((state) => state.data.length);
+}
+
 /** An empty `text` removes the draft, and its spoken time with it. */
 export function saveAnswerDraft(key: string, { text, spokenSeconds }: AnswerDraft): void {
   store.updateData((drafts) => {

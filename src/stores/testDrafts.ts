@@ -48,6 +48,10 @@ export function isAnswered({ session }: TestDraft, answer: TestAnswer): boolean 
   return answer.answerIndex !== null && (session.type !== 'sjt' || answer.leastIndex !== null);
 }
 
+export function needsUpload(draft: TestDraft): boolean {
+  return draft.isSubmitted || draft.unsentItemIds.length > 0;
+}
+
 /** Creates the draft, or updates it with the server's deadline and answers from other devices. */
 export function mergeTestSession({ session, deadlineMs }: TimedSession): void {
   store.updateData((drafts) => {

@@ -9,6 +9,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "A", "A and B", "A, B and C". Hermes has no Intl.ListFormat. */
+export function formatList(items: string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
 /** "+8", "−3", "0". */
 export function formatChange(change: number): string {
   if (change === 0) return '0';

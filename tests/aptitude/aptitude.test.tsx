@@ -1,4 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { TestResult, TestSession } from '@/api/aptitude';
 
@@ -150,6 +151,17 @@ describe('running test', () => {
     expect(server.getRequests('put', ANSWERS_PATH).map(({ body }) => body)).toMatchObject([
       { answers: [{ itemId: 'item-1', answerIndex: 1 }] },
     ]);
+  });
+
+  test('signing out with an unsent answer asks first', async () => {
+    await openTest();
+    await setOnline(false);
+    await pressControl('60%', 'radio');
+    await act(async () => router.push('/settings'));
+
+    await pressControl('Sign out');
+
+    expect(await screen.findByText(/sent from this device: your answers to 1 test\./)).toBeOnTheScreen();
   });
 
   test('an answer changed during a save is saved next', async () => {

@@ -5,9 +5,10 @@ import { buildReview } from '../support/reviewFixtures';
 import { server } from '../support/standInServer';
 
 async function submitHeadline(headline = 'Economics graduate') {
-  await renderApp('/profile-review');
+  const app = await renderApp('/profile-review');
   await fillField('Headline', headline);
   await pressControl('Score my profile');
+  return app;
 }
 
 async function openEarlierReview(review = buildReview()) {
@@ -50,9 +51,9 @@ test('a failed review shows the reason and keeps the text', async () => {
 test('reaching the limit opens the paywall', async () => {
   server.replyWithLimitReached('/reviews', 'reviews');
 
-  await submitHeadline();
+  const app = await submitHeadline();
 
-  expect(screen).toHavePathname('/paywall');
+  expect(app.getPathname()).toBe('/paywall');
 });
 
 test('offline, the form says so and cannot be sent', async () => {

@@ -1,5 +1,7 @@
+import { saveAnswerDraft } from '@/stores/answerDrafts';
+import { updateReviewDraft } from '@/stores/reviewDraft';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { getSession } from '@/stores/session';
 import { shareJsonFile } from '@/utils/shareJsonFile';
@@ -100,6 +102,21 @@ test('the data export is shared as a JSON file', async () => {
     'gradlane-data.json',
     expect.stringContaining('user@example.com'),
   );
+});
+
+test('signing out names the drafts that it would delete', async () => {
+  await renderApp('/settings');
+  await act(async () => {
+    saveAnswerDraft('interview-1:0', { text: 'In my second year', spokenSeconds: 0 });
+    updateReviewDraft({ headline: 'Economics graduate' });
+  });
+
+  await pressControl('Sign out');
+
+  expect(
+    await screen.findByText(/1 draft interview answer and your draft LinkedIn profile/),
+  ).toBeOnTheScreen();
+  expect(getSession()).not.toBeNull();
 });
 
 test('deleting the account clears the session, stored data and reminders', async () => {

@@ -171,5 +171,5 @@ test('signing out with an unsynced edit asks first', async () => {
 
   await pressControl('Sign out');
 
-  expect(await screen.findByText('Sign out and lose your changes?')).toBeOnTheScreen();
+  expect(await screen.findByText(/sent from this device: 1 tracker change\./)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { TestResult } from '@/api/aptitude';
 import { useSecondsLeft } from '@/hooks/useSecondsLeft';
 import { useUploadTestDraft } from '@/queries/aptitude';
-import { submitTestDraft, useTestDrafts, type TestDraft } from '@/stores/testDrafts';
+import { needsUpload, submitTestDraft, useTestDrafts, type TestDraft } from '@/stores/testDrafts';
 import { showToast } from '@/stores/toast';
 import { playHaptic } from '@/utils/haptics';
 
@@ -12,7 +12,7 @@ function DraftUploader({ draft }: { draft: TestDraft }) {
   const testId = draft.session.id;
   const isOnScreen = usePathname() === `/tests/${testId}`;
   const hasExpired = useSecondsLeft(draft.deadlineMs) === 0;
-  const needsUpload = draft.isSubmitted || draft.unsentItemIds.length > 0;
+  const isUploadDue = needsUpload(draft);
 
   function announceResult({ correct, questions }: TestResult): void {
     playHaptic('result');
@@ -32,8 +32,8 @@ function DraftUploader({ draft }: { draft: TestDraft }) {
 
   // `submittedAt` reruns this after an upload that ended before its pending state was rendered.
   useEffect(() => {
-    if (needsUpload && !isPending) mutate();
-  }, [needsUpload, isPending, submittedAt, mutate]);
+    if (isUploadDue && !isPending) mutate();
+  }, [isUploadDue, isPending, submittedAt, mutate]);
 
   return null;
 }

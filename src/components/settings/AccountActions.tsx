@@ -1,20 +1,20 @@
 import { Button } from '@/components/ui/Button';
+import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { useDeleteAccount } from '@/queries/account';
 import { useSignOut } from '@/queries/auth';
 import { requestConfirmation } from '@/stores/dialog';
-import { usePendingChangeCount } from '@/stores/tracker';
-import { formatCount } from '@/utils/format';
+import { formatList } from '@/utils/format';
 
 export function SignOutButton() {
   const signOut = useSignOut();
-  const pendingCount = usePendingChangeCount();
+  const unsentWork = useUnsentWork();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed =
-      pendingCount === 0 ||
+      unsentWork.length === 0 ||
       (await requestConfirmation({
-        title: 'Sign out and lose your changes?',
-        message: `Your tracker has ${formatCount(pendingCount, 'change')} that we haven't synced yet. Reconnect first to keep your work.`,
+        title: 'Sign out and lose your work?',
+        message: `Signing out deletes what hasn't been sent from this device: ${formatList(unsentWork)}.`,
         confirmLabel: 'Sign out anyway',
         cancelLabel: 'Stay signed in',
         isDestructive: true,
