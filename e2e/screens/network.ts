@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { API_URL } from '../support/environment';
 
 const API_PATTERN = `${API_URL}/**`;
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 /** Each is applied before the page loads, so the screen has nothing cached. */
 export const NETWORK_CONDITIONS = {
@@ -11,9 +12,14 @@ export const NETWORK_CONDITIONS = {
     page.route(API_PATTERN, (route) =>
       route.fulfill({
         status: 503,
-        headers: { 'Access-Control-Allow-Origin': '*' },
+        headers: CORS_HEADERS,
         json: { code: 'service_unavailable', message: 'Gradlane is unavailable. Try again in a moment.' },
       }),
+    ),
+  // A plan with an invalid date makes Today throw while rendering.
+  malformed: (page: Page) =>
+    page.route(`${API_URL}/plan`, (route) =>
+      route.fulfill({ headers: CORS_HEADERS, json: { date: 'invalid', tasks: [] } }),
     ),
   // `context.setOffline` would also block the page itself.
   disconnected: async (page: Page) => {

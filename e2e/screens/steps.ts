@@ -12,7 +12,20 @@ export const NETWORK_STATES = {
   offline: { persona: 'subscriber', network: 'disconnected' },
 } satisfies Record<string, ScreenState>;
 
-export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+/** The states of a screen at `routePrefix/ID` whose record cannot be shown. */
+export function buildUnavailableStates(routePrefix: string): Record<string, ScreenState> {
+  return { missing: { persona: 'student', path: `${routePrefix}/${UNKNOWN_ID}` }, ...NETWORK_STATES };
+}
+
+/** The states of a screen that lists the user's records. */
+export const LIST_STATES = {
+  content: { persona: 'subscriber' },
+  empty: { persona: 'student' },
+  long: { persona: 'longTextUser' },
+  ...NETWORK_STATES,
+} satisfies Record<string, ScreenState>;
 
 /** The path `routePrefix/ID` of the first item that `listPath` returns. */
 export function buildFirstItemPath(listPath: string, routePrefix: string, suffix = ''): ScreenPath {

@@ -70,3 +70,15 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** The largest multiple of its size to which the system's text setting enlarges text. */
+export const MAX_FONT_SCALE = 2;
+
+/** As in the system's own styles, type that is already large grows less, so that its words still fit a line. */
+export const HEADING_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.4,
+  heading: 1.5,
+  subheading: 1.75,
+  button: 1.75,
+};

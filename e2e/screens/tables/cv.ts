@@ -4,12 +4,12 @@ import { chooseFile } from '../../support/cvFiles';
 import { API_URL } from '../../support/environment';
 import {
   buildFirstItemPath,
+  buildUnavailableStates,
   chooseOption,
   goOffline,
-  NETWORK_STATES,
+  LIST_STATES,
   pressButton,
   runSteps,
-  UNKNOWN_ID,
   waitForText,
 } from '../steps';
 import type { ScreenDefinition } from '../types';
@@ -29,10 +29,8 @@ export const CV_SCREENS: ScreenDefinition[] = [
     name: 'cv',
     path: '/cv',
     states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
+      ...LIST_STATES,
       limit: { persona: 'lawApplicant' },
-      long: { persona: 'longTextUser' },
       scanning: {
         persona: 'student',
         interact: runSteps(stallUpload, uploadDamagedFile, waitForText('Scanning')),
@@ -42,7 +40,6 @@ export const CV_SCREENS: ScreenDefinition[] = [
         interact: runSteps(uploadDamagedFile, (page) => page.getByRole('alert').waitFor()),
       },
       'offline-cached': { persona: 'subscriber', interact: goOffline },
-      ...NETWORK_STATES,
     },
   },
   {
@@ -69,19 +66,13 @@ export const CV_SCREENS: ScreenDefinition[] = [
     states: {
       content: { persona: 'subscriber' },
       long: { persona: 'longTextUser' },
-      missing: { persona: 'student', path: `/fixes/${UNKNOWN_ID}` },
-      ...NETWORK_STATES,
+      ...buildUnavailableStates('/fixes'),
     },
   },
   {
     name: 'scans',
     path: '/scans',
-    states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
-      long: { persona: 'longTextUser' },
-      ...NETWORK_STATES,
-    },
+    states: LIST_STATES,
   },
   {
     name: 'scan',
@@ -89,8 +80,7 @@ export const CV_SCREENS: ScreenDefinition[] = [
     states: {
       content: { persona: 'lawApplicant' },
       'delete-dialog': { persona: 'lawApplicant', interact: pressButton('Delete scan') },
-      missing: { persona: 'student', path: `/scans/${UNKNOWN_ID}` },
-      ...NETWORK_STATES,
+      ...buildUnavailableStates('/scans'),
     },
   },
 ];

@@ -8,6 +8,7 @@ import {
   chooseOption,
   fillField,
   goOffline,
+  LIST_STATES,
   NETWORK_STATES,
   pressButton,
   runSteps,
@@ -24,11 +25,8 @@ export const INTERVIEW_SCREENS: ScreenDefinition[] = [
     name: 'coach',
     path: '/coach',
     states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
+      ...LIST_STATES,
       limit: { persona: 'lawApplicant' },
-      long: { persona: 'longTextUser' },
-      ...NETWORK_STATES,
     },
   },
   {
@@ -85,11 +83,6 @@ export const INTERVIEW_SCREENS: ScreenDefinition[] = [
   {
     name: 'interview-history',
     path: '/interviews/history',
-    states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
-      long: { persona: 'longTextUser' },
-      ...NETWORK_STATES,
-    },
+    states: LIST_STATES,
   },
 ];

@@ -1,4 +1,4 @@
-import { goOffline, NETWORK_STATES } from '../steps';
+import { goOffline, LIST_STATES, NETWORK_STATES, waitForText } from '../steps';
 import type { ScreenDefinition } from '../types';
 
 export const PLAN_SCREENS: ScreenDefinition[] = [
@@ -6,17 +6,25 @@ export const PLAN_SCREENS: ScreenDefinition[] = [
     name: 'today',
     path: '/',
     states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
+      ...LIST_STATES,
       limit: { persona: 'lawApplicant' },
-      long: { persona: 'longTextUser' },
       'offline-cached': { persona: 'subscriber', interact: goOffline },
-      ...NETWORK_STATES,
     },
   },
   {
     name: 'progress',
     path: '/progress',
     states: { content: { persona: 'subscriber' }, empty: { persona: 'student' }, ...NETWORK_STATES },
+  },
+  {
+    name: 'crash',
+    path: '/',
+    states: {
+      content: {
+        persona: 'student',
+        network: 'malformed',
+        interact: waitForText('This screen stopped working'),
+      },
+    },
   },
 ];

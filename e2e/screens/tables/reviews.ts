@@ -1,4 +1,4 @@
-import { buildFirstItemPath, NETWORK_STATES, pressButton } from '../steps';
+import { buildFirstItemPath, LIST_STATES, NETWORK_STATES, pressButton } from '../steps';
 import type { ScreenDefinition } from '../types';
 
 export const REVIEW_SCREENS: ScreenDefinition[] = [
@@ -15,12 +15,7 @@ export const REVIEW_SCREENS: ScreenDefinition[] = [
   {
     name: 'review-history',
     path: '/profile-review?view=earlier',
-    states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
-      long: { persona: 'longTextUser' },
-      ...NETWORK_STATES,
-    },
+    states: LIST_STATES,
   },
   {
     name: 'review-scorecard',

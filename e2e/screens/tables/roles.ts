@@ -1,12 +1,12 @@
 import { buildLongText } from '../personas/longTextUser';
 import {
   buildFirstItemPath,
+  buildUnavailableStates,
   fillField,
   goOffline,
   NETWORK_STATES,
   pressButton,
   runSteps,
-  UNKNOWN_ID,
   waitForText,
 } from '../steps';
 import type { ScreenDefinition } from '../types';
@@ -35,8 +35,7 @@ export const ROLE_SCREENS: ScreenDefinition[] = [
       'without-cv': { persona: 'student' },
       unlicensed: { persona: 'student', path: buildFirstItemPath('/matches?q=harbour', '/roles') },
       law: { persona: 'lawApplicant' },
-      missing: { persona: 'student', path: `/roles/${UNKNOWN_ID}` },
-      ...NETWORK_STATES,
+      ...buildUnavailableStates('/roles'),
     },
   },
   {

@@ -2,13 +2,13 @@ import type { APIRequestContext } from '@playwright/test';
 
 import { createApplication, fetchApplications } from '../../support/applications';
 import {
+  buildUnavailableStates,
   chooseOption,
   fillField,
   goOffline,
-  NETWORK_STATES,
+  LIST_STATES,
   pressButton,
   runSteps,
-  UNKNOWN_ID,
   waitForText,
 } from '../steps';
 import type { ScreenDefinition, ScreenPath } from '../types';
@@ -27,12 +27,9 @@ export const TRACKER_SCREENS: ScreenDefinition[] = [
     name: 'tracker',
     path: '/tracker',
     states: {
-      content: { persona: 'subscriber' },
-      empty: { persona: 'student' },
+      ...LIST_STATES,
       'no-results': { persona: 'subscriber', interact: fillField('Search applications', 'astronaut') },
-      long: { persona: 'longTextUser' },
       'offline-cached': { persona: 'subscriber', interact: goOffline },
-      ...NETWORK_STATES,
     },
   },
   {
@@ -48,8 +45,7 @@ export const TRACKER_SCREENS: ScreenDefinition[] = [
         interact: runSteps(goOffline, chooseOption('Applied')),
       },
       'delete-dialog': { persona: 'longTextUser', interact: pressButton('Delete application') },
-      missing: { persona: 'student', path: `/applications/${UNKNOWN_ID}` },
-      ...NETWORK_STATES,
+      ...buildUnavailableStates('/applications'),
     },
   },
   {

@@ -26,7 +26,7 @@ export function TierCard({ tier, price, isCurrent, isSelected, onSelect }: TierC
         {price && <SelectionMark isSelected={isSelected} />}
         <Column gap="xs" isFlexible>
           <Row justify="space-between" gap="xs" isWrapping>
-            <Row gap="sm">
+            <Row gap="sm" isWrapping style={{ flexShrink: 1 }}>
               <Text variant="subheading">{name}</Text>
               {isCurrent && <Badge label="Your plan" tone="green" />}
             </Row>

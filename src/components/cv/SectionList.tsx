@@ -24,7 +24,7 @@ export function SectionList({ scan }: { scan: CvScan }) {
   return scan.sections.map(({ name, status, score, fixes }) => (
     <Card key={name}>
       <Row gap="sm" isWrapping>
-        <Text variant="label" role="heading" aria-level={2} style={styles.text}>
+        <Text variant="label" role="heading" aria-level={2} style={styles.title}>
           {SECTION_TITLES[name]}
         </Text>
         <Text variant="small" tone="muted">
@@ -63,4 +63,8 @@ export function SectionList({ scan }: { scan: CvScan }) {
   ));
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 }, fix: { minHeight: sizes.touchTarget } });
+const styles = StyleSheet.create({
+  title: { flexGrow: 1 },
+  text: { flex: 1 },
+  fix: { minHeight: sizes.touchTarget },
+});

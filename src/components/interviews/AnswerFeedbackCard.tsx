@@ -10,6 +10,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import type { Tone } from '@/constants/theme';
 import { formatDuration } from '@/utils/format';
 
@@ -70,12 +71,12 @@ export function AnswerFeedbackCard({ turn }: { turn: InterviewTurn }) {
 
   return (
     <Card testID="answer-feedback">
-      <Row align="flex-start">
-        <Column isFlexible>
+      <Row isWrapping align="flex-start">
+        <WrappingColumn minWidth={150}>
           <Text variant="label" role="heading" aria-level={2}>
             {turn.question}
           </Text>
-        </Column>
+        </WrappingColumn>
         <RatingBadge rating={feedback.rating} />
       </Row>
       {attempts.length > 1 && (

@@ -111,7 +111,7 @@ export function AnswerScreen(props: AnswerScreenProps) {
   ) : (
     <>
       {errorMessage && <Banner tone="red" message={errorMessage} />}
-      <Row>
+      <Row isWrapping>
         {mode === 'voice' && isOnline && !isSubmitting && (
           <>
             <IconButton icon="refresh" label="Start this answer again" isFilled onPress={confirmRestart} />
@@ -168,4 +168,7 @@ export function AnswerScreen(props: AnswerScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ submitButton: { flex: 1 }, input: { minHeight: 200, maxHeight: 260 } });
+const styles = StyleSheet.create({
+  submitButton: { flexGrow: 1, flexShrink: 1 },
+  input: { minHeight: 200, maxHeight: 260 },
+});

@@ -1,11 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
-
 import type { Interview } from '@/api/interviews';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { spacing } from '@/constants/theme';
 import { SCORE_BANDS } from '@/utils/score';
 
@@ -15,7 +14,6 @@ import { formatRating, MAX_RATING } from './labels';
 const MIN_METER_WIDTH = 145;
 
 export function FeedbackSummaryCard({ interview: { rating, summary, rubric } }: { interview: Interview }) {
-  const { fontScale } = useWindowDimensions();
   if (rating === null) return null;
   return (
     <Card testID="feedback-summary">
@@ -37,14 +35,14 @@ export function FeedbackSummaryCard({ interview: { rating, summary, rubric } }: 
       </Text>
       <Row gap="gutter" isWrapping style={{ rowGap: spacing.md }}>
         {rubric.map(({ name, score, level }) => (
-          <View key={name} style={{ flexGrow: 1, flexBasis: MIN_METER_WIDTH * fontScale }}>
+          <WrappingColumn key={name} minWidth={MIN_METER_WIDTH}>
             <Meter
               label={name}
               valueText={SCORE_BANDS[level].label}
               fraction={score / 100}
               tone={SCORE_BANDS[level].tone}
             />
-          </View>
+          </WrappingColumn>
         ))}
       </Row>
     </Card>

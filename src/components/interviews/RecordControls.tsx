@@ -1,10 +1,11 @@
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { GlowDisc } from '@/components/ui/GlowDisc';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, shadows, tones } from '@/constants/theme';
+import { radii, tones } from '@/constants/theme';
 import { LEVEL_HISTORY_LENGTH, MAX_RECORDING_SECONDS, type VoiceRecorder } from '@/hooks/useVoiceRecorder';
 import { formatDuration } from '@/utils/format';
 
@@ -42,13 +43,15 @@ function RecordButton({ recorder: { status, start, stop }, isDisabled }: RecordC
       haptic="choice"
       disabled={isUnavailable || status === 'transcribing'}
       onPress={isIdle ? start : stop}
-      style={[styles.button, isUnavailable && styles.disabled]}
+      style={isUnavailable && styles.disabled}
     >
-      {status === 'transcribing' ? (
-        <ActivityIndicator color={tones.primary} aria-hidden />
-      ) : (
-        <Icon name={isIdle ? 'mic' : 'stop'} size={30} />
-      )}
+      <GlowDisc size={BUTTON_SIZE}>
+        {status === 'transcribing' ? (
+          <ActivityIndicator color={tones.primary} aria-hidden />
+        ) : (
+          <Icon name={isIdle ? 'mic' : 'stop'} size={30} />
+        )}
+      </GlowDisc>
     </Touchable>
   );
 }
@@ -94,16 +97,5 @@ const styles = StyleSheet.create({
   meter: { height: METER_HEIGHT, width: '100%', maxWidth: 300 },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill, backgroundColor: tones.accent },
   timer: { fontVariant: ['tabular-nums'] },
-  button: {
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    backgroundColor: colors.accentFill,
-    boxShadow: shadows.glow,
-  },
   disabled: { opacity: 0.5 },
 });

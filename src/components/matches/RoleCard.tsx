@@ -8,6 +8,7 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useUser } from '@/stores/session';
 
@@ -16,9 +17,12 @@ import { MatchRing } from './MatchRing';
 
 export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 6 : 3;
   const timing = formatRoleTiming(role);
   const canWorkWithoutVisa = useUser()?.profile?.visaRoute === 'none';
   const notices = canWorkWithoutVisa ? [] : listRoleNotices(role);
+  const matchRing = <MatchRing percent={role.matchPct} size={52} />;
   const spokenParts = [
     role.title,
     role.company,
@@ -37,21 +41,22 @@ export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
     >
       <Card testID="role-card">
         <Row>
-          {!isNarrow && <CompanyAvatar name={role.company} />}
+          {!isNarrow && !isLargeText && <CompanyAvatar name={role.company} />}
           <Column gap="none" isFlexible>
-            <Text variant="label" numberOfLines={3}>
+            <Text variant="label" numberOfLines={lineCount}>
               {role.title}
             </Text>
-            <Text variant="small" tone="muted" numberOfLines={3}>
+            <Text variant="small" tone="muted" numberOfLines={lineCount}>
               {role.company} · {role.location}
             </Text>
           </Column>
-          <MatchRing percent={role.matchPct} size={52} />
+          {!isLargeText && matchRing}
         </Row>
         <Row gap="sm" isWrapping>
+          {isLargeText && matchRing}
           <SponsorBadge status={role.sponsorStatus} isBRated={role.isBRated} />
           {role.salary && (
-            <Text variant="small" numberOfLines={1} style={styles.salary}>
+            <Text variant="small" numberOfLines={isLargeText ? lineCount : 1} style={styles.salary}>
               {role.salary}
             </Text>
           )}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { formatCount } from '@/utils/format';
 
 import { MatchRing } from './MatchRing';
@@ -48,14 +49,14 @@ function SkillBadges({ hasProfileSkills, matchedSkills, missingSkills }: SkillMa
 export function SkillMatchCard({ title, percent, match, children }: SkillMatchCardProps) {
   return (
     <Card>
-      <Row>
+      <Row isWrapping>
         <MatchRing percent={percent} size={60} />
-        <Column gap="none" isFlexible>
+        <WrappingColumn gap="none" minWidth={140}>
           <Text variant="label">{title}</Text>
           <Text variant="small" tone="muted">
             {describeSkillMatch(match)}
           </Text>
-        </Column>
+        </WrappingColumn>
       </Row>
       <SkillBadges {...match} />
       {children}

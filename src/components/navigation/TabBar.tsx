@@ -2,10 +2,11 @@ import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 
+import { GlowDisc } from '@/components/ui/GlowDisc';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
 type Tab = { routeName: string; title: string; icon: IconName; isRaised?: boolean };
 
@@ -18,13 +19,16 @@ const TABS: Tab[] = [
 ];
 
 const RAISED_BUTTON_SIZE = 58;
-const RAISED_BUTTON_OVERHANG = 22;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const currentRouteName = state.routes[state.index]?.name;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <BlurView tint="dark" intensity={30} style={styles.background}>
+      <BlurView
+        tint="dark"
+        intensity={30}
+        style={[styles.background, { height: sizes.tabBar + insets.bottom }]}
+      >
         <View style={styles.tint} />
       </BlurView>
       {TABS.map(({ routeName, title, icon, isRaised }) => {
@@ -37,11 +41,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, isRaised && styles.raisedTab]}
+            style={styles.tab}
           >
-            <View style={isRaised && styles.raisedButton}>
-              <Icon name={icon} size={isRaised ? 26 : 24} tone={isRaised ? 'primary' : tone} />
-            </View>
+            {isRaised ? (
+              <GlowDisc size={RAISED_BUTTON_SIZE}>
+                <Icon name={icon} size={26} />
+              </GlowDisc>
+            ) : (
+              <Icon name={icon} size={24} tone={tone} />
+            )}
             <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
@@ -63,26 +71,14 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  background: { position: 'absolute', top: RAISED_BUTTON_OVERHANG, left: 0, right: 0, bottom: 0 },
+  background: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   tint: { flex: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.tabBar },
   tab: {
     flex: 1,
-    height: sizes.tabBar,
+    minHeight: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
     paddingBottom: spacing.sm,
-  },
-  raisedTab: { height: sizes.tabBar + RAISED_BUTTON_OVERHANG },
-  raisedButton: {
-    width: RAISED_BUTTON_SIZE,
-    height: RAISED_BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.accent,
-    backgroundColor: colors.accentFill,
-    boxShadow: shadows.glow,
   },
 });

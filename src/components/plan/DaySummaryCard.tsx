@@ -1,8 +1,9 @@
 import type { Plan, PlanTask } from '@/api/plan';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { formatCount } from '@/utils/format';
 
 import { WeekStrip } from './WeekStrip';
@@ -18,14 +19,14 @@ export function DaySummaryCard({ plan }: { plan: Plan }) {
   const remainingCount = plan.tasks.length - doneTasks.length;
   return (
     <Card variant="highlight">
-      <Row>
+      <Row isWrapping>
         <ScoreRing
           label={`${doneTasks.length} of ${formatCount(plan.tasks.length, 'task')} done`}
           fraction={doneMinutes / plannedMinutes}
           valueText={String(doneMinutes)}
           size={64}
         />
-        <Column gap="none" isFlexible>
+        <WrappingColumn gap="none" minWidth={140}>
           <Text variant="subheading">
             {doneMinutes} of {plannedMinutes} minutes done
           </Text>
@@ -34,7 +35,7 @@ export function DaySummaryCard({ plan }: { plan: Plan }) {
               ? `${formatCount(remainingCount, 'task')} left today`
               : "That's today done. See you tomorrow."}
           </Text>
-        </Column>
+        </WrappingColumn>
       </Row>
       <WeekStrip plan={plan} />
     </Card>

@@ -7,35 +7,40 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { spacing, type Tone } from '@/constants/theme';
 import { formatChange } from '@/utils/format';
+
+const MIN_TILE_WIDTH = 80;
 
 type StatTileProps = { icon: IconName; tone: Tone; value: string | number; label: string };
 
 function StatTile({ icon, tone, value, label }: StatTileProps) {
   return (
-    <Touchable
-      label={`${label}: ${value}. Open your progress`}
-      onPress={() => router.navigate('/progress')}
-      style={styles.tile}
-    >
-      <Card style={styles.card}>
-        <Row gap="xs" isWrapping>
-          <Icon name={icon} tone={tone} size={17} />
-          <Text variant="subheading">{value}</Text>
-        </Row>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
-      </Card>
-    </Touchable>
+    <WrappingColumn minWidth={MIN_TILE_WIDTH}>
+      <Touchable
+        label={`${label}: ${value}. Open your progress`}
+        onPress={() => router.navigate('/progress')}
+        style={styles.tile}
+      >
+        <Card style={styles.card}>
+          <Row gap="xs" isWrapping>
+            <Icon name={icon} tone={tone} size={17} />
+            <Text variant="subheading">{value}</Text>
+          </Row>
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+        </Card>
+      </Touchable>
+    </WrappingColumn>
   );
 }
 
 export function StatTiles({ plan }: { plan: Plan }) {
   const { streak, tasksDoneThisWeek, cvScore, cvScoreChange } = plan;
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" isWrapping>
       <StatTile icon="flame" tone="gold" value={streak} label="Day streak" />
       <StatTile icon="checkmark-done" tone="green" value={tasksDoneThisWeek} label="This week" />
       <StatTile
@@ -49,6 +54,6 @@ export function StatTiles({ plan }: { plan: Plan }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { flexGrow: 1 },
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md, paddingRight: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { APTITUDE_TYPES, isAptitudeType } from '@/constants/aptitude';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTestSummaries } from '@/queries/aptitude';
 import { useAllowance } from '@/queries/usage';
 
@@ -19,12 +20,13 @@ function describeStatus({ unfinishedTest, bestPercentage }: TestTypeSummary): st
 
 function TypeTile({ type, summary }: { type: AptitudeType; summary?: TestTypeSummary }) {
   const { label, icon, tone } = APTITUDE_TYPES[type];
+  const isLargeText = useIsLargeText();
   const status = summary && describeStatus(summary);
   return (
     <Touchable
       label={status ? `${label}, ${status}` : label}
       onPress={() => router.navigate(`/practice/${type}`)}
-      style={styles.tile}
+      style={[styles.tile, isLargeText && styles.fullWidthTile]}
     >
       <Card style={styles.card}>
         <Row justify="space-between" gap="xs">
@@ -67,6 +69,7 @@ export function AptitudeGrid() {
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1 },
+  fullWidthTile: { flexBasis: '100%' },
   card: { flexGrow: 1, gap: 6, padding: 14 },
   status: { flexShrink: 1, textAlign: 'right' },
 });

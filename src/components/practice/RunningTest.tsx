@@ -95,7 +95,7 @@ export function RunningTest({ draft }: { draft: TestDraft }) {
         </Row>
       }
       footer={
-        <Row gap="sm">
+        <Row gap="sm" isWrapping>
           {questionIndex > 0 && (
             <IconButton
               icon="arrow-back"
@@ -152,5 +152,5 @@ const styles = StyleSheet.create({
   // The icons' touch targets extend into the surrounding padding.
   toolbar: { marginTop: -spacing.md, marginBottom: -spacing.sm, marginRight: -spacing.sm },
   progress: { marginRight: spacing.sm },
-  footerButton: { flex: 1 },
+  footerButton: { flexGrow: 1 },
 });

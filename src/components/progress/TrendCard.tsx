@@ -3,10 +3,11 @@ import { Card } from '@/components/ui/Card';
 import { ChangeBadge } from '@/components/ui/ChangeBadge';
 import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { TrendChart } from '@/components/ui/TrendChart';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import type { Tone } from '@/constants/theme';
 import { formatDate } from '@/utils/format';
 
@@ -32,14 +33,14 @@ export function TrendCard({ title, icon, tone, points, unit, minRange, start }: 
 
   return (
     <Card>
-      <Row>
+      <Row isWrapping>
         {disc}
-        <Column gap="none" isFlexible>
+        <WrappingColumn gap="none" minWidth={90}>
           <Text variant="small" tone="muted">
             {title}
           </Text>
           <Text variant="subheading">{`${latest.value}${unit}`}</Text>
-        </Column>
+        </WrappingColumn>
         {points.length > 1 && <ChangeBadge change={latest.value - first.value} />}
       </Row>
       {points.length > 1 && (

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { COUNTERS, formatResetDate, TIER_NAMES } from '@/components/billing/labels';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { QueryState } from '@/components/ui/QueryState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { useUsage } from '@/queries/usage';
 import type { Session } from '@/stores/session';
 import { capitalizeFirstLetter } from '@/utils/format';
@@ -26,15 +27,15 @@ export function UsageCard({ user }: { user: Session['user'] }) {
   const usageQuery = useUsage();
   return (
     <Card>
-      <Row>
-        <Column gap="none" isFlexible>
+      <Row isWrapping>
+        <WrappingColumn gap="none" minWidth={130}>
           <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
             {user.email}
           </Text>
           <Text variant="small" tone="muted">
             {TIER_NAMES[user.tier]} plan
           </Text>
-        </Column>
+        </WrappingColumn>
         <Chip
           label={user.tier === 'elite' ? 'Plans' : 'Upgrade'}
           isSelected

@@ -5,6 +5,7 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { formatOpenRoleCount, formatRoute, formatSponsorLocation, listRouteGroups } from './labels';
 import { LicenceRatingBadge, RouteBadges } from './LicenceBadges';
@@ -18,6 +19,7 @@ const WARNINGS: Partial<Record<SponsorResult['standing'], string>> = {
 };
 
 export function SponsorCard({ sponsor }: { sponsor: SponsorResult }) {
+  const isLargeText = useIsLargeText();
   const location = formatSponsorLocation(sponsor);
   const warning = WARNINGS[sponsor.standing];
   const openRoles = sponsor.openRoleCount > 0 && formatOpenRoleCount(sponsor.openRoleCount);
@@ -36,10 +38,10 @@ export function SponsorCard({ sponsor }: { sponsor: SponsorResult }) {
     <Touchable label={spokenParts.filter(Boolean).join(', ')} onPress={() => openSponsor(sponsor)}>
       <Card testID="sponsor-card">
         <Row>
-          <CompanyAvatar name={sponsor.name} />
+          {!isLargeText && <CompanyAvatar name={sponsor.name} />}
           <Column gap="none" isFlexible>
             <Text variant="label">{sponsor.name}</Text>
-            <Text variant="small" tone="muted" numberOfLines={2}>
+            <Text variant="small" tone="muted">
               {location}
             </Text>
           </Column>

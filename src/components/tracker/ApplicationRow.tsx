@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Badge } from '@/components/ui/Badge';
 import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Icon } from '@/components/ui/Icon';
-import { Column } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { TrackedApplication } from '@/utils/tracker/application';
@@ -33,7 +33,7 @@ export function ApplicationRow({ application }: { application: TrackedApplicatio
       label={labelParts.filter(Boolean).join(', ')}
       trailing={
         nextEvent || isPending ? (
-          <Column gap="xs" align="flex-end" style={{ maxWidth: '42%' }}>
+          <Row gap="xs" style={{ maxWidth: '100%' }}>
             {nextEvent && (
               <Badge
                 icon={nextEvent.kind === 'round' ? 'calendar' : 'hourglass'}
@@ -42,7 +42,7 @@ export function ApplicationRow({ application }: { application: TrackedApplicatio
               />
             )}
             {isPending && <Icon name="cloud-upload-outline" tone="gold" size={22} />}
-          </Column>
+          </Row>
         ) : undefined
       }
       onPress={() => router.navigate(`/applications/${id}`)}

@@ -20,6 +20,8 @@ type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+const BORDER_WIDTH = 2;
+
 const LABEL_TONES: Record<ButtonVariant, Tone> = {
   primary: 'primary',
   secondary: 'primary',
@@ -67,7 +69,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
-    borderRadius: radii.pill,
+    borderRadius: radii.row,
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
@@ -77,8 +79,8 @@ const styles = StyleSheet.create({
   destructive: { backgroundColor: colors.card },
   link: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   disabled: { opacity: 0.45 },
-  border: { position: 'absolute', inset: 0, borderRadius: radii.pill, padding: 2 },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accentFill },
+  border: { position: 'absolute', inset: 0, borderRadius: radii.row, padding: BORDER_WIDTH },
+  fill: { flex: 1, borderRadius: radii.row - BORDER_WIDTH, backgroundColor: colors.accentFill },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing, type Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Icon, type IconName } from './Icon';
@@ -19,6 +20,7 @@ type ChipProps = {
 
 export function Chip({ label, onPress, role = 'button', isSelected = false, icon, iconTone }: ChipProps) {
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       label={label}
@@ -30,7 +32,7 @@ export function Chip({ label, onPress, role = 'button', isSelected = false, icon
     >
       <View style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}>
         {icon && <Icon name={icon} tone={iconTone} size={16} />}
-        <Text variant="chip" numberOfLines={1} style={styles.label}>
+        <Text variant="chip" numberOfLines={isLargeText ? 2 : 1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: 36,
@@ -53,7 +56,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -2,7 +2,7 @@ import { View, type FlexStyle, type ViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-type LayoutProps = ViewProps & {
+export type LayoutProps = ViewProps & {
   gap?: keyof typeof spacing | 'none';
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

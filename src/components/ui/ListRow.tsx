@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { SelectionMark } from './SelectionMark';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,9 +20,9 @@ type RowTextProps = {
 };
 
 type ListRowProps = RowTextProps & {
-  /** An IconDisc or a CompanyAvatar. */
+  /** An IconDisc or a CompanyAvatar. Large text takes its space. */
   leading?: ReactNode;
-  /** Replaces the chevron with a badge or an icon. */
+  /** Replaces the chevron with a badge or an icon. With large text, it goes below the text. */
   trailing?: ReactNode;
   /** A separate control at the end of the row, such as a Checkbox. */
   control?: ReactNode;
@@ -32,8 +33,17 @@ type ListRowProps = RowTextProps & {
 
 type OptionRowProps = RowTextProps & { leading?: ReactNode; isSelected: boolean; onPress: () => void };
 
-function RowText({ title, subtitle, isStruckThrough, isTruncated }: RowTextProps) {
-  const lineCount = isTruncated ? 1 : 2;
+const LARGE_TEXT_LINE_COUNT = 6;
+
+function RowText({
+  title,
+  subtitle,
+  isStruckThrough,
+  isTruncated,
+  children,
+}: RowTextProps & { children?: ReactNode }) {
+  const regularLineCount = isTruncated ? 1 : 2;
+  const lineCount = useIsLargeText() ? LARGE_TEXT_LINE_COUNT : regularLineCount;
   return (
     <Column gap="none" isFlexible>
       <Text
@@ -49,6 +59,7 @@ function RowText({ title, subtitle, isStruckThrough, isTruncated }: RowTextProps
           {subtitle}
         </Text>
       ) : null}
+      {children ? <Row style={styles.belowText}>{children}</Row> : null}
     </Column>
   );
 }
@@ -62,16 +73,19 @@ function useContentStyle(hasLeading: boolean) {
 }
 
 export function ListRow({ leading, trailing, control, onPress, label, ...text }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const contentStyle = [useContentStyle(Boolean(leading)), control ? styles.contentBeforeControl : null];
   const content = (
     <>
-      {leading}
-      <RowText {...text} />
-      {trailing ?? (onPress && !control && <Icon name="chevron-forward" tone="muted" />)}
+      {!isLargeText && leading}
+      <RowText {...text}>{isLargeText && trailing}</RowText>
+      {trailing && !isLargeText
+        ? trailing
+        : onPress && !control && <Icon name="chevron-forward" tone="muted" />}
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
       {onPress ? (
         <Touchable label={label ?? buildRowLabel(text)} onPress={onPress} style={contentStyle}>
           {content}
@@ -86,9 +100,10 @@ export function ListRow({ leading, trailing, control, onPress, label, ...text }:
 
 /** One option of a single choice. The parent has `role="radiogroup"`. */
 export function OptionRow({ leading, isSelected, onPress, ...text }: OptionRowProps) {
+  const isLargeText = useIsLargeText();
   const contentStyle = useContentStyle(Boolean(leading));
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
+    <View style={[styles.row, isLargeText && styles.largeTextRow, isSelected && styles.selected]}>
       <Touchable
         role="radio"
         label={buildRowLabel(text)}
@@ -97,7 +112,7 @@ export function OptionRow({ leading, isSelected, onPress, ...text }: OptionRowPr
         onPress={onPress}
         style={contentStyle}
       >
-        {leading}
+        {!isLargeText && leading}
         <RowText {...text} />
         <SelectionMark isSelected={isSelected} />
       </Touchable>
@@ -114,6 +129,8 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
     backgroundColor: colors.row,
   },
+  largeTextRow: { borderRadius: radii.card },
+  belowText: { marginVertical: spacing.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   content: {
     flex: 1,

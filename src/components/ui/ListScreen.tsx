@@ -1,3 +1,4 @@
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
@@ -11,12 +12,12 @@ import { ScreenFrame } from './ScreenFrame';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
 export type ListScreenProps<Item> = ScreenHeaderProps & {
-  /** Stays below the header while the list scrolls, such as a search field and filters. */
+  /** Stays below the header while the list scrolls, such as a search field. With large text, it scrolls too. */
   toolbar?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   /** A new value scrolls the list back to the top, for example when a filter changes. */
   contentKey?: string;
-  list: FlashListProps<Item>;
+  list: Omit<FlashListProps<Item>, 'ListHeaderComponent'> & { ListHeaderComponent?: ReactNode };
 };
 
 function RowSeparator() {
@@ -27,18 +28,21 @@ function RowSeparator() {
 export function ListScreen<Item>({ toolbar, onRefresh, contentKey, list, ...header }: ListScreenProps<Item>) {
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
+  const isLargeText = useIsLargeText();
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [contentKey]);
 
+  const toolbarColumn = toolbar ? (
+    <Column gap="sm" style={styles.toolbar}>
+      {toolbar}
+    </Column>
+  ) : null;
+
   return (
     <ScreenFrame {...header}>
-      {toolbar && (
-        <Column gap="sm" style={styles.toolbar}>
-          {toolbar}
-        </Column>
-      )}
+      {!isLargeText && <View style={styles.gutters}>{toolbarColumn}</View>}
       <FlashList
         ref={listRef}
         tabIndex={0}
@@ -49,12 +53,19 @@ export function ListScreen<Item>({ toolbar, onRefresh, contentKey, list, ...head
         refreshControl={onRefresh && <RefreshControl tintColor={tones.accent} {...pullToRefresh} />}
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: bottomInset }}
         {...list}
+        ListHeaderComponent={
+          <>
+            {isLargeText && toolbarColumn}
+            {list.ListHeaderComponent}
+          </>
+        }
       />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  gutters: { paddingHorizontal: spacing.gutter },
+  toolbar: { paddingBottom: spacing.sm },
   separator: { height: spacing.md },
 });

@@ -1,4 +1,3 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -13,7 +12,7 @@ type PagedListScreenProps<Item> = Omit<ListScreenProps<Item>, 'list' | 'onRefres
   query: UseInfiniteQueryResult<Item[]>;
   skeleton: ReactNode;
   empty: ReactNode;
-  list: Omit<FlashListProps<Item>, 'data'>;
+  list: Omit<ListScreenProps<Item>['list'], 'data'>;
 };
 
 /** A ListScreen over a paged query, with its states, pull to refresh and endless scroll. */

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { ScoreRing, type ScoreRingProps } from './ScoreRing';
+import { WrappingColumn } from './WrappingColumn';
 
 type ScoreSummaryProps = Omit<ScoreRingProps, 'size' | 'tone'> & { children: ReactNode };
 
@@ -11,11 +12,11 @@ type ScoreSummaryProps = Omit<ScoreRingProps, 'size' | 'tone'> & { children: Rea
 export function ScoreSummary({ children, ...ring }: ScoreSummaryProps) {
   const isNarrow = useIsNarrowScreen();
   return (
-    <Row gap={isNarrow ? 'md' : 'lg'}>
+    <Row isWrapping gap={isNarrow ? 'md' : 'lg'}>
       <ScoreRing {...ring} size={isNarrow ? 88 : 108} />
-      <Column gap="xs" isFlexible>
+      <WrappingColumn gap="xs" minWidth={140}>
         {children}
-      </Column>
+      </WrappingColumn>
     </Row>
   );
 }

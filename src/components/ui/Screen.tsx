@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, spacing, tones } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { Column } from './Layout';
@@ -13,12 +14,14 @@ import { ScreenFrame } from './ScreenFrame';
 import type { ScreenHeaderProps } from './ScreenHeader';
 
 const FADE_HEIGHT = 24;
+/** In a shorter window, a fixed footer in large text would leave little room for the content. */
+const MIN_LARGE_TEXT_WINDOW_HEIGHT = 800;
 
 type ScreenProps = ScreenHeaderProps & {
   children: ReactNode;
   /** Stays below the header while the content scrolls, such as a progress bar. */
   toolbar?: ReactNode;
-  /** Stays at the bottom of the screen, above the keyboard. */
+  /** Stays at the bottom of the screen, above the keyboard. With large text on a small phone, it follows the content. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
   /** A new value scrolls the content back to the top, for example on the next question. */
@@ -31,6 +34,9 @@ export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...he
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { height } = useWindowDimensions();
+  const isFooterInline = useIsLargeText() && height < MIN_LARGE_TEXT_WINDOW_HEIGHT;
+  const hasFixedFooter = Boolean(footer) && !isFooterInline;
 
   return (
     <ScreenFrame {...header}>
@@ -38,14 +44,18 @@ export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...he
       <KeyboardAwareScrollView
         key={contentKey}
         tabIndex={0}
-        bottomOffset={footerHeight + spacing.section}
+        bottomOffset={(hasFixedFooter ? footerHeight : 0) + spacing.section}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl tintColor={tones.accent} {...pullToRefresh} />}
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? FADE_HEIGHT : bottomInset }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: hasFixedFooter ? FADE_HEIGHT : bottomInset },
+        ]}
       >
         {children}
+        {footer && isFooterInline && <Column style={styles.inlineFooter}>{footer}</Column>}
       </KeyboardAwareScrollView>
-      {footer && (
+      {hasFixedFooter && (
         <KeyboardStickyView offset={{ opened: safeAreaInsets.bottom }}>
           <LinearGradient colors={gradients.fade} style={styles.fade} />
           <Column
@@ -70,5 +80,6 @@ const styles = StyleSheet.create({
     width: '100%',
     pointerEvents: 'none',
   },
+  inlineFooter: { marginTop: 'auto', paddingTop: spacing.md },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, backgroundColor: colors.background },
 });

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
+
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -17,32 +20,30 @@ export type ScreenHeaderProps = {
 };
 
 export function ScreenHeader({ title, subtitle, exit, action }: ScreenHeaderProps) {
+  const isLargeText = useIsLargeText();
   if (!title && !exit) return null;
   return (
-    <Column gap="none" style={styles.header}>
-      <Row gap="xs" style={[styles.titleRow, exit && styles.titleRowWithExit]}>
-        {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
-        {exit === 'close' && <IconButton icon="close" label="Close" onPress={navigateBack} />}
-        <Column isFlexible>
-          {title && (
-            <Text
-              variant={exit ? 'subheading' : 'title'}
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-          )}
-        </Column>
-        {action}
-      </Row>
-      {subtitle && (
-        <Text tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {subtitle}
-        </Text>
-      )}
-    </Column>
+    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+      <Column gap="none" style={styles.header}>
+        <Row gap="xs" style={[styles.titleRow, exit && styles.titleRowWithExit]}>
+          {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}
+          {exit === 'close' && <IconButton icon="close" label="Close" onPress={navigateBack} />}
+          <Column isFlexible>
+            {title && (
+              <Text variant={exit ? 'subheading' : 'title'} role="heading" numberOfLines={2}>
+                {title}
+              </Text>
+            )}
+          </Column>
+          {action}
+        </Row>
+        {subtitle && (
+          <Text tone="muted" numberOfLines={isLargeText ? 2 : 1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+    </MaxFontScaleContext>
   );
 }
 

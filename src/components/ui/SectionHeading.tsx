@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export function SectionHeading({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
-    <Row style={styles.row}>
+    <Row isWrapping style={styles.row}>
       <Text variant="subheading" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
@@ -19,6 +19,6 @@ export function SectionHeading({ title, trailing }: { title: string; trailing?: 
 
 const styles = StyleSheet.create({
   // Adds to the screen's row gap to make up the gap between sections.
-  row: { marginTop: spacing.section - spacing.md },
-  title: { flex: 1 },
+  row: { marginTop: spacing.section - spacing.md, rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, typography } from '@/constants/theme';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, tones, typography } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
@@ -56,7 +56,7 @@ export function TextField({
           placeholderTextColor={tones.muted}
           selectionColor={tones.accent}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -8,6 +8,7 @@ import { hideToast, useToastStore } from '@/stores/toast';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { WrappingColumn } from './WrappingColumn';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -37,9 +38,9 @@ export function Toast() {
     // The toast sits below the header, so that it never covers the back button.
     <View role="status" style={[styles.toast, { top: insets.top + sizes.touchTarget + spacing.gutter }]}>
       <Icon {...TOAST_ICONS[toast.kind]} size={22} />
-      <Text variant="small" style={styles.message}>
-        {toast.message}
-      </Text>
+      <WrappingColumn minWidth={100} style={styles.message}>
+        <Text variant="small">{toast.message}</Text>
+      </WrappingColumn>
       {action && (
         <Button
           variant="link"
@@ -61,7 +62,9 @@ const styles = StyleSheet.create({
     right: spacing.gutter,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -69,5 +72,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.overlay,
     boxShadow: `0 8px 24px ${colors.backdrop}`,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  message: { paddingVertical: spacing.lg },
 });
