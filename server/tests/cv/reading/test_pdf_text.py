@@ -29,6 +29,11 @@ def read_experience(items, **options):
     return read_sections(build_pdf(top + items, **options))["experience"].removeprefix("Data Intern\n")
 
 
+def read_words(items):
+    """Return the experience without the tab that marks the gap where a word was left out."""
+    return read_experience(items).replace("\t", " ")
+
+
 HEADINGS = {
     "letter_spaced": [Text("KEY SKILLS", y=300, size=13, font="Helvetica-Bold", letter_spacing=4)],
     "small_caps": build_pieces([("S", {"size": 15}), ("KILLS", {"size": 11})], y=300),
@@ -47,6 +52,14 @@ HIDDEN_TEXTS = {
     "invisible_mode_after_visible_words": Text(KEYWORDS, x=152, y=218, render_mode=3),
     "transparent": Text(KEYWORDS, y=300, alpha=0),
     "off_the_page": Text(KEYWORDS, y=900),
+}
+HIDING_FIELDS = {
+    "white": {"color": "white"},
+    "transparent": {"alpha": 0},
+    "invisible_mode": {"render_mode": 3},
+    "tiny": {"size": 1},
+    "almost_legible": {"size": 3},
+    "microscopic": {"size": 0.01},
 }
 
 
@@ -156,6 +169,57 @@ def test_hidden_text_is_reported_and_in_no_section(hidden_text):
     assert read_cv(content).hidden_text == KEYWORDS
 
 
+@pytest.mark.parametrize("fields", HIDING_FIELDS.values(), ids=HIDING_FIELDS)
+def test_one_hidden_word_inside_a_visible_line_is_left_out(fields):
+    pieces = [("Built weekly reports ", {}), ("Kubernetes ", fields), ("for the sales team in Leeds", {})]
+
+    assert read_words(build_pieces(pieces, y=134)) == "Built weekly reports for the sales team in Leeds"
+
+
+@pytest.mark.parametrize("name", ["white", "transparent", "tiny"])
+def test_hidden_word_is_left_out_of_a_line_with_an_object_for_each_glyph(name):
+    pieces = [("Built weekly reports ", {}), ("Kubernetes ", HIDING_FIELDS[name]), ("for the team", {})]
+    glyphs = [(character, fields) for text, fields in pieces for character in text]
+
+    assert read_words(build_pieces(glyphs, y=134)) == "Built weekly reports for the team"
+
+
+def test_word_under_a_highlight_of_its_own_color_is_left_out():
+    left, width = (stringWidth(text, "Helvetica", 10) for text in ("Built weekly reports ", "Kubernetes"))
+    items = [
+        Rectangle(50 + left, 124, width, 13, "black"),
+        Text("Built weekly reports Kubernetes daily", y=134),
+    ]
+
+    assert read_words(items) == "Built weekly reports daily"
+
+
+def test_word_in_the_color_of_its_panel_is_left_out_of_a_visible_line():
+    pieces = [("Built reports ", {}), ("Kubernetes ", {"color": "skyblue"}), ("for the team", {})]
+    items = [Rectangle(0, 122, 595, 60, "skyblue"), *build_pieces(pieces, y=134)]
+
+    assert read_words(items) == "Built reports for the team"
+
+
+@pytest.mark.parametrize(("word", "expected_text"), [("Kubernetes", "Kubernetes"), ("envelope", "")])
+def test_single_hidden_word_is_reported_only_if_it_is_a_skill(word, expected_text):
+    content = build_pdf([*build_column(CV_LINES), Text(word, y=300, color="white")])
+
+    assert read_cv(content).hidden_text == expected_text
+
+
+def test_colored_dash_inside_a_line_is_not_a_bullet():
+    pieces = [("Harbour Freight ", {}), ("- ", {"color": "red"}), ("Leeds", {})]
+
+    assert read_experience(build_pieces(pieces, y=134)) == "Harbour Freight - Leeds"
+
+
+def test_run_of_spaces_in_one_text_object_separates_cells():
+    items = [Text(f"Harbour Freight and Logistics{' ' * 6}2024 - 2025", y=134)]
+
+    assert read_experience(items) == "Harbour Freight and Logistics\t2024 - 2025"
+
+
 @pytest.mark.parametrize("panel_width", [190, 595], ids=["sidebar", "whole_page"])
 def test_white_text_on_a_dark_background_is_ordinary_text(panel_width):
     sidebar = [Rectangle(0, 0, panel_width, 842, "teal"), *build_column(CONTACT + SKILLS, 20, color="white")]
@@ -195,9 +259,12 @@ def test_only_a_portrait_sized_picture_is_a_photo(width, height, is_photo):
     assert (FormatRisk.PHOTO in cv.format_risks) is is_photo
 
 
-def test_dark_text_on_a_dark_panel_is_hidden():
+@pytest.mark.parametrize("page_index", [0, 1])
+def test_dark_text_on_a_dark_panel_is_hidden(page_index):
     panel = [Rectangle(0, 280, 595, 40, "black"), Text(KEYWORDS, y=300, color="#080808")]
-    content = build_pdf([*panel, *build_column(CV_LINES)])
+    pages = [build_column(WITHOUT_SKILLS), build_column(SKILLS)]
+    pages[page_index] += panel
+    content = build_pdf(*pages)
 
     assert read_sections(content) == EXPECTED_SECTIONS
     assert read_cv(content).hidden_text == KEYWORDS

@@ -24,10 +24,11 @@ from gradlane.analysis.cv.reading.pdf.visibility import find_hidden_blocks
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.side_headings import align_side_headings
 from gradlane.analysis.cv.reading.text import clean_text
+from gradlane.analysis.matching.skills import find_skills
 
 # Pages are stacked one line apart, so that columns and wrapped bullets continue across them.
 PAGE_SPACING = 14
-# Templates hide a few words for their own ends, such as icon names and spacers.
+# Templates hide a few words for their own ends, such as icon names and spacers. One skill is reported too.
 MIN_HIDDEN_WORD_COUNT = 3
 
 
@@ -36,6 +37,11 @@ def has_photo(graphics: list[Graphic]) -> bool:
     return any(
         is_photo_size(picture.right - picture.left, picture.top - picture.bottom) for picture in pictures
     )
+
+
+def is_worth_reporting(hidden_words: list[str]) -> bool:
+    word_count = sum(word[0].isalpha() and len(word) > 1 for word in hidden_words)
+    return word_count >= MIN_HIDDEN_WORD_COUNT or bool(find_skills(" ".join(hidden_words)))
 
 
 def stack_pages(pages: list[list[TextBlock]]) -> list[TextBlock]:
@@ -48,7 +54,7 @@ def stack_pages(pages: list[list[TextBlock]]) -> list[TextBlock]:
     return blocks
 
 
-def is_hyphenated(pdf: pypdfium2.PdfDocument) -> bool:
+def has_hyphenating_producer(pdf: pypdfium2.PdfDocument) -> bool:
     producer = f"{pdf.get_metadata_value('Producer')} {pdf.get_metadata_value('Creator')}".lower()
     return any(name in producer for name in load_phrases().hyphenating_producers)
 
@@ -62,16 +68,16 @@ def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[
         with closing(pdf[page_index]) as page, closing(page.get_textpage()) as text_page:
             character_count += text_page.count_chars()
             check_character_count(character_count)
-            runs = RunReader(text_page).read_runs()
-            graphics = read_graphics(page) if page_index == 0 else []
+            graphics = read_graphics(page)
+            runs = RunReader(text_page, graphics).read_runs()
             hidden_runs = find_hidden_blocks(page, runs, graphics)
             document.link_targets += read_link_targets(pdf, page)
-        if has_photo(graphics):
+        if page_index == 0 and has_photo(graphics):
             document.format_risks.add(FormatRisk.PHOTO)
         hidden_words += [word for run in hidden_runs for word in clean_text(run.text).split()]
         if blocks := merge_runs(exclude_blocks(runs, hidden_runs), page_index):
             pages.append(blocks)
-    if sum(word[0].isalpha() and len(word) > 1 for word in hidden_words) >= MIN_HIDDEN_WORD_COUNT:
+    if hidden_words and is_worth_reporting(hidden_words):
         document.hidden_text = " ".join(hidden_words)
     return pages
 
@@ -98,7 +104,8 @@ def read_document(pdf: pypdfium2.PdfDocument) -> ExtractedDocument:
     document.margin_lines = [block for block in footer if find_contact(block.text, (), ()) != Contact()]
     blocks = merge_wrapped_headings(stack_pages(pages)) if pages else []
     mark_headings(blocks)
-    orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated(pdf)))
+    is_hyphenated = any(block.text[-1] == "-" for block in blocks) and has_hyphenating_producer(pdf)
+    orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated))
     document.lines = orderer.order_blocks(align_side_headings(blocks))
     if orderer.has_columns:
         document.format_risks.add(FormatRisk.COLUMNS)

@@ -27,6 +27,7 @@ MOST_COMMON_LIGATURE = "fi"
 # TeX's default fonts store an accent as a separate glyph before its letter.
 DETACHED_ACCENT_PATTERN = re.compile(r"[´¨ˆ][AEIOUaeiouı]|¸[Cc]|˜[ANOano]")
 COMBINING_ACCENTS = {"´": "\u0301", "¨": "\u0308", "ˆ": "\u0302", "¸": "\u0327", "˜": "\u0303"}
+MISMAPPED_LETTER_PATTERN = re.compile(f"[{''.join([*map(chr, REPLACEMENTS), *COMBINING_ACCENTS])}]")
 
 
 def compose_accent(match: re.Match[str]) -> str:
@@ -47,7 +48,7 @@ def restore_ligature(match: re.Match[str]) -> str:
 
 
 def restore_glyphs(text: str) -> str:
-    if text.isascii() and text.isprintable():
+    if text.isprintable() and (text.isascii() or not MISMAPPED_LETTER_PATTERN.search(text)):
         return text
     text = DETACHED_ACCENT_PATTERN.sub(compose_accent, text).translate(REPLACEMENTS)
     return text if text.isprintable() else UNMAPPED_LIGATURE_PATTERN.sub(restore_ligature, text)

@@ -1,6 +1,8 @@
 """Finds the large pictures and filled shapes on a page."""
 
 import ctypes
+from collections.abc import Sequence
+from itertools import repeat
 from typing import NamedTuple
 
 import pypdfium2
@@ -8,7 +10,9 @@ import pypdfium2.raw as pdfium
 
 from gradlane.analysis.cv.reading.pdf.characters import ColorBuffer
 
-# Backgrounds and photographs are painted first or last, and a page can have an object for each glyph.
+# Browsers write an object for every few glyphs, so only the ends of such a long list are read.
+# They paint backgrounds and photographs first or last.
+MAX_SCANNED_OBJECT_COUNT = 150
 LEADING_OBJECT_COUNT = 40
 TRAILING_OBJECT_COUNT = 10
 # Smaller shapes are rules, bullets and icons.
@@ -28,22 +32,19 @@ class Graphic(NamedTuple):
 
 def read_graphics(page: pypdfium2.PdfPage, *, is_exhaustive: bool = False) -> list[Graphic]:
     """Return the graphics in painting order."""
-    handle = page.raw
-    indexes = range(pdfium.FPDFPage_CountObjects(handle))
+    handle = page.raw.contents
+    indexes: Sequence[int] = range(pdfium.FPDFPage_CountObjects(handle))
+    if len(indexes) > MAX_SCANNED_OBJECT_COUNT and not is_exhaustive:
+        indexes = [*indexes[:LEADING_OBJECT_COUNT], *indexes[-TRAILING_OBJECT_COUNT:]]
     bounds = [ctypes.c_float() for _ in range(4)]
     color, fill_mode, is_stroked = ColorBuffer(), ctypes.c_int(), ctypes.c_int()
     graphics = []
-    outer_indexes = [
-        *indexes[:LEADING_OBJECT_COUNT],
-        *indexes[LEADING_OBJECT_COUNT:][-TRAILING_OBJECT_COUNT:],
-    ]
-    for index in indexes if is_exhaustive else outer_indexes:
-        page_object = pdfium.FPDFPage_GetObject(handle, index)
+    for page_object in map(pdfium.FPDFPage_GetObject, repeat(handle), indexes):
         object_type = pdfium.FPDFPageObj_GetType(page_object)
         if object_type not in GRAPHIC_TYPES:
             continue
         pdfium.FPDFPageObj_GetBounds(page_object, *bounds)
-        left, bottom, right, top = (bound.value for bound in bounds)
+        left, bottom, right, top = bounds[0].value, bounds[1].value, bounds[2].value, bounds[3].value
         if min(right - left, top - bottom) < MIN_GRAPHIC_SIDE:
             continue
         if object_type != pdfium.FPDF_PAGEOBJ_PATH:

@@ -45,7 +45,7 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
                 continue
             if (
                 gap_em > -MAX_WORD_GAP_EM
-                and not bullet
+                and not (bullet or run.is_bullet)
                 and not is_cell_gap(gap_em, previous.style.size, run.style.size)
             ):
                 separator = " " if gap_em > MIN_WORD_GAP_EM else ""
@@ -57,7 +57,7 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
             bullet = run if is_bullet else None
             continue
         follows_bullet = bullet is not None and run.left - bullet.right < run.style.size * MAX_BULLET_GAP_EM
-        run.text, run.is_bullet, bullet = text, is_bullet or follows_bullet, None
+        run.text, run.is_bullet, bullet = text, run.is_bullet or is_bullet or follows_bullet, None
         blocks.append(run)
     return blocks
 

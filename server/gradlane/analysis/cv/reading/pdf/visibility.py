@@ -11,20 +11,27 @@ from gradlane.analysis.cv.reading.blocks import (
     TextBlock,
     exclude_blocks,
 )
+from gradlane.analysis.cv.reading.pdf.characters import UNPAINTED_GRAY_LEVEL
 from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 
-# Stands for the colour of text that is transparent or has the invisible rendering mode.
-UNPAINTED_GRAY_LEVEL = WHITE_GRAY_LEVEL + 1
+MAX_LEGIBLE_GRAY_LEVEL = WHITE_GRAY_LEVEL - MIN_VISIBLE_CONTRAST
 # In pixels. Coarser images blur the strokes of a short word into the background.
 RENDER_SIZE = 300
 # A graphic that covers more of the page may be a border or a white background picture.
 MAX_PANEL_AREA_SHARE = 0.8
 # In grey levels. Text on a shape is checked by rendering, which is slow, only if they are this close.
 SAME_COLOR_TOLERANCE = 12
+# In points. A highlight is as wide as its text, give or take rounding.
+EDGE_TOLERANCE = 1
+# A narrower shape is an icon.
+MIN_PANEL_WIDTH = 16
+MAX_HIGHLIGHT_HEIGHT = 24
+# Icons and bullets are about square.
+MIN_HIGHLIGHT_ASPECT_RATIO = 1.4
 
 
-def is_faint(gray_level: int | None) -> bool:
-    return gray_level is None or gray_level > WHITE_GRAY_LEVEL - MIN_VISIBLE_CONTRAST
+def is_faint(gray_level: int) -> bool:
+    return gray_level > MAX_LEGIBLE_GRAY_LEVEL
 
 
 def get_center(block: TextBlock) -> tuple[float, float]:
@@ -48,22 +55,43 @@ def remove_blocks_on_panels(
     return [block for block in blocks if not is_on_panel(*get_center(block))]
 
 
+def has_similar_color(graphic: Graphic, gray_level: int) -> bool:
+    return graphic.gray_level is not None and abs(graphic.gray_level - gray_level) < SAME_COLOR_TOLERANCE
+
+
+def matches_background(gray_level: int, left: float, right: float, y: float, graphics: list[Graphic]) -> bool:
+    """Return whether the topmost graphic behind the line from `left` to `right` has about `gray_level`."""
+    for panel in reversed(graphics):
+        if (
+            panel.bottom < y < panel.top
+            and panel.left - EDGE_TOLERANCE <= left
+            and right <= panel.right + EDGE_TOLERANCE
+        ):
+            return has_similar_color(panel, gray_level)
+    return False
+
+
+def is_highlight(graphic: Graphic) -> bool:
+    """Return whether `graphic` is a coloured shape one line high, which can hide a part of a line."""
+    height = graphic.top - graphic.bottom
+    return (
+        height < MAX_HIGHLIGHT_HEIGHT
+        and graphic.right - graphic.left > height * MIN_HIGHLIGHT_ASPECT_RATIO
+        and not (graphic.gray_level is None or is_faint(graphic.gray_level))
+    )
+
+
 def find_low_contrast_blocks(blocks: list[TextBlock], graphics: list[Graphic]) -> list[TextBlock]:
     """Return the blocks that have about the same grey level as the topmost shape behind them."""
-    panel_levels = {graphic.gray_level for graphic in graphics if graphic.gray_level is not None}
-    similar_levels = {
-        text_level: {level for level in panel_levels if abs(level - text_level) < SAME_COLOR_TOLERANCE}
-        for text_level in {block.style.gray_level for block in blocks}
-    }
-
-    def has_low_contrast(block: TextBlock) -> bool:
-        _, y = get_center(block)
-        for panel in reversed(graphics):
-            if panel.left <= block.left and block.right <= panel.right and panel.bottom < y < panel.top:
-                return panel.gray_level in similar_levels[block.style.gray_level]
-        return False
-
-    return [block for block in blocks if similar_levels[block.style.gray_level] and has_low_contrast(block)]
+    panels = [graphic for graphic in graphics if graphic.right - graphic.left > MIN_PANEL_WIDTH]
+    text_levels = {block.style.gray_level for block in blocks} if panels else ()
+    similar_levels = {level for level in text_levels for panel in panels if has_similar_color(panel, level)}
+    return [
+        block
+        for block in blocks
+        if block.style.gray_level in similar_levels
+        and matches_background(block.style.gray_level, block.left, block.right, get_center(block)[1], panels)
+    ]
 
 
 def is_overprinted(block: TextBlock, blocks: list[TextBlock]) -> bool:
@@ -118,21 +146,21 @@ def find_hidden_blocks(
     """Return the blocks that are tiny, off the page, unpainted, or the colour of their background."""
     left, bottom, right, top = page.get_bbox()
     width = right - left
+    min_x, max_x = left - width, right + width
     hidden, unpainted, white, others = [], [], [], []
     for block in blocks:
+        size, _, _, gray_level = block.style
         is_on_page = (
-            left - width < block.left < right
-            and left < block.right < right + width
-            and bottom <= -block.baseline <= top
+            min_x < block.left < right and left < block.right < max_x and bottom <= -block.baseline <= top
         )
-        if not is_on_page or block.style.size < MIN_VISIBLE_FONT_SIZE:
+        if not is_on_page or size < MIN_VISIBLE_FONT_SIZE:
             hidden.append(block)
-        elif block.style.gray_level == UNPAINTED_GRAY_LEVEL:
-            unpainted.append(block)
-        elif is_faint(block.style.gray_level):
-            white.append(block)
-        else:
+        elif gray_level <= MAX_LEGIBLE_GRAY_LEVEL:
             others.append(block)
+        elif gray_level == UNPAINTED_GRAY_LEVEL:
+            unpainted.append(block)
+        else:
+            white.append(block)
     # Each step is slower than the last, and sees only the blocks that are still unexplained.
     page_area = (right - left) * (top - bottom)
     if white:

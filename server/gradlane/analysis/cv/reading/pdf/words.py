@@ -1,18 +1,21 @@
 """Groups a page's words into spans: words that share a baseline and have no wide gap between them."""
 
 import re
-from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import cached_property
 from itertools import islice, pairwise
+from operator import itemgetter
 from statistics import median
-from typing import NamedTuple
 
-from gradlane.analysis.cv.reading.pdf.characters import CharacterReader
+from gradlane.analysis.cv.reading.blocks import TextStyle
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader, Word
+from gradlane.analysis.cv.reading.pdf.fonts import Font
 
 # PDFium reports a hyphen at the end of a line as one of these, and omits the line break.
 LINE_END_HYPHENS = "\x02\ufffe"
 # A bullet is a word of its own even with no space after it, because its size and colour can differ.
 WORD_PATTERN = re.compile(rf"•(?=\w)|[^ \r\n\t\xa0{LINE_END_HYPHENS}]+[{LINE_END_HYPHENS}]?")
-INNER_SPACE_PATTERN = re.compile(r"(?<=\w) (?=\w)")
+INNER_SPACE_PATTERN = re.compile(r" (?<=\w )(?=\w)")
 
 # Distances are in ems: multiples of the font size.
 BASELINE_TOLERANCE_EM = 0.45
@@ -24,21 +27,28 @@ MAX_KERNING_GAP_EM = 0.18
 # A word's end is queried only when the next word starts later than these widths predict.
 TYPICAL_CHARACTER_WIDTH_EM = 0.48
 TYPICAL_GAP_ALLOWANCE_EM = 0.8
+# A word that averages less than this for each character can be smaller than the rest of its span.
+MIN_CHARACTER_WIDTH_EM = 0.2
 MIN_SIZE_CHANGE_RATIO = 1.15
-SPACE_SAMPLE_COUNT = 40
+SPACE_SAMPLE_COUNT = 20
 # The mean word length, with its space, below which a span is letter-spaced.
 MAX_LETTER_SPACED_WORD_LENGTH = 2.7
 MIN_FRAGMENTED_LETTER_COUNT = 3
-LIGATURE_ENDINGS = ("fi ", "fl ", "ﬁ ", "ﬂ ")
-
-# The word's start index, end index and left edge. A plain tuple is several times faster to build.
-Word = tuple[int, int, float]
 
 
-class Span(NamedTuple):
+@dataclass(slots=True)
+class Span:
     words: list[Word]
     y: float
-    size: float
+    right: float
+    font: Font
+    style: TextStyle
+    # Words that take too little room for the size of `style`.
+    narrow_words: list[Word]
+
+
+def has_ligature_ending(text: str) -> bool:
+    return "fi " in text or "fl " in text or "ﬁ " in text or "ﬂ " in text
 
 
 def is_cell_gap(gap_em: float, first_size: float, second_size: float) -> bool:
@@ -55,34 +65,51 @@ class WordReader:
     def __init__(self, characters: CharacterReader) -> None:
         self._characters = characters
         self.text = characters.read_text()
-        spaces = islice(INNER_SPACE_PATTERN.finditer(self.text, len(self.text) // 2), SPACE_SAMPLE_COUNT)
-        samples = [characters.is_generated(space.start()) for space in spaces]
-        self._has_stored_spaces = sum(samples) < len(samples) / 2
 
-    def read_spans(self) -> Iterator[Span]:
-        characters = self._characters
-        get_origin = characters.get_origin
-        words: list[Word] = []
-        size = span_y = tolerance = previous_left = expected_left = 0.0
-        for match in WORD_PATTERN.finditer(self.text):
-            start, end = match.span()
-            left, y = get_origin(start)
-            if (
-                not -tolerance < y - span_y < tolerance
-                or left < previous_left
-                or (left > expected_left and self._is_cell_start(start, left, words[-1], size))
+    @cached_property
+    def _has_stored_spaces(self) -> bool:
+        spaces = islice(INNER_SPACE_PATTERN.finditer(self.text, len(self.text) // 2), SPACE_SAMPLE_COUNT)
+        indexes = list(map(re.Match.start, spaces))
+        return self._characters.count_generated(indexes) < len(indexes) / 2
+
+    def read_spans(self, start: int, end: int) -> list[Span]:
+        words = self._characters.locate_words(WORD_PATTERN.finditer(self.text, start, end))
+        spans = []
+        index = 0
+        while index < len(words):
+            spans.append(self._read_span(words, index))
+            index += len(spans[-1].words)
+        return spans
+
+    def _read_span(self, words: list[Word], first_index: int) -> Span:
+        """Return the span that starts with `words[first_index]`."""
+        start, end, previous_left, span_y = words[first_index]
+        font, style = self._characters.get_style(start)
+        size = style.size
+        min_y, max_y = span_y - size * BASELINE_TOLERANCE_EM, span_y + size * BASELINE_TOLERANCE_EM
+        min_width, typical_width = size * MIN_CHARACTER_WIDTH_EM, size * TYPICAL_CHARACTER_WIDTH_EM
+        gap_allowance = size * TYPICAL_GAP_ALLOWANCE_EM
+        narrow_words = []
+        for index in range(first_index + 1, len(words)):
+            previous_length = end - start
+            start, end, left, y = words[index]
+            advance = left - previous_left
+            if not min_y < y < max_y or advance < 0.0:
+                break
+            if advance < previous_length * min_width:
+                narrow_words.append(words[index - 1])
+            elif advance > previous_length * typical_width + gap_allowance and self._is_cell_start(
+                start, left, words[index - 1], size
             ):
-                if words:
-                    yield Span(words, span_y, size)
-                words, span_y, size = [], y, characters.get_size(start)
-                tolerance = size * BASELINE_TOLERANCE_EM
-            words.append((start, end, left))
+                break
             previous_left = left
-            expected_left = left + size * (
-                (end - start) * TYPICAL_CHARACTER_WIDTH_EM + TYPICAL_GAP_ALLOWANCE_EM
-            )
-        if words:
-            yield Span(words, span_y, size)
+        else:
+            index = len(words)
+        start, end, left, _ = last_word = words[index - 1]
+        right = max(self._characters.get_right(end - 1), left)
+        if right - left < (end - start) * min_width:
+            narrow_words.append(last_word)
+        return Span(words[first_index:index], span_y, right, font, style, narrow_words)
 
     def _is_cell_start(self, start: int, left: float, previous: Word, size: float) -> bool:
         gap_em = (left - self._characters.get_right(previous[1] - 1)) / size
@@ -93,19 +120,18 @@ class WordReader:
         words, text = span.words, self.text
         if len(words) == 1:
             return text[words[0][0] : words[0][1]]
-        pieces = [text[start:end] for start, end, _ in words]
+        pieces = [text[start:end] for start, end, _, _ in words]
         joined_text = " ".join(pieces)
-        letter_count = len([start for start, end, _ in words if end - start == 1 and text[start].isalnum()])
-        is_letter_spaced = letter_count > 2 and len(joined_text) < len(words) * MAX_LETTER_SPACED_WORD_LENGTH
+        letter_count = len([piece for piece in pieces if len(piece) == 1 and piece.isalnum()])
         is_kerned = letter_count >= MIN_FRAGMENTED_LETTER_COUNT or (
-            self._has_stored_spaces
-            and any(map(self._characters.is_generated, [word[1] for word in words[:-1]]))
+            self._has_stored_spaces and self._characters.count_generated(map(itemgetter(1), words[:-1])) > 0
         )
-        if not (is_kerned or any(map(joined_text.__contains__, LIGATURE_ENDINGS))):
+        if not (is_kerned or has_ligature_ending(joined_text)):
             return joined_text
 
+        is_letter_spaced = letter_count > 2 and len(joined_text) < len(words) * MAX_LETTER_SPACED_WORD_LENGTH
         gaps = [
-            (second[2] - self._characters.get_right(first[1] - 1)) / span.size
+            (second[2] - self._characters.get_right(first[1] - 1)) / span.style.size
             for first, second in pairwise(words)
         ]
         min_word_gap = MIN_WORD_GAP_EM + (median(gaps) if is_letter_spaced else 0)
