@@ -2,6 +2,7 @@ import click
 from flask.cli import AppGroup
 
 from gradlane.clients.role_feeds.feed import FeedError
+from gradlane.commands.garbage_collection import pause_garbage_collection
 from gradlane.services import role_import
 
 roles_group = AppGroup("roles", help="Import and remove feeds of roles.")
@@ -9,6 +10,7 @@ roles_group = AppGroup("roles", help="Import and remove feeds of roles.")
 
 @roles_group.command("import")
 @click.argument("source", metavar="FILE_OR_URL")
+@pause_garbage_collection()
 def import_roles(source: str) -> None:
     """Import JobPosting pages, a sitemap, a JSON list, <source><job> XML or CSV.
 

@@ -1,27 +1,13 @@
-import gc
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import datetime
 
 import click
 from flask.cli import AppGroup
 
 from gradlane.clients.sponsor_register import RegisterError
+from gradlane.commands.garbage_collection import pause_garbage_collection
 from gradlane.services.sponsor_import import ShrunkenRegisterError, import_register
 
 sponsors_group = AppGroup("sponsors", help="Manage the register of licensed sponsors.")
-
-
-@contextmanager
-def pause_garbage_collection() -> Iterator[None]:
-    """An import allocates millions of acyclic objects, which the collector would scan again and again."""
-    # Frozen objects, here the loaded application, are also skipped by the collections at exit.
-    gc.freeze()
-    gc.disable()
-    try:
-        yield
-    finally:
-        gc.enable()
 
 
 @sponsors_group.command("import")

@@ -60,7 +60,7 @@ def build_role_rows(role_id: UUID, posting: Posting) -> RoleRows:
         "title_terms": list_title_terms(posting.title),
         "keyword_vector": build_search_vector(posting.title, posting.company, *add_implied_skills(skills)),
         "location_vector": build_search_vector(posting.location, posting.region),
-        "sponsorship_statement": statement.stance if statement else None,
+        "sponsorship_statement": statement.stance.value if statement else None,
     }
     advert_values: dict[str, object] = {
         "role_id": role_id,

@@ -1,6 +1,6 @@
 """Writes the roles of one feed. The caller commits."""
 
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -19,12 +19,13 @@ from sqlalchemy import (
     text,
     update,
 )
-from sqlalchemy.dialects.postgresql import REGCLASS, insert
+from sqlalchemy.dialects.postgresql import REGCLASS
 
 from gradlane.analysis.adverts.dates import UK_TIME_ZONE
 from gradlane.clock import get_now
 from gradlane.extensions import db
 from gradlane.models import Base, Role, RoleAdvert, RoleListing
+from gradlane.services.bulk_writes import upsert_rows
 from gradlane.services.role_rows import RoleRows
 from gradlane.services.sponsor_check import get_sponsor_standings
 
@@ -76,7 +77,7 @@ def write_roles(changed_rows: Sequence[RoleRows], listed_ids: Collection[UUID]) 
             rows.role_values
             | {
                 "posted_at": rows.posted_at or stored_dates.get(rows.role_id, today),
-                "sponsor_standing": standings[rows.company_key],
+                "sponsor_standing": standings[rows.company_key].value,
             }
             for rows in written_rows
         ],
@@ -114,12 +115,3 @@ def prepare_role_indexes() -> None:
 def match_any_id(ids: Collection[UUID]) -> ColumnElement[bool]:
     """One array parameter: IN takes a parameter per id, and a statement holds at most 65,535."""
     return any_(literal(list(ids), ARRAY(Uuid)))
-
-
-def upsert_rows(model: type[Base], rows: Sequence[Mapping[str, object]]) -> None:
-    if not rows:
-        return
-    table = Base.metadata.tables[model.__tablename__]
-    statement = insert(table)
-    new_values = {name: statement.excluded[name] for name in rows[0] if not table.c[name].primary_key}
-    db.session.execute(statement.on_conflict_do_update(constraint=table.primary_key, set_=new_values), rows)

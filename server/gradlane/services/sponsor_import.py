@@ -1,14 +1,12 @@
 """Replaces the register in one transaction, so searches see the old edition until it commits."""
 
 import hashlib
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import date
 from functools import lru_cache
 
-import psycopg
-from psycopg import sql
 from pydantic_core import to_json
 from sqlalchemy import ARRAY, BigInteger, Text, any_, delete, literal, select, text
 
@@ -27,6 +25,7 @@ from gradlane.clock import get_now
 from gradlane.content.brands import load_employer_brands
 from gradlane.extensions import db
 from gradlane.models import Sponsor, SponsorRegister, SponsorWord
+from gradlane.services.bulk_writes import copy_rows
 from gradlane.services.role_sponsorship import refresh_sponsor_standings
 from gradlane.services.sponsor_register import find_register, lock_register
 from gradlane.settings import get_settings
@@ -121,7 +120,7 @@ def _replace_sponsors(organisations: Sequence[NamedOrganisation]) -> None:
                 else:
                     yield row_id, *row
 
-    _copy_rows(Sponsor.__tablename__, _SPONSOR_COLUMNS, generate_new_rows())
+    copy_rows(Sponsor.__tablename__, _SPONSOR_COLUMNS, generate_new_rows())
     db.session.execute(
         delete(Sponsor).where(Sponsor.id == any_(literal(list(obsolete_ids), ARRAY(BigInteger))))
     )
@@ -165,7 +164,7 @@ def _replace_words(organisations: Sequence[NamedOrganisation]) -> None:
             new_words.remove(word)
         else:
             obsolete_words.append(word)
-    _copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(new_words)))
+    copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(new_words)))
     db.session.execute(
         delete(SponsorWord).where(SponsorWord.word == any_(literal(obsolete_words, ARRAY(Text))))
     )
@@ -175,14 +174,3 @@ def _prepare_search_indexes() -> None:
     # Searches must be fast from the commit on, not from autovacuum's next visit.
     db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
     db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))
-
-
-def _copy_rows(table_name: str, column_names: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
-    connection = db.session.connection().connection.driver_connection
-    assert isinstance(connection, psycopg.Connection)
-    statement = sql.SQL("COPY {} ({}) FROM STDIN").format(
-        sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_names))
-    )
-    with connection.cursor() as cursor, cursor.copy(statement) as copy:
-        for row in rows:
-            copy.write_row(row)

@@ -18,6 +18,7 @@ TAG_NAME = "|".join(PARAGRAPH_TAGS + LINE_TAGS + INVISIBLE_TAGS + OTHER_TAGS)
 # Only known tags mark text as HTML, so that plain text keeps "List<String>" and "<jobs@example.com>".
 HTML_TAG = re.compile(rf"</?(?:{TAG_NAME})(?:\s[^<>]*)?/?>", re.IGNORECASE)
 HTML_PARSER = lxml.html.HTMLParser(remove_comments=True, remove_pis=True)
+BLANK_LINE_RUN = re.compile(r"\n{3,}")
 ENTITY = re.compile(r"&#?\w+;")
 # PostgreSQL rejects NUL, and lxml rejects the other control characters and lone surrogates.
 UNSTORABLE_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
@@ -35,7 +36,7 @@ def convert_to_plain_text(markup: str) -> str:
     if HTML_TAG.search(text):
         text = render_html(text)
     lines = "\n".join(" ".join(line.split()) for line in text.splitlines())
-    return re.sub(r"\n{3,}", "\n\n", lines).strip()
+    return BLANK_LINE_RUN.sub("\n\n", lines).strip()
 
 
 def convert_to_single_line(markup: str) -> str:

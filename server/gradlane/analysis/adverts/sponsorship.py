@@ -9,6 +9,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import lru_cache
 from itertools import pairwise
 
 from gradlane.analysis.adverts.plain_text import BULLET_CHARACTERS, MAX_LABEL_WORD_COUNT, is_label
@@ -16,6 +17,8 @@ from gradlane.analysis.adverts.sponsorship_patterns import load_patterns
 
 # Longer runs without punctuation are truncated around the topic, to bound the quote and matching time.
 MAX_SENTENCE_LENGTH = 400
+# An employer repeats its sentences about visas in each of its adverts.
+SENTENCE_CACHE_SIZE = 4096
 
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])(?<!\be\.g\.)(?<!\bi\.e\.)(?<!U\.K\.)\s+")
 WRAPPED_LINE_BREAK = re.compile(r"(?<=[\w,])\n(?=[a-z])")
@@ -97,6 +100,7 @@ def normalize_sentence(sentence: str) -> str:
     return text
 
 
+@lru_cache(SENTENCE_CACHE_SIZE)
 def is_about_candidate_visa(text: str) -> bool:
     """Exclude the other senses of "sponsor", and visa work that is a duty of the job."""
     patterns = load_patterns()
@@ -121,6 +125,7 @@ def classify_reply(text: str, next_text: str) -> SponsorshipStance | None:
     return None
 
 
+@lru_cache(SENTENCE_CACHE_SIZE)
 def classify_sentence(text: str) -> SponsorshipStance | None:
     patterns = load_patterns()
     if text.endswith("?"):
