@@ -12,6 +12,10 @@ DELIMITERS = ",;\t|"
 # A title or a note may precede the header.
 MAX_HEADER_LINE_NUMBER = 20
 MAX_QUOTED_LINE_LENGTH = 120
+# These bound the time and memory taken by a file of delimiters. A spreadsheet has up to 1,048,576 rows.
+MAX_ROW_COUNT = 1_100_000
+MAX_LINE_LENGTH = 1_000_000
+MAX_DELIMITER_COUNT = 20_000_000
 
 
 class CsvError(Exception):
@@ -38,12 +42,22 @@ def read_csv_records(
     content: bytes, required_columns: Sequence[str], optional_columns: Sequence[str] = ()
 ) -> Iterator[CsvRecord]:
     """Yield the rows below the header. Column order, case and punctuation are ignored."""
-    lines = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig", newline="")
+    lines = _iterate_lines(content)
     try:
         header = _find_header(lines, required_columns)
+        if content.count(header.delimiter.encode()) > MAX_DELIMITER_COUNT:
+            raise CsvError(f"the file exceeds MAX_DELIMITER_COUNT={MAX_DELIMITER_COUNT}")
         yield from _read_rows(lines, header, [*required_columns, *optional_columns])
     except UnicodeDecodeError as error:
         raise CsvError('the file is not UTF-8 text; save it as "CSV UTF-8"') from error
+
+
+def _iterate_lines(content: bytes) -> Iterator[str]:
+    file = io.TextIOWrapper(io.BytesIO(content), encoding="utf-8-sig", newline="")
+    while line := file.readline(MAX_LINE_LENGTH + 1):
+        if len(line) > MAX_LINE_LENGTH:
+            raise CsvError(f"a line exceeds MAX_LINE_LENGTH={MAX_LINE_LENGTH}")
+        yield line
 
 
 def _normalize_column_name(name: str) -> str:
@@ -81,7 +95,9 @@ def _read_rows(lines: Iterator[str], header: _Header, columns: Sequence[str]) ->
     reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
     line_number = header.line_number + 1
     try:
-        for raw_cells in reader:
+        for row_count, raw_cells in enumerate(reader, start=1):
+            if row_count > MAX_ROW_COUNT:
+                raise CsvError(f"the file exceeds MAX_ROW_COUNT={MAX_ROW_COUNT}")
             cells = list(map(str.strip, raw_cells))
             if any(cells) and cells != header.cells:
                 cell_count = len(cells)

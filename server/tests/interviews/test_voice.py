@@ -10,7 +10,7 @@ from gradlane.clients.transcription.audio import SAMPLE_RATE, encode_wav
 from gradlane.clients.transcription.transcriber import TranscriptionUnavailableError
 from gradlane.extensions import db
 from tests.interviews.support import post_answer, start_interview
-from tests.transcription.clips import build_noise, build_silence, encode_audio, load_speech
+from tests.transcription.clips import AUDIO_FORMATS, build_noise, build_silence, encode_audio, load_speech
 
 
 class FixedTranscriber:
@@ -52,9 +52,7 @@ def socket(client):
     Context().run(socket.disconnect)
 
 
-@pytest.mark.parametrize(
-    ("container_format", "codec"), [("wav", "pcm_s16le"), ("ipod", "aac"), ("webm", "libopus")]
-)
+@pytest.mark.parametrize(("container_format", "codec"), AUDIO_FORMATS)
 def test_upload_returns_transcript_and_leaves_question_open(client, session, container_format, codec):
     response = upload_audio(client, session, encode_audio(load_speech(), container_format, codec))
 

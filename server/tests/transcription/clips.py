@@ -12,6 +12,8 @@ from gradlane.clients.transcription.audio import SAMPLE_RATE, decode_audio
 # Synthesised with espeak-ng: "I organised a charity event for two hundred students and we raised more
 # money than last year." The browser tests play the same file.
 SPEECH_PATH = Path(__file__).with_name("speech.wav")
+# The container format and codec of WAV, m4a and WebM.
+AUDIO_FORMATS = [("wav", "pcm_s16le"), ("ipod", "aac"), ("webm", "libopus")]
 
 
 @cache

@@ -15,12 +15,10 @@ from gradlane.clients.transcription.audio import (
     join_samples,
 )
 from gradlane.clients.transcription.segmentation import is_silent, split_at_pauses
-from tests.transcription.clips import build_noise, build_silence, encode_audio
+from tests.transcription.clips import AUDIO_FORMATS, build_noise, build_silence, encode_audio
 
 
-@pytest.mark.parametrize(
-    ("container_format", "codec"), [("wav", "pcm_s16le"), ("ipod", "aac"), ("webm", "libopus")]
-)
+@pytest.mark.parametrize(("container_format", "codec"), AUDIO_FORMATS)
 def test_decoding_preserves_duration(container_format, codec):
     content = encode_audio(build_noise(2), container_format, codec)
 

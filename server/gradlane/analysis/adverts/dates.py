@@ -22,6 +22,8 @@ ZONE_OFFSETS = {
 }
 # Years outside this range are typing errors or placeholders, and some overflow on conversion to UTC.
 VALID_YEARS = range(1970, 3000)
+# dateutil takes quadratic time on long text.
+MAX_DATE_LENGTH = 100
 # dateutil fills missing parts from a default, so two defaults give one result only for a complete date.
 DEFAULT_DATES = (datetime(2000, 1, 1, tzinfo=UK_TIME_ZONE), datetime(2004, 3, 3, tzinfo=UK_TIME_ZONE))
 
@@ -32,14 +34,18 @@ NUMERIC_DAY_FIRST = re.compile(r"\d{1,2}[/.-](?P<month>\d{1,2})[/.-]")
 @lru_cache(maxsize=4096)
 def parse_advert_date(text: str, default_time: time = time.min) -> datetime:
     """Return a UTC time. A value with no time takes `default_time`, and one with no zone is UK time."""
+    if len(text) > MAX_DATE_LENGTH:
+        raise create_date_error(text)
     try:
         first, second = (parse_with_default(text, default) for default in DEFAULT_DATES)
-    except (ValueError, OverflowError) as error:
+        is_complete = first.timestamp() == second.timestamp()
+    # Huge numbers raise OverflowError or a decimal error.
+    except (ValueError, ArithmeticError) as error:
         raise create_date_error(text) from error
     # dateutil also swaps day and month without notice when the month is over 12.
     numeric_date = NUMERIC_DAY_FIRST.match(text)
     is_swapped = numeric_date is not None and int(numeric_date["month"]) != first.month
-    if first != second or is_swapped or first.year not in VALID_YEARS:
+    if not is_complete or is_swapped or first.year not in VALID_YEARS:
         raise create_date_error(text)
     # Feeds write a date without a time as midnight.
     if first.time() == time.min:

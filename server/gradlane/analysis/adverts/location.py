@@ -7,6 +7,9 @@ import pycountry
 
 from gradlane.content.loader import ContentModel, load_content
 
+# Bounds the time taken by a damaged field.
+MAX_LOCATION_LENGTH = 2_000
+
 ALTERNATIVE_SEPARATOR = re.compile(r"[;|/]| or ")
 COMPONENT_SEPARATOR = re.compile(r"[,()]| [-–] ")
 
@@ -46,6 +49,7 @@ def normalize_component(component: str) -> str:
 
 def is_in_uk(location: str, country: str = "") -> bool:
     """A stated `country` decides. Otherwise only a `location` whose every alternative is abroad fails."""
+    location, country = location[:MAX_LOCATION_LENGTH], country[:MAX_LOCATION_LENGTH]
     if country:
         return not load_location_names().uk_names.isdisjoint(split_components(country))
     alternatives = [split_components(alternative) for alternative in ALTERNATIVE_SEPARATOR.split(location)]

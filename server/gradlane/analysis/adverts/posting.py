@@ -11,6 +11,8 @@ from gradlane.analysis.adverts.salary import Salary, parse_salary
 
 MAX_NAME_LENGTH = 200
 MAX_URL_LENGTH = 2_000
+# Longer markup in a one-line field is cut off before it is parsed.
+MAX_FIELD_MARKUP_LENGTH = 2_000
 # The longest real adverts are about 15,000 characters of text, and several times that as HTML.
 MAX_DESCRIPTION_MARKUP_LENGTH = 200_000
 DEFAULT_LOCATION = "United Kingdom"
@@ -77,17 +79,17 @@ def parse_posting(raw: RawPosting) -> Posting:
 
 
 def parse_name(field_name: str, markup: str) -> str:
-    name = convert_to_single_line(markup)
+    name = convert_to_single_line(markup[:MAX_FIELD_MARKUP_LENGTH])
+    if len(name) > MAX_NAME_LENGTH or len(markup) > MAX_FIELD_MARKUP_LENGTH:
+        raise ValueError(f"{field_name} exceeds {MAX_NAME_LENGTH} characters")
     if not name:
         raise ValueError(f"{field_name} is missing")
-    if len(name) > MAX_NAME_LENGTH:
-        raise ValueError(f"{field_name} exceeds {MAX_NAME_LENGTH} characters")
     return name
 
 
 def parse_short_text(markup: str) -> str:
     """A long list of offices or pay notes is truncated, since the role is still usable."""
-    return convert_to_single_line(markup)[:MAX_NAME_LENGTH]
+    return convert_to_single_line(markup[:MAX_FIELD_MARKUP_LENGTH])[:MAX_NAME_LENGTH]
 
 
 def is_web_link(url: str) -> bool:

@@ -20,6 +20,10 @@ class Feed:
     # False when a page could not be read: a role that is absent may then still be open.
     is_complete: bool = True
 
+    @property
+    def record_count(self) -> int:
+        return len(self.postings) + len(self.skipped_records)
+
     def extend(self, other: "Feed") -> None:
         self.postings += other.postings
         self.skipped_records += other.skipped_records

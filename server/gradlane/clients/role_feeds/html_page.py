@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from lxml import etree, html
 
+from gradlane.analysis.adverts.posting import MAX_URL_LENGTH
 from gradlane.clients.download import Download
 from gradlane.clients.role_feeds.feed import Feed, FeedError, SkippedRecord
 from gradlane.clients.role_feeds.job_posting import find_job_postings
@@ -21,6 +22,9 @@ def parse_html_page(page: Download) -> Feed:
         or root.xpath("string(//link[@rel='canonical']/@href)")
         or root.xpath("string(//meta[@property='og:url']/@content)")
     )
+    # Each posting on the page takes a copy.
+    if len(page_url) > MAX_URL_LENGTH:
+        raise FeedError(f"the page's address exceeds MAX_URL_LENGTH={MAX_URL_LENGTH}")
     # An employer's own careers site may leave hiringOrganization out.
     site_name = root.xpath("string(//meta[@property='og:site_name']/@content)")
     feed = Feed()

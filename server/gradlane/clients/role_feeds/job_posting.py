@@ -1,6 +1,8 @@
 """Maps schema.org JobPosting objects to RawPosting. Any property may be a value, an object or a list."""
 
+from collections import Counter
 from collections.abc import Iterator
+from itertools import accumulate
 from urllib.parse import urljoin
 
 from pydantic import JsonValue
@@ -8,31 +10,44 @@ from pydantic import JsonValue
 from gradlane.analysis.adverts.location import is_in_uk
 from gradlane.analysis.adverts.posting import RawPosting
 from gradlane.analysis.adverts.salary import PERIODS_PER_YEAR
+from gradlane.clients.role_feeds.limits import validate_record_count
 
 JsonObject = dict[str, JsonValue]
+ObjectsById = dict[str | None, JsonObject]
 
 REMOTE_LOCATION = "Remote"
+# Of the objects that a document's postings refer to, counted once for each reference.
+MAX_REFERENCED_LENGTH = 100_000_000
 
 
 def find_job_postings(document: JsonValue, page_url: str = "") -> list[RawPosting]:
     """Find postings at any depth, which covers `@graph`, ItemList and the envelopes of paged lists."""
     objects = list(iterate_objects(document))
     # In a graph, a posting refers to its employer and place by `@id`. A reference has no other property.
-    objects_by_id = {get_text(item["@id"]): item for item in objects if "@id" in item and len(item) > 1}
-    postings = [resolve_references(item, objects_by_id) for item in objects if is_job_posting(item)]
+    objects_by_id: ObjectsById = {
+        get_text(item["@id"]): item for item in objects if "@id" in item and len(item) > 1
+    }
+    postings = [item for item in objects if is_job_posting(item)]
+    validate_record_count(len(postings))
+    validate_referenced_length(postings, objects_by_id)
     return [
-        map_posting(posting, f"{page_url} posting {number}".strip(), page_url)
+        map_posting(
+            resolve_references(posting, objects_by_id), f"{page_url} posting {number}".strip(), page_url
+        )
         for number, posting in enumerate(postings, start=1)
     ]
 
 
-def iterate_objects(value: JsonValue) -> Iterator[JsonObject]:
-    if isinstance(value, dict):
-        yield value
-        value = list(value.values())
-    if isinstance(value, list):
-        for child in value:
-            yield from iterate_objects(child)
+def iterate_objects(document: JsonValue) -> Iterator[JsonObject]:
+    """Yield in document order. Nested generators would take time in proportion to the depth."""
+    stack = [document]
+    while stack:
+        value = stack.pop()
+        if isinstance(value, dict):
+            yield value
+            stack.extend(reversed(value.values()))
+        elif isinstance(value, list):
+            stack.extend(reversed(value))
 
 
 def is_job_posting(item: JsonObject) -> bool:
@@ -41,13 +56,20 @@ def is_job_posting(item: JsonObject) -> bool:
     )
 
 
-def resolve_references(posting: JsonObject, objects_by_id: dict[str, JsonObject]) -> JsonObject:
-    return {
-        name: objects_by_id.get(get_text(value["@id"]), value)
-        if isinstance(value, dict) and set(value) == {"@id"}
-        else value
-        for name, value in posting.items()
-    }
+def get_reference_id(value: JsonValue) -> str | None:
+    return get_text(value["@id"]) if isinstance(value, dict) and value.keys() == {"@id"} else None
+
+
+def validate_referenced_length(postings: list[JsonObject], objects_by_id: ObjectsById) -> None:
+    """Many references to one large object multiply the text to read, as XML entities would."""
+    reference_counts = Counter(get_reference_id(value) for posting in postings for value in posting.values())
+    lengths = (len(str(objects_by_id.get(key, ""))) * count for key, count in reference_counts.items())
+    if any(length > MAX_REFERENCED_LENGTH for length in accumulate(lengths)):
+        raise ValueError(f"@id references expand beyond MAX_REFERENCED_LENGTH={MAX_REFERENCED_LENGTH}")
+
+
+def resolve_references(posting: JsonObject, objects_by_id: ObjectsById) -> JsonObject:
+    return {name: objects_by_id.get(get_reference_id(value), value) for name, value in posting.items()}
 
 
 def map_posting(posting: JsonObject, position: str, page_url: str) -> RawPosting:

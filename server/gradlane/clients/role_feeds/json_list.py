@@ -10,12 +10,15 @@ from gradlane.analysis.adverts.posting import RawPosting
 from gradlane.clients.download import Download
 from gradlane.clients.role_feeds.feed import FeedError
 from gradlane.clients.role_feeds.job_posting import find_job_postings, get_object, get_text
+from gradlane.clients.role_feeds.limits import validate_node_count
 
 LIST_KEYS = ("data", "items", "jobs", "results", "itemListElement")
+NODE_MARKERS = (b"{", b"[", b",")
 
 
 def parse_json_page(page: Download) -> tuple[list[RawPosting], str | None]:
     """Return the page's postings and the address of the next page."""
+    validate_node_count(page.content, NODE_MARKERS)
     try:
         document = json.loads(page.content)
         postings = find_job_postings(document, page.url or "")

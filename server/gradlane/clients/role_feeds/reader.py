@@ -19,6 +19,7 @@ from gradlane.clients.role_feeds.csv_feed import parse_csv_feed
 from gradlane.clients.role_feeds.feed import Feed, FeedError, SkippedRecord
 from gradlane.clients.role_feeds.html_page import parse_html_page
 from gradlane.clients.role_feeds.json_list import parse_json_page
+from gradlane.clients.role_feeds.limits import validate_record_count
 from gradlane.clients.role_feeds.xml_feed import get_tag_name, list_sitemap_urls, parse_job_feed, parse_xml
 
 # About 100,000 adverts of average length.
@@ -52,6 +53,8 @@ def read_feed(source: str) -> Feed:
         first_tag = FIRST_TAG.search(prefix)
         if first_tag and first_tag["name"].lower() in XML_ROOT_NAMES:
             return read_xml(parse_xml(document.content.lstrip()), deadline)
+        if len(document.content) > MAX_PAGE_SIZE_BYTES:
+            raise FeedError(f"the HTML page exceeds MAX_PAGE_SIZE_BYTES={MAX_PAGE_SIZE_BYTES}")
         return require_records(parse_html_page(document))
     except DownloadError as error:
         raise FeedError(str(error)) from error
@@ -59,7 +62,7 @@ def read_feed(source: str) -> Feed:
 
 def require_records(feed: Feed) -> Feed:
     """A maintenance page is served with HTTP 200 too, so pages without postings are a failure."""
-    if not feed.postings and not feed.skipped_records:
+    if feed.record_count == 0:
         raise FeedError("found no JobPosting data, <source><job> feed or sitemap of job pages")
     return feed
 
@@ -92,6 +95,7 @@ def read_json_list(first_page: Download, deadline: float) -> Feed:
             feed.extend(create_failed_page_feed(url, error))
             break
         feed.postings += postings
+        validate_record_count(feed.record_count)
     return feed
 
 

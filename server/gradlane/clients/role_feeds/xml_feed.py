@@ -1,9 +1,13 @@
 """Parses `<source><job>` feeds and sitemaps."""
 
+from collections.abc import Iterator
+from itertools import islice
+
 from lxml import etree
 
 from gradlane.analysis.adverts.posting import RawPosting
 from gradlane.clients.role_feeds.feed import Feed, FeedError
+from gradlane.clients.role_feeds.limits import MAX_RECORD_COUNT, validate_node_count, validate_record_count
 
 # Publishers differ in their element names. The first name that has a value is used.
 ELEMENT_NAMES = {
@@ -18,9 +22,12 @@ ELEMENT_NAMES = {
     "posted_at": ("date", "dateposted", "postedat"),
     "closes_at": ("expirationdate", "expirydate", "closingdate", "validthrough", "closesat"),
 }
+# The ends of elements, and the starts of attribute values.
+NODE_MARKERS = (b"</", b"/>", b'="', b"='")
 
 
 def parse_xml(content: bytes) -> etree._Element:
+    validate_node_count(content, NODE_MARKERS)
     # Entities stay unexpanded, so a feed cannot read a local file or expand without bound.
     parser = etree.XMLParser(resolve_entities=False, remove_comments=True, remove_pis=True)
     try:
@@ -35,8 +42,18 @@ def get_tag_name(element: etree._Element) -> str:
 
 
 def parse_job_feed(root: etree._Element) -> Feed:
-    jobs = [element for element in root.iter("{*}*") if get_tag_name(element) == "job"]
+    jobs = list(islice(iterate_jobs(root), MAX_RECORD_COUNT + 1))
+    validate_record_count(len(jobs))
     return Feed([parse_job(job) for job in jobs])
+
+
+def iterate_jobs(parent: etree._Element) -> Iterator[etree._Element]:
+    """A `<job>` inside another is part of its text, and would be copied once for each level."""
+    for child in parent.iterchildren("{*}*"):
+        if get_tag_name(child) == "job":
+            yield child
+        else:
+            yield from iterate_jobs(child)
 
 
 def parse_job(job: etree._Element) -> RawPosting:

@@ -15,6 +15,9 @@ Samples = NDArray[np.int16]
 SAMPLE_RATE = 16_000
 # The app stops recording at 180 s; the margin covers its timer's lag and encoder padding.
 MAX_DURATION_SECONDS = 185
+# The highest that recorders offer. The resampler's time and memory grow with both.
+MAX_SOURCE_SAMPLE_RATE = 192_000
+MAX_CHANNEL_COUNT = 8
 # FFmpeg demuxers for WAV, m4a and WebM. Others, such as playlists, can reference files and URLs.
 ALLOWED_DEMUXERS = "wav,mov,matroska"
 
@@ -35,6 +38,10 @@ class Resampler:
         self._sample_count = 0
 
     def convert_frame(self, frame: av.AudioFrame) -> Samples:
+        if frame.sample_rate > MAX_SOURCE_SAMPLE_RATE or frame.layout.nb_channels > MAX_CHANNEL_COUNT:
+            raise UnreadableAudioError(
+                f"unsupported sample_rate={frame.sample_rate} or channel_count={frame.layout.nb_channels}"
+            )
         samples = join_samples(
             converted.to_ndarray()[0].astype(np.int16) for converted in self._resampler.resample(frame)
         )
@@ -64,7 +71,10 @@ def decode_audio(file: IO[bytes]) -> Samples:
         with av.open(file, "r", container_options={"format_whitelist": ALLOWED_DEMUXERS}) as container:
             if not container.streams.audio:
                 raise UnreadableAudioError("file has no audio stream")
-            return join_samples(resampler.convert_frame(frame) for frame in container.decode(audio=0))
+            samples = join_samples(resampler.convert_frame(frame) for frame in container.decode(audio=0))
+            if container.duration and len(samples) == 0:
+                raise UnreadableAudioError("file declares a duration but has no readable frame")
+            return samples
     # PyAV raises ValueError when the sample format changes within a stream, and OSError on a bad seek.
     except (av.FFmpegError, ValueError, OSError) as error:
         raise UnreadableAudioError("file is not decodable WAV, m4a or WebM") from error

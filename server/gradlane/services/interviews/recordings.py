@@ -11,9 +11,9 @@ from sqlalchemy import update
 from gradlane.clients.transcription.audio import (
     AudioTooLongError,
     UnreadableAudioError,
-    decode_audio,
     get_duration_seconds,
 )
+from gradlane.clients.transcription.decoder_process import decode_upload
 from gradlane.clients.transcription.transcriber import TranscriptionUnavailableError
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
@@ -45,7 +45,7 @@ def transcribe_recording(user: User, session_id: UUID, file: IO[bytes]) -> str:
     # Returns the connection to the pool for the seconds that recognition takes.
     db.session.commit()
     with translate_transcription_errors():
-        samples = decode_audio(file)
+        samples = decode_upload(file.read())
         transcript = get_dependencies().transcriber.transcribe_samples(samples)
     if not transcript:
         message = "We didn't hear anything. Check your microphone and try again."
