@@ -30,7 +30,14 @@ class PhraseMatch(NamedTuple, Generic[ValueT]):
 
 
 def split_tokens(text: str) -> list[str]:
-    return TOKEN_PATTERN.findall(text)
+    tokens = []
+    for word in text.split(" "):
+        # Most words are one token, and this test is several times faster than the pattern.
+        if word.isalnum():
+            tokens.append(word)
+        else:
+            tokens += TOKEN_PATTERN.findall(word)
+    return tokens
 
 
 def split_lowercase_tokens(text: str) -> list[str]:
@@ -64,26 +71,32 @@ class PhraseIndex(Generic[ValueT]):
 
     def match_at(self, lowercase_tokens: Sequence[str], start: int) -> PhraseMatch[ValueT] | None:
         """Return the longest phrase that begins at index `start`."""
-        match = None
-        end = start
-        node = self._root
-        while end < len(lowercase_tokens) and (child := node.children.get(lowercase_tokens[end])):
-            node = child
-            end += 1
-            if node.values:
-                match = PhraseMatch(start, end, node.values[0])
-        return match
+        if start >= len(lowercase_tokens) or lowercase_tokens[start] not in self._root.children:
+            return None
+        matches = self._find_longest_phrases(lowercase_tokens, (start,))
+        return matches[0] if matches else None
 
     def find_matches(self, lowercase_tokens: Sequence[str]) -> list[PhraseMatch[ValueT]]:
         """Return the longest phrase at each index, except phrases that lie inside an earlier match."""
-        first_nodes = self._root.children
-        last_index = len(lowercase_tokens) - 1
-        matches: list[PhraseMatch[ValueT]] = []
-        for start in compress(count(), map(first_nodes.__contains__, lowercase_tokens)):
-            node = first_nodes[lowercase_tokens[start]]
-            # Most candidates are words such as "the" that fail on the next token, so they skip the call.
-            if node.values or (start < last_index and lowercase_tokens[start + 1] in node.children):
-                match = self.match_at(lowercase_tokens, start)
-                if match and (not matches or match.end > matches[-1].end):
-                    matches.append(match)
+        starts = compress(count(), map(self._root.children.__contains__, lowercase_tokens))
+        return self._find_longest_phrases(lowercase_tokens, starts)
+
+    def _find_longest_phrases(
+        self, tokens: Sequence[str], starts: Iterable[int]
+    ) -> list[PhraseMatch[ValueT]]:
+        """Each token at `starts` must be the first token of some phrase."""
+        first_nodes, token_count = self._root.children, len(tokens)
+        matches = []
+        match_end = 0
+        for start in starts:
+            node, end = first_nodes[tokens[start]], start + 1
+            values = None
+            while True:
+                if node.values and end > match_end:
+                    values, match_end = node.values, end
+                if end == token_count or tokens[end] not in node.children:
+                    break
+                node, end = node.children[tokens[end]], end + 1
+            if values:
+                matches.append(PhraseMatch(start, match_end, values[0]))
         return matches

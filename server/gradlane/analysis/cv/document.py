@@ -41,7 +41,8 @@ class FormatRisk(StrEnum):
     COVER_LETTER = "cover_letter"
 
 
-@dataclass(frozen=True, slots=True)
+# Not frozen: a CV has dozens of these, and frozen dataclasses are several times slower to build and pickle.
+@dataclass(slots=True)
 class CvLine:
     """One logical line: a whole bullet, paragraph or entry title, with wrapped lines joined.
 

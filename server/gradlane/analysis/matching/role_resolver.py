@@ -62,7 +62,7 @@ def split_title_words(text: str) -> list[str]:
     spellings = load_matching_terms().title_word_spellings
     words = TITLE_WORD_PATTERN.findall(text.lower())
     if not spellings.keys().isdisjoint(words):
-        words = " ".join(spellings.get(word, word) for word in words).split()
+        words = " ".join(map(spellings.get, words, words)).split()
     return _remove_ignored_words(words)
 
 

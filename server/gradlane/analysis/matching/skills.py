@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from enum import StrEnum
 from functools import cache
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
 from gradlane.analysis.matching.terms import load_matching_terms
 from gradlane.analysis.phrase_index import PhraseIndex, PhraseMatch, split_lowercase_tokens, split_tokens
@@ -64,21 +64,26 @@ def load_skills() -> Mapping[str, Skill]:
 
 def find_skills(text: str) -> list[str]:
     """Return the names of the skills that `text` mentions, in order of first mention."""
-    matches = [
-        PhraseMatch(start, end, term)
-        for start, end, term in _build_term_index().find_matches(split_lowercase_tokens(text))
-        if term is not None
-    ]
-    has_ambiguous_term = any(match.value.is_ambiguous for match in matches)
-    cased_tokens = split_tokens(text) if has_ambiguous_term else []
-    names = (
-        match.value.skill.name
-        for index, match in enumerate(matches)
-        if not match.value.is_ambiguous
-        or _is_listed_with_related_skill(matches, index, cased_tokens)
-        or _has_skill_context(match, cased_tokens)
-    )
-    return list(dict.fromkeys(names))
+    return find_skills_in_tokens(text, split_lowercase_tokens(text))
+
+
+def find_skills_in_tokens(text: str, lowercase_tokens: Sequence[str]) -> list[str]:
+    """As `find_skills`, for a caller that already has the result of `split_lowercase_tokens(text)`."""
+    all_matches = _build_term_index().find_matches(lowercase_tokens)
+    matches = cast("list[PhraseMatch[_Term]]", [match for match in all_matches if match.value])
+    cased_tokens: list[str] = []
+    names: dict[str, None] = {}
+    for index, match in enumerate(matches):
+        skill, is_ambiguous = match.value
+        if is_ambiguous and skill.name not in names:
+            cased_tokens = cased_tokens or split_tokens(text)
+            if not (
+                _is_listed_with_related_skill(matches, index, cased_tokens)
+                or _has_skill_context(match, cased_tokens)
+            ):
+                continue
+        names[skill.name] = None
+    return list(names)
 
 
 def add_implied_skills(names: Iterable[str]) -> set[str]:

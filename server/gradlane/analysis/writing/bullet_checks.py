@@ -6,7 +6,7 @@ from collections.abc import Callable, Sequence
 
 from gradlane.analysis.writing.candidate import Candidate, format_skill
 from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
-from gradlane.analysis.writing.lexicon import OpeningKind, PhraseKind
+from gradlane.analysis.writing.lexicon import OpeningKind, PhraseKind, load_lexicon
 from gradlane.analysis.writing.rewrites import (
     EXAMPLE_BULLET,
     find_countable_noun_offset,
@@ -47,7 +47,12 @@ def check_scale(bullets: Sequence[Statement], other_evidence: Sequence[Statement
     if not severity:
         return None
     candidates = [bullet for bullet in bullets if not bullet.has_quantity]
-    countable = [bullet for bullet in candidates if find_countable_noun_offset(bullet.text) is not None]
+    nouns = load_lexicon().wording.countable_nouns
+    countable = [
+        bullet
+        for bullet in candidates
+        if not nouns.isdisjoint(bullet.tokens) and find_countable_noun_offset(bullet.text) is not None
+    ]
     # The outcome check quotes the first candidate, so the fallback starts from the last.
     example = _choose_example(countable or candidates[::-1])
     return _build_shortfall_finding("little_scale", severity, bullets, example, rewrite_with_scale)
@@ -144,26 +149,30 @@ def check_long_bullets(bullets: Sequence[Statement]) -> Finding | None:
 
 def check_repeated_verb(bullets: Sequence[Statement]) -> Finding | None:
     action_bullets = [bullet for bullet in bullets if bullet.has_action_verb]
-    for verb, use_count in Counter(bullet.opening_word for bullet in action_bullets).most_common(1):
-        if use_count > MAX_OPENING_VERB_USE_COUNT:
-            example = get_first_sentence([item for item in action_bullets if item.opening_word == verb][-1])
-            _, _, remainder = rewrite_as_action(example).partition(" ")
-            return Finding(
-                "repeated_verb",
-                rewrite=f"[A more exact verb] {remainder}.",
-                quote=example.text,
-                highlight=example.get_text(example.opening_index, example.opening_index + 1),
-                occurrence_count=use_count,
-            )
-    return None
+    verbs = [bullet.opening_word for bullet in action_bullets]
+    if len(verbs) - len(set(verbs)) < MAX_OPENING_VERB_USE_COUNT:
+        return None
+    [(verb, use_count)] = Counter(verbs).most_common(1)
+    if use_count <= MAX_OPENING_VERB_USE_COUNT:
+        return None
+    example = get_first_sentence([item for item in action_bullets if item.opening_word == verb][-1])
+    _, _, remainder = rewrite_as_action(example).partition(" ")
+    return Finding(
+        "repeated_verb",
+        rewrite=f"[A more exact verb] {remainder}.",
+        quote=example.text,
+        highlight=example.get_text(example.opening_index, example.opening_index + 1),
+        occurrence_count=use_count,
+    )
 
 
 def check_duplicate_bullets(bullets: Sequence[Statement]) -> Finding | None:
-    duplicates = [text for text, count in Counter(bullet.text for bullet in bullets).items() if count > 1]
-    if not duplicates:
+    texts = [bullet.text for bullet in bullets]
+    if len(set(texts)) == len(texts):
         return None
+    [duplicate, *_] = (text for text, use_count in Counter(texts).items() if use_count > 1)
     rewrite = "Keep one, and replace the other with [something that you did only in that role]."
-    return Finding("duplicate_bullets", rewrite=rewrite, quote=duplicates[0])
+    return Finding("duplicate_bullets", rewrite=rewrite, quote=duplicate)
 
 
 def _calculate_expected_evidence_count(bullets: Sequence[Statement]) -> int:

@@ -15,7 +15,7 @@ MAX_IMPACT = 10
 MAX_REWRITE_LENGTH = 1000
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Finding:
     """One check's result. Repeats of a fault make one finding, which quotes the clearest of them."""
 
@@ -30,7 +30,7 @@ class Finding:
     occurrence_count: int = 1
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Fix:
     # Identifies the same fault in a later scan.
     key: str
@@ -117,4 +117,4 @@ def _build_fix(key: str, findings: Sequence[Finding], points: float, role_name: 
 
 
 def _sum_penalties(findings: Iterable[Finding], penalties: Mapping[str, int]) -> float:
-    return math.fsum(penalties[finding.check_id] * finding.severity for finding in findings)
+    return math.fsum([penalties[finding.check_id] * finding.severity for finding in findings])

@@ -1,6 +1,7 @@
 """Rewrites a user's line with its own words. Brackets mark facts that only the user knows."""
 
 import re
+from itertools import islice
 
 from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, split_lowercase_tokens
 from gradlane.analysis.writing.lexicon import OpeningKind, Verb, WeakOpening, load_lexicon
@@ -9,7 +10,7 @@ from gradlane.analysis.writing.statements import Statement, parse_statement, spl
 EXAMPLE_BULLET = "[Action verb] [what you did and for whom], which [result]."
 
 WORD_PATTERN = re.compile(r"[A-Za-z]+(?:-[A-Za-z]+)*|[,;]")
-SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r"\s+(?=[,.;](?:\s|$))")
+SPACE_BEFORE_PUNCTUATION_PATTERN = re.compile(r" (?=[,.;](?: |$))")
 COORDINATOR_PATTERN = re.compile(r"(,? and |, )")
 PARTICIPLE_PHRASE_PATTERN = re.compile(r"\b(?:by|in|on|with|for|of|through|including|while) [a-z]+ing\b")
 # The head of a duty such as "weekly regional sales reports" is among its first words.
@@ -140,7 +141,7 @@ def _choose_duty_verb(duty: str) -> str:
 
 
 def _get_leading_participle(text: str) -> Verb | None:
-    words = WORD_PATTERN.findall(text.lower())
+    words = [match[0] for match in islice(WORD_PATTERN.finditer(text.lower()), 2)]
     if not words or not text[0].isalpha():
         return None
     lexicon = load_lexicon()

@@ -2,14 +2,16 @@
 
 import re
 import textwrap
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import compress, count
 
+from gradlane.analysis.matching.skills import find_skills_in_tokens
 from gradlane.analysis.phrase_index import PhraseMatch, get_character_span, split_lowercase_tokens
 from gradlane.analysis.writing.lexicon import Lexicon, Phrase, PhraseKind, WeakOpening, load_lexicon
 
-YEAR_PATTERN = re.compile(r"\b(?:19[6-9]|20[0-4])\d\b")
+YEARS = frozenset(map(str, range(1960, 2050)))
+# The word boundary is tested after the digits, because a pattern that starts with one is scanned slowly.
+YEAR_PATTERN = re.compile(r"(?:19[6-9]|20[0-4])(?<!\w...)\d\b")
 SENTENCE_BREAK_PATTERN = re.compile(
     r"""
     [ ] (?<= [\w)%+\#]{2} [.!?] [ ] )       # a space after a full stop, but not after an initial or "e.g."
@@ -47,21 +49,15 @@ class Statement:
     has_action_verb: bool
     has_quantity: bool
     has_outcome: bool
+    has_cliche: bool
     is_keyword_list: bool
+    # Whether a skill named here is shown in use, rather than listed or boasted of.
+    is_evidence: bool
+    is_first_person: bool
 
     @property
     def opening_word(self) -> str:
         return self.tokens[self.opening_index] if self.tokens else ""
-
-    @property
-    def is_evidence(self) -> bool:
-        """Tell whether a skill named here is shown in use, rather than listed or boasted of."""
-        is_boast = not self.has_quantity and bool(self.find_phrases(PhraseKind.CLICHE))
-        return self.word_count >= MIN_EVIDENCE_WORD_COUNT and not self.is_keyword_list and not is_boast
-
-    @property
-    def is_first_person(self) -> bool:
-        return bool(self.tokens) and self.tokens[0] in ("i", "my")
 
     def find_phrases(self, kind: PhraseKind) -> list[PhraseMatch[Phrase]]:
         return [match for match in self.phrases if match.value.kind is kind] if self.phrases else []
@@ -78,14 +74,14 @@ def parse_statement(text: str) -> Statement:
     word_count = len(text.split())
     phrases = lexicon.phrases.find_matches(tokens)
     opening_index, weak_opening = _find_opening(tokens, lexicon)
-    is_passive = "was" in tokens[:opening_index] or "am" in tokens[:opening_index]
-    has_action_verb = not (weak_opening or is_passive) and _is_action_verb(tokens[opening_index:], lexicon)
+    has_action_verb = not weak_opening and _has_action_verb(tokens, opening_index, lexicon)
     has_quantity = _has_quantity(tokens, lexicon)
     is_keyword_list = _is_keyword_list(tokens, word_count, has_action_verb or has_quantity, lexicon)
     has_quantity = has_quantity and not is_keyword_list
     has_cliche = bool(phrases) and any(match.value.kind is PhraseKind.CLICHE for match in phrases)
     # Without a plain action or a figure, "improve" or "which" is as likely to be a boast, a wish or an aside.
     can_state_outcome = has_quantity or (has_action_verb and not has_cliche and not is_keyword_list)
+    is_boast = has_cliche and not has_quantity
     return Statement(
         text=text,
         tokens=tokens,
@@ -96,21 +92,39 @@ def parse_statement(text: str) -> Statement:
         has_action_verb=has_action_verb,
         has_quantity=has_quantity,
         has_outcome=can_state_outcome and ("%" in text or _has_outcome(tokens, phrases, lexicon)),
+        has_cliche=has_cliche,
         is_keyword_list=is_keyword_list,
+        is_evidence=word_count >= MIN_EVIDENCE_WORD_COUNT and not is_keyword_list and not is_boast,
+        is_first_person=bool(tokens) and tokens[0] in ("i", "my"),
     )
+
+
+def find_statement_skills(statements: Iterable[Statement], other_texts: Iterable[str] = ()) -> list[str]:
+    """Return the skills that `statements` and then `other_texts` mention, each read as one line."""
+    texts: list[str] = []
+    tokens: list[str] = []
+    for statement in statements:
+        texts.append(statement.text)
+        tokens += statement.tokens
+        tokens.append("\n")
+    other_text = "\n".join(other_texts)
+    return find_skills_in_tokens("\n".join([*texts, other_text]), tokens + split_lowercase_tokens(other_text))
 
 
 def split_sentences(text: str) -> list[str]:
     """Split `text` into sentences. Text without full stops is cut at `MAX_SENTENCE_LENGTH`."""
+    text = text.strip()
+    if len(text) <= MAX_SENTENCE_LENGTH and ". " not in text and "! " not in text and "? " not in text:
+        return [text] if text else []
     sentences: list[str] = []
-    for sentence in SENTENCE_BREAK_PATTERN.split(text.strip()):
-        is_too_long = len(sentence) > MAX_SENTENCE_LENGTH
-        sentences += (
-            textwrap.wrap(sentence, MAX_SENTENCE_LENGTH, expand_tabs=False, replace_whitespace=False)
-            if is_too_long
-            else [sentence]
-        )
-    return [sentence for sentence in sentences if sentence]
+    for sentence in SENTENCE_BREAK_PATTERN.split(text):
+        if len(sentence) > MAX_SENTENCE_LENGTH:
+            sentences += textwrap.wrap(
+                sentence, MAX_SENTENCE_LENGTH, expand_tabs=False, replace_whitespace=False
+            )
+        elif sentence:
+            sentences.append(sentence)
+    return sentences
 
 
 def _find_opening(tokens: Sequence[str], lexicon: Lexicon) -> tuple[int, PhraseMatch[WeakOpening] | None]:
@@ -122,12 +136,13 @@ def _find_opening(tokens: Sequence[str], lexicon: Lexicon) -> tuple[int, PhraseM
     return 0, None
 
 
-def _is_action_verb(tokens: Sequence[str], lexicon: Lexicon) -> bool:
-    """Tell whether `tokens` start with a finite verb that has something after it."""
-    if len(tokens) < 2:
+def _has_action_verb(tokens: Sequence[str], index: int, lexicon: Lexicon) -> bool:
+    """Tell whether the token at `index` is a finite verb in the active voice with something after it."""
+    if len(tokens) < index + 2 or (index and ("was" in tokens[:index] or "am" in tokens[:index])):
         return False
-    verb = lexicon.verbs_by_form.get(tokens[0])
-    return tokens[0] != verb.participle if verb else lexicon.is_past_tense(tokens[0])
+    word = tokens[index]
+    verb = lexicon.verbs_by_form.get(word)
+    return word != verb.participle if verb else lexicon.is_past_tense(word)
 
 
 def _is_keyword_list(tokens: Sequence[str], word_count: int, has_fact: bool, lexicon: Lexicon) -> bool:
@@ -137,37 +152,36 @@ def _is_keyword_list(tokens: Sequence[str], word_count: int, has_fact: bool, lex
     return function_word_count <= word_count * MAX_KEYWORD_LIST_FUNCTION_WORD_SHARE
 
 
-def _find_indexes(tokens: Sequence[str], words: frozenset[str]) -> Iterator[int]:
-    return compress(count(), map(words.__contains__, tokens))
-
-
 def _has_quantity(tokens: Sequence[str], lexicon: Lexicon) -> bool:
     if not lexicon.wording.number_words.isdisjoint(tokens):
         return True
-    # Digits sort before letters, so a comparison finds the numbers without a method call for each token.
-    for index in [index for index, token in enumerate(tokens) if "0" <= token < ":"]:
-        is_label = index > 0 and tokens[index - 1] in lexicon.wording.number_labels
-        is_degree_class = ":" in tokens[max(index - 1, 0) : index + 2] and tokens[index] in ("1", "2")
-        if not (is_label or is_degree_class or YEAR_PATTERN.fullmatch(tokens[index])):
-            return True
+    for index, token in enumerate(tokens):
+        # Digits sort before letters, so a comparison finds the numbers without a method call for each token.
+        if token < ":" and token >= "0" and token not in YEARS:
+            is_label = index > 0 and tokens[index - 1] in lexicon.wording.number_labels
+            is_degree_class = token in ("1", "2") and ":" in tokens[max(index - 1, 0) : index + 2]
+            if not (is_label or is_degree_class):
+                return True
     return False
 
 
 def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], lexicon: Lexicon) -> bool:
-    for index in _find_indexes(tokens, lexicon.outcome_verb_forms):
-        # "To improve sales" is an aim. It is a result only with a figure.
-        is_aim = index > 0 and tokens[index - 1] == "to"
-        if not is_aim or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
-            return True
-    return any(match.value.kind is PhraseKind.OUTCOME for match in phrases) or any(
-        _starts_result_clause(tokens[index], tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon)
-        for index in _find_indexes(tokens[:-1], CLAUSE_OPENERS)
-    )
+    outcome_verb_forms, last_index = lexicon.outcome_verb_forms, len(tokens) - 1
+    for index, token in enumerate(tokens):
+        if token in outcome_verb_forms:
+            # "To improve sales" is an aim. It is a result only with a figure.
+            is_aim = index > 0 and tokens[index - 1] == "to"
+            if not is_aim or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
+                return True
+        elif token in CLAUSE_OPENERS and index < last_index:
+            if _starts_result_clause(token, tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
+                return True
+    return bool(phrases) and any(match.value.kind is PhraseKind.OUTCOME for match in phrases)
 
 
 def _starts_result_clause(opener: str, clause: Sequence[str], lexicon: Lexicon) -> bool:
     if opener == "from":  # "from 62% to 91%"
-        return clause[0][0].isdigit() and not YEAR_PATTERN.fullmatch(clause[0]) and "to" in clause
+        return clause[0][0].isdigit() and clause[0] not in YEARS and "to" in clause
     if opener == ",":  # ", removing 640 duplicates", but not a list such as ", cleaning and filing"
         if not clause[0].endswith("ing") or clause[0] in lexicon.wording.method_participles:
             return False
@@ -175,4 +189,4 @@ def _starts_result_clause(opener: str, clause: Sequence[str], lexicon: Lexicon) 
         return _has_quantity(clause, lexicon) or (
             len(clause) > 2 and clause[1] in lexicon.wording.determiners and not is_list
         )
-    return any(lexicon.is_past_tense(word) for word in clause[:RELATIVE_CLAUSE_TOKEN_COUNT])
+    return any(map(lexicon.is_past_tense, clause[:RELATIVE_CLAUSE_TOKEN_COUNT]))

@@ -1,6 +1,7 @@
 """Checks on a CV's personal profile or a LinkedIn About section. `sentences` is never empty."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from gradlane.analysis.matching.role_resolver import find_mentioned_role_ids, split_title_words
 from gradlane.analysis.matching.skills import add_implied_skills, find_skills
@@ -16,7 +17,7 @@ from gradlane.analysis.writing.candidate import (
 )
 from gradlane.analysis.writing.fixes import Finding, calculate_shortfall
 from gradlane.analysis.writing.lexicon import PhraseKind
-from gradlane.analysis.writing.statements import YEAR_PATTERN, Statement
+from gradlane.analysis.writing.statements import YEAR_PATTERN, Statement, find_statement_skills
 from gradlane.analysis.writing.wording_checks import check_keyword_list, check_phrases
 
 # One skill can be a passing mention. Two show a direction.
@@ -28,9 +29,9 @@ CONCRETE_SUMMARY_SKILL_COUNT = 3
 def run_summary_checks(
     sentences: Sequence[Statement], candidate: Candidate, min_word_count: int, max_word_count: int
 ) -> list[Finding | None]:
-    if keyword_list := check_keyword_list(sentences, write_summary(candidate)):
-        return [keyword_list]
-    skills = find_role_skills(" ".join(sentence.text for sentence in sentences), candidate.role)
+    if keyword_list := check_keyword_list(sentences):
+        return [replace(keyword_list, rewrite=write_summary(candidate))]
+    skills = candidate.role.select_skills(add_implied_skills(find_statement_skills(sentences)))
     return [
         check_summary_length(sentences, candidate, min_word_count, max_word_count),
         check_summary_target(sentences, candidate.role),
@@ -56,9 +57,7 @@ def check_summary_length(
     sentences: Sequence[Statement], candidate: Candidate, min_word_count: int, max_word_count: int
 ) -> Finding | None:
     # A sentence of clichés says nothing, so it does not make a summary long enough.
-    content_word_count = sum(
-        item.word_count for item in sentences if not item.find_phrases(PhraseKind.CLICHE)
-    )
+    content_word_count = sum(item.word_count for item in sentences if not item.has_cliche)
     if sum(sentence.word_count for sentence in sentences) > max_word_count:
         return Finding("long_summary", rewrite=write_summary(candidate), quote=sentences[0].text)
     if severity := calculate_shortfall(content_word_count, min_word_count):
@@ -80,10 +79,9 @@ def check_summary_evidence(
     sentences: Sequence[Statement], candidate: Candidate, summary_skills: Sequence[str]
 ) -> Finding | None:
     has_fact = any(
-        (sentence.has_quantity or sentence.has_outcome) and not sentence.find_phrases(PhraseKind.CLICHE)
-        for sentence in sentences
+        (sentence.has_quantity or sentence.has_outcome) and not sentence.has_cliche for sentence in sentences
     )
-    has_cliche = any(sentence.find_phrases(PhraseKind.CLICHE) for sentence in sentences)
+    has_cliche = any(sentence.has_cliche for sentence in sentences)
     is_specific = len(select_specific_skills(summary_skills)) >= CONCRETE_SUMMARY_SKILL_COUNT
     if has_fact or (is_specific and not has_cliche):
         return None

@@ -22,6 +22,10 @@ PHONE_PATTERN = re.compile(
     re.VERBOSE,
 )
 MIN_PHONE_DIGIT_COUNT = 9
+# Much quicker to search for than a whole number.
+DIGIT_RUN_PATTERN = re.compile(r"\d(?:[ ().–‐-]{0,3}\d){8}")
+# The usual way to write a UK number, which saves parsing it.
+UK_PHONE_PATTERN = re.compile(r"(?:0|\+44 ?)[1-9](?: ?[0-9]){9}")
 NUMERIC_DATE_PATTERN = re.compile(r"(?P<day>\d\d?)[.-](?P<month>\d\d?)[.-](?P<year>(?:19|20)\d\d)\b")
 LINK_PATTERN = re.compile(
     r"""(?:https?://|www\.)\S+
@@ -35,6 +39,8 @@ MAX_LINK_COUNT = 10
 
 
 def is_phone_number(candidate: str) -> bool:
+    if UK_PHONE_PATTERN.fullmatch(candidate):
+        return True
     if sum(map(str.isdigit, candidate)) < MIN_PHONE_DIGIT_COUNT or NUMERIC_DATE_PATTERN.match(candidate):
         return False
     if DATE_RANGE_PATTERN.search(candidate) and not candidate.startswith(("+", "0", "(")):
@@ -44,7 +50,7 @@ def is_phone_number(candidate: str) -> bool:
 
 def find_phone(text: str) -> str | None:
     """A postcode or a house number beside a phone number can be matched with it, so try without each end."""
-    matches = PHONE_PATTERN.findall(text)
+    matches = PHONE_PATTERN.findall(text) if DIGIT_RUN_PATTERN.search(text) else []
     candidates = (
         candidate
         for match in matches

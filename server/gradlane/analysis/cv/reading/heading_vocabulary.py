@@ -17,9 +17,11 @@ from gradlane.content.loader import ContentModel, load_content
 
 CONJUNCTION = "and"
 CONJUNCTION_PATTERN = re.compile(r"[&/,+|]")
-NON_LETTER_PATTERN = re.compile(r"[^a-z]+")
+NON_LETTER_BYTES = bytes(code for code in range(128) if not chr(code).islower())
 # The length of the shortest term.
 INDEX_PREFIX_LENGTH = 2
+# This many letters rule out most lines that are not headings.
+OPENING_LENGTH = 4
 # One typing error is forgiven for each this many letters.
 MIN_MISSPELT_LENGTH = 6
 
@@ -39,7 +41,7 @@ class Term(NamedTuple):
 
 
 def extract_letters(text: str) -> str:
-    return NON_LETTER_PATTERN.sub("", text.lower())
+    return text.lower().encode("ascii", "ignore").translate(None, NON_LETTER_BYTES).decode()
 
 
 @cache
@@ -65,16 +67,26 @@ def load_term_index() -> dict[str, tuple[str, ...]]:
     return {prefix: tuple(group) for prefix, group in index.items()}
 
 
+@cache
+def load_openings() -> frozenset[str]:
+    """Return the first letters of every sequence of terms."""
+    prefixes = {letters[:OPENING_LENGTH] for letters in load_terms()}
+    short_terms = [letters for letters in prefixes if len(letters) < OPENING_LENGTH]
+    return frozenset(
+        prefixes | {(term + prefix)[:OPENING_LENGTH] for term in short_terms for prefix in prefixes}
+    )
+
+
 def segment_terms(letters: str) -> list[Term] | None:
-    """Split `letters` into vocabulary terms, or return None if that is impossible."""
-    if not letters:
-        return []
+    """Split `letters` into vocabulary terms, longest first, or return None if that is impossible."""
+    terms = load_terms()
+    if letters in terms:
+        return [terms[letters]]
     candidates = load_term_index().get(letters[:INDEX_PREFIX_LENGTH], ())
     if letters.startswith(candidates):
         for candidate in filter(letters.startswith, candidates):
-            remainder = segment_terms(letters[len(candidate) :])
-            if remainder is not None:
-                return [load_terms()[candidate], *remainder]
+            if remainder := segment_terms(letters[len(candidate) :]):
+                return [terms[candidate], *remainder]
     return None
 
 
@@ -98,10 +110,14 @@ def is_job_title(terms: list[Term]) -> bool:
     )
 
 
+def has_heading_opening(text: str) -> bool:
+    """Return False if the first letters rule out a heading, which is much faster than normalising `text`."""
+    opening = text[:OPENING_LENGTH].lower()
+    return opening in load_openings() or not (opening.isalpha() and opening.isascii())
+
+
 def split_terms(text: str) -> list[Term]:
-    # Most lines are ruled out by their first letters, which is much faster than normalising them.
-    prefix = text[:INDEX_PREFIX_LENGTH].lower()
-    if prefix.isascii() and prefix.isalpha() and prefix not in load_term_index():
+    if not has_heading_opening(text):
         return []
     return segment_terms(extract_letters(CONJUNCTION_PATTERN.sub(CONJUNCTION, text))) or []
 
@@ -117,6 +133,8 @@ def is_skill_category(text: str) -> bool:
 def match_heading(text: str) -> tuple[SectionKind, ...]:
     """Return the kinds of a heading made only of vocabulary terms, or an empty tuple."""
     terms = split_terms(text)
+    if len(terms) == 1:
+        return (terms[0].kind,) if terms[0].kind else ()
     return resolve_kinds(terms) if terms and not is_job_title(terms) else ()
 
 

@@ -8,6 +8,7 @@ from typing import NamedTuple
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
 from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock, TextStyle
 from gradlane.analysis.cv.reading.heading_vocabulary import (
+    has_heading_opening,
     is_skill_category,
     match_heading,
     match_heading_words,
@@ -61,6 +62,8 @@ def find_body_style(blocks: Sequence[TextBlock]) -> TextStyle:
 def parse_heading(block: TextBlock, body_style: TextStyle) -> Heading | None:
     text = block.text
     if block.style == body_style and (block.is_bullet or text.endswith((".", ","))):
+        return None
+    if not has_heading_opening(text):
         return None
     if len(text) <= MAX_HEADING_LENGTH:
         title = PARENTHESIS_PATTERN.sub("", text) if text.endswith(")") else text
@@ -175,8 +178,8 @@ class HeadingMarker:
             group = [
                 item for item in all_candidates if is_lowercase_design or not item.heading.title.islower()
             ]
-            for block, heading in group:
-                block.heading = heading._replace(is_label=True)
+            for block, (title, kinds, _, content) in group:
+                block.heading = Heading(title, kinds, True, content)
             if is_as_prominent(appearance, main) or is_secondary_heading_group(
                 appearance, group, get_kinds(main_group), self._body_style
             ):

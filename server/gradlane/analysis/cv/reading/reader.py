@@ -26,7 +26,7 @@ from gradlane.analysis.cv.reading.text import DATE_RANGE_PATTERN, PAGE_NUMBER_PA
 MIN_CHARACTER_COUNT = 40
 # A font without a Unicode map yields mostly symbols.
 MIN_LETTER_SHARE = 0.4
-LETTER_SAMPLE_LENGTH = 1000
+LETTER_SAMPLE_LENGTH = 200
 # For example, a headed Education section and an e-mail address.
 MIN_CV_EVIDENCE_COUNT = 3
 MIN_ADVERT_PHRASE_COUNT = 3
@@ -34,7 +34,7 @@ CORE_SECTIONS = frozenset({SectionName.EXPERIENCE, SectionName.EDUCATION, Sectio
 
 
 def check_text_is_readable(text: str) -> None:
-    sample = text[:LETTER_SAMPLE_LENGTH]
+    sample = text[:: len(text) // LETTER_SAMPLE_LENGTH + 1]
     if len(text) < MIN_CHARACTER_COUNT or sum(map(str.isalpha, sample)) < len(sample) * MIN_LETTER_SHARE:
         raise CvReadError(ReadFailure.NO_TEXT, f"character_count={len(text)} with too few letters")
 
@@ -68,13 +68,13 @@ def find_contact_risks(document: ExtractedDocument, contact: Contact, body_text:
 
 
 def build_section(part: SectionPart) -> CvSection:
-    lines = (CvLine(line.text, line.is_bullet, line.style.is_bold) for line in part.lines)
+    lines = [CvLine(line.text, line.is_bullet, line.style.is_bold) for line in part.lines]
     return CvSection(part.title, tuple(lines))
 
 
 def parse_document(document: ExtractedDocument) -> ParsedCv:
     lines = join_continuations(document.lines)
-    body_text = "\n".join(line.text for line in lines)
+    body_text = "\n".join([line.text for line in lines])
     check_text_is_readable(body_text)
     margin_lines = [
         line

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from itertools import chain, takewhile
+from operator import attrgetter
 
 from gradlane.analysis.cv.document import OtherSectionName, SectionName
 from gradlane.analysis.cv.reading.blocks import Heading, SectionKind, TextBlock
@@ -18,6 +19,7 @@ MIN_SUMMARY_LOWERCASE_SHARE = 0.4
 MIN_NAME_SIZE_RATIO = 1.2
 OPENING_QUOTES = ("“", "‘", '"')
 
+SCORED_KINDS = frozenset[SectionKind](SectionName)
 # Sections made of entries, in which "Skills" or "Summary" labels one entry.
 ENTRY_KINDS = frozenset({SectionName.EXPERIENCE, SectionName.EDUCATION, OtherSectionName.PROJECTS})
 # Headings that a list of skills also uses for its own categories.
@@ -46,7 +48,7 @@ def is_inside_entry(lines: Sequence[TextBlock], index: int) -> bool:
 
 def find_displaced_name(lines: Sequence[TextBlock]) -> TextBlock | None:
     """Return the name if it is read after a heading, as when a sidebar precedes it."""
-    largest = max(lines, key=lambda line: line.style.size)
+    largest = max(lines, key=attrgetter("style.size"))
     heading_sizes = [line.style.size for line in lines[: lines.index(largest)] if line.is_section_start]
     is_name = not largest.heading and NAME_PATTERN.fullmatch(largest.text)
     return (
@@ -56,11 +58,11 @@ def find_displaced_name(lines: Sequence[TextBlock]) -> TextBlock | None:
     )
 
 
-def find_unheaded_kinds(lines: Sequence[TextBlock]) -> set[SectionKind]:
+def find_unheaded_kinds(lines: Sequence[TextBlock]) -> frozenset[SectionKind]:
     """Return the scored kinds that have no main heading and no recurring label."""
     headings = [line.heading for line in lines if line.heading]
-    label_counts = Counter(heading.title for heading in headings if heading.is_label)
-    return set[SectionKind](SectionName) - {
+    label_counts = Counter([heading.title for heading in headings if heading.is_label])
+    return SCORED_KINDS - {
         heading.kinds[0]
         for heading in headings
         if not heading.is_label or (label_counts[heading.title] > 1 and heading.kinds[0] not in ENTRY_KINDS)
@@ -103,9 +105,11 @@ def split_parts(lines: Sequence[TextBlock]) -> list[SectionPart]:
         else:
             is_start = not is_ordinary_line(line, heading.kinds[0], current)
         if heading and is_start:
-            content = replace(line, text=heading.content, style=line.style._replace(is_bold=False))
-            current = SectionPart(heading.title, heading.kinds, [content] if heading.content else [])
+            current = SectionPart(heading.title, heading.kinds)
             parts.append(current)
+            if heading.content:
+                style = line.style._replace(is_bold=False)
+                current.lines.append(replace(line, text=heading.content, style=style))
         else:
             current.lines.append(line)
     return parts

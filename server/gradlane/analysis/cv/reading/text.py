@@ -24,7 +24,8 @@ BULLET_PATTERN = re.compile(
 TYPED_RULE_PATTERN = re.compile(r" ?(?:_{3,}|[-—─]{3,}|\.{4,}) ?")
 
 EMAIL_PATTERN = re.compile(r"(?<![\w.+-])(?P<user>\w[\w.+'-]{0,63})@(?P<domain>(?:[\w-]+\.)+[A-Za-z]{2,})")
-YEAR_PATTERN = re.compile(r"(?<!\d)(?:19|20)(?:\d\d|[Xx]{2}|\d[Xx])(?!\d)")
+# The lookbehind follows the century, because a pattern that starts with one is scanned slowly.
+YEAR_PATTERN = re.compile(r"(?:19|20)(?<!\d{3})(?:\d\d|[Xx]{2}|\d[Xx])(?!\d)")
 DATE_RANGE_PATTERN = re.compile(
     rf"""{YEAR_PATTERN.pattern} \s* (?:[-–—]+|to) \s*
     (?: (?P<month>\w+\.?\s|\d\d?[/.])? (?P<end_year>\d\d) | present | current | now | ongoing | date )""",

@@ -12,9 +12,8 @@ from gradlane.analysis.writing.statements import YEAR_PATTERN, Statement, parse_
 MONTH = r"(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*\.?"
 NAMED_MONTH_DATE_PATTERN = re.compile(rf"\b{MONTH} ['’]?(?:\d\d){{1,2}}\b", re.IGNORECASE)
 NUMERIC_MONTH_DATE_PATTERN = re.compile(r"\b(?:0?[1-9]|1[0-2])/(?:\d\d){1,2}\b")
-DATE_PATTERNS = (YEAR_PATTERN, NUMERIC_MONTH_DATE_PATTERN, NAMED_MONTH_DATE_PATTERN)
 # Every date has two digits together, which is far quicker to look for than the dates themselves.
-TWO_DIGITS_PATTERN = re.compile(r"[0-9]{2}")
+TWO_DIGITS_PATTERN = re.compile(r"[0-9][0-9]")
 ONGOING_WORDS = frozenset({"present", "current", "now", "ongoing", "date"})
 # Sorts after every real year.
 ONGOING_YEAR = 9999
@@ -62,8 +61,10 @@ def parse_entries(lines: Sequence[CvLine]) -> list[Entry]:
 
 
 def has_date(text: str) -> bool:
-    return TWO_DIGITS_PATTERN.search(text) is not None and any(
-        pattern.search(text) for pattern in DATE_PATTERNS
+    return TWO_DIGITS_PATTERN.search(text) is not None and bool(
+        YEAR_PATTERN.search(text)
+        or NUMERIC_MONTH_DATE_PATTERN.search(text)
+        or NAMED_MONTH_DATE_PATTERN.search(text)
     )
 
 
@@ -96,17 +97,17 @@ def check_date_order(date_lines: Sequence[Statement]) -> Finding | None:
 
 
 def check_date_formats(date_lines: Sequence[Statement]) -> Finding | None:
-    if not any(NAMED_MONTH_DATE_PATTERN.search(line.text) for line in date_lines):
-        return None
     for line in date_lines:
-        if numeric_date := NUMERIC_MONTH_DATE_PATTERN.search(line.text):
+        if "/" in line.text and (numeric_date := NUMERIC_MONTH_DATE_PATTERN.search(line.text)):
+            if not any(NAMED_MONTH_DATE_PATTERN.search(other.text) for other in date_lines):
+                return None
             rewrite = NUMERIC_MONTH_DATE_PATTERN.sub("[month in words and year]", format_title(line.text))
             return Finding("mixed_date_formats", rewrite=rewrite, quote=line.text, highlight=numeric_date[0])
     return None
 
 
 def _parse_years(line: Statement) -> list[int]:
-    years = [int(year) for year in YEAR_PATTERN.findall(line.text)]
+    years = list(map(int, YEAR_PATTERN.findall(line.text)))
     return [*years, ONGOING_YEAR] if years and not ONGOING_WORDS.isdisjoint(line.tokens) else years
 
 
@@ -131,4 +132,6 @@ def _is_description(line: CvLine, statement: Statement) -> bool:
 
 def _is_title_case(text: str) -> bool:
     words = text.split()
-    return sum(not word[0].islower() for word in words) > len(words) * MIN_TITLE_CAPITALIZED_WORD_SHARE
+    return (
+        len([word for word in words if not word[0].islower()]) > len(words) * MIN_TITLE_CAPITALIZED_WORD_SHARE
+    )

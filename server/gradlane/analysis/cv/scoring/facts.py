@@ -1,14 +1,19 @@
 """Gathers, in one pass over a CV, everything that the checks read."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.document import CvLine, CvSection, OtherSectionName, ParsedCv, SectionName
 from gradlane.analysis.cv.scoring.education import Education, describe_graduate, is_narrative, parse_education
 from gradlane.analysis.cv.scoring.entries import Entry, parse_entries
-from gradlane.analysis.matching.skills import add_implied_skills, find_skills
+from gradlane.analysis.matching.skills import add_implied_skills
 from gradlane.analysis.writing.candidate import Candidate, TargetRole
-from gradlane.analysis.writing.statements import Statement, parse_statement, split_sentences
+from gradlane.analysis.writing.statements import (
+    Statement,
+    find_statement_skills,
+    parse_statement,
+    split_sentences,
+)
 
 # Hobbies and referees' job titles are not the candidate's skills.
 SECTIONS_WITHOUT_SKILLS = (OtherSectionName.INTERESTS, OtherSectionName.REFERENCES)
@@ -32,7 +37,7 @@ class CvFacts:
 
 def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
     summary = [
-        sentence
+        parse_statement(sentence)
         for line in get_lines(cv.sections.get(SectionName.SUMMARY))
         for sentence in split_sentences(line.text)
     ]
@@ -44,20 +49,19 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
     project_bullets = [bullet for entry in projects for bullet in entry.bullets]
 
     all_bullets = bullets + project_bullets
-    experience_skills = _find_skills_in(bullet for bullet in all_bullets if bullet.is_evidence)
-    study_skills = _find_skills_in(line for line in education.lines if not is_narrative(line))
-    listed_skills = _find_skills_in(skill_lines)
-    other_texts = [
-        *summary,
-        *(bullet.text for bullet in all_bullets if not bullet.is_evidence),
-        *(line.text for entry in entries + projects for line in entry.title_lines),
-        *(
+    experience_skills = find_statement_skills([bullet for bullet in all_bullets if bullet.is_evidence])
+    study_skills = find_statement_skills([line for line in education.lines if not is_narrative(line)])
+    listed_skills = find_statement_skills(skill_lines)
+    other_skills = find_statement_skills(
+        summary
+        + [bullet for bullet in all_bullets if not bullet.is_evidence]
+        + [line for entry in entries + projects for line in entry.title_lines],
+        [
             section.text
             for name, section in cv.other_sections.items()
-            if name not in (OtherSectionName.PROJECTS, *SECTIONS_WITHOUT_SKILLS)
-        ),
-    ]
-    other_skills = find_skills("\n".join(other_texts))
+            if name is not OtherSectionName.PROJECTS and name not in SECTIONS_WITHOUT_SKILLS
+        ],
+    )
     named_skills = list(dict.fromkeys(listed_skills + experience_skills + study_skills + other_skills))
 
     return CvFacts(
@@ -69,7 +73,7 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
             bullets=bullets,
             description=describe_graduate(education),
         ),
-        summary_sentences=[parse_statement(sentence) for sentence in summary],
+        summary_sentences=summary,
         experience_entries=entries,
         project_bullets=project_bullets,
         education=education,
@@ -82,7 +86,3 @@ def gather_facts(cv: ParsedCv, role: TargetRole) -> CvFacts:
 
 def get_lines(section: CvSection | None) -> Sequence[CvLine]:
     return section.lines if section else ()
-
-
-def _find_skills_in(statements: Iterable[Statement]) -> list[str]:
-    return find_skills("\n".join(statement.text for statement in statements))

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
+from operator import attrgetter
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, join_cells
 from gradlane.analysis.cv.reading.continuations import starts_in_lowercase
@@ -77,10 +78,10 @@ class LineJoiner:
     def __init__(self, blocks: list[TextBlock], is_hyphenated: bool) -> None:
         self._is_hyphenated = is_hyphenated
         self._phrases = load_phrases()
-        self._right_margins: dict[int, float] = {}
-        for block in blocks:
-            edge = round(block.left)
-            self._right_margins[edge] = max(self._right_margins.get(edge, block.right), block.right)
+        # The furthest right that a line reaches from each left edge.
+        self._right_margins = {
+            round(block.left): block.right for block in sorted(blocks, key=attrgetter("right"))
+        }
         self._column_margin = max(self._right_margins.values())
         # The line spacing inside a paragraph for each font size, learnt from wraps that are certain.
         self._leadings: dict[float, float] = {}

@@ -29,7 +29,8 @@ def group_rows(blocks: list[TextBlock]) -> list[list[TextBlock]]:
         else:
             rows.append([block])
     for row in rows:
-        row.sort(key=attrgetter("left"))
+        if len(row) > 1:
+            row.sort(key=attrgetter("left"))
     return rows
 
 
