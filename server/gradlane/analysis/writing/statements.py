@@ -174,7 +174,8 @@ def _has_outcome(tokens: Sequence[str], phrases: Sequence[PhraseMatch[Phrase]], 
             if not is_aim or _has_quantity(tokens[index : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
                 return True
         elif token in CLAUSE_OPENERS and index < last_index:
-            if _starts_result_clause(token, tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT], lexicon):
+            clause = tokens[index + 1 : index + MAX_CLAUSE_TOKEN_COUNT]
+            if _starts_result_clause(token, clause, lexicon):
                 return True
     return bool(phrases) and any(match.value.kind is PhraseKind.OUTCOME for match in phrases)
 
