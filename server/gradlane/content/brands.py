@@ -2,14 +2,10 @@
 
 from functools import cache
 
-from gradlane.content.loader import CONTENT_DIRECTORY, load_content
-
-BRAND_DIRECTORY = CONTENT_DIRECTORY / "employer_brands"
+from gradlane.content.loader import load_content_directory
 
 
 @cache
 def load_employer_brands() -> dict[str, list[str]]:
-    brands: dict[str, list[str]] = {}
-    for path in sorted(BRAND_DIRECTORY.glob("*.yaml")):
-        brands |= load_content(f"{BRAND_DIRECTORY.name}/{path.name}", dict[str, list[str]])
-    return brands
+    sectors = load_content_directory("employer_brands", dict[str, list[str]])
+    return {name: brands for sector in sectors for name, brands in sector.items()}

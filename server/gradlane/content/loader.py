@@ -21,3 +21,9 @@ def load_content(relative_path: str, content_type: type[ContentT]) -> ContentT:
     """Parse and validate `relative_path`. Callers cache the result with `functools.cache`."""
     document = yaml.load((CONTENT_DIRECTORY / relative_path).read_bytes(), Loader=yaml.CSafeLoader)
     return TypeAdapter(content_type).validate_python(document)
+
+
+def load_content_directory(relative_directory: str, content_type: type[ContentT]) -> list[ContentT]:
+    """Load each YAML file of the directory, in the order of their names."""
+    paths = sorted((CONTENT_DIRECTORY / relative_directory).glob("*.yaml"))
+    return [load_content(f"{relative_directory}/{path.name}", content_type) for path in paths]

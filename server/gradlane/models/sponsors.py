@@ -1,4 +1,4 @@
-"""The register of licensed sponsors. Only `services/sponsor_import.py` writes these tables."""
+"""The register of licensed sponsors. Only an import writes these tables."""
 
 from datetime import date, datetime
 

@@ -23,6 +23,13 @@ def validate_time_zone(name: str) -> str:
     return name
 
 
+def validate_local_part(email: str) -> str:
+    """Flask-Mail has no SMTPUTF8, so no link could reach such an address."""
+    if not email.rpartition("@")[0].isascii():
+        raise ValueError("must have only ASCII characters before the @ sign")
+    return email
+
+
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[Password, StringConstraints(min_length=MIN_PASSWORD_LENGTH)]
@@ -31,7 +38,7 @@ TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 
 
 class SignupRequest(RequestSchema):
-    email: Email
+    email: Annotated[Email, AfterValidator(validate_local_part)]
     password: NewPassword
 
 

@@ -1,11 +1,11 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from gradlane.analysis.adverts.sponsorship import SponsorshipStance
 from gradlane.analysis.matching.sponsor_standing import SponsorStatus
-from gradlane.analysis.matching.visa_rules import SalaryShortfall
+from gradlane.analysis.matching.visa_rules import SalaryShortfall, VisaRules
 from gradlane.schemas.base import PageQuery, PageResponse, ResponseSchema
 
 MAX_FILTER_LENGTH = 200
@@ -37,14 +37,8 @@ class RolePageResponse(PageResponse[RoleResponse]):
     pass
 
 
-class VisaRulesResponse(ResponseSchema):
-    as_of: date
-    general_minimum_salary: int
-    new_entrant_minimum_salary: int
-    skilled_worker_url: str
-    graduate_route_months: int
-    graduate_route_applications_from: date
-    graduate_route_url: str
+class VisaRulesResponse(ResponseSchema, VisaRules):
+    model_config = ConfigDict(extra="ignore")
 
 
 class RoleDetailResponse(RoleResponse):

@@ -14,7 +14,6 @@ from gradlane.analysis.matching.match_criteria import MatchCriteria, build_match
 from gradlane.analysis.matching.search_terms import build_search_query
 from gradlane.analysis.matching.sponsor_standing import SponsorStanding
 from gradlane.analysis.matching.visa_rules import SalaryShortfall, find_salary_shortfall
-from gradlane.errors import InvalidRequestError
 from gradlane.extensions import db
 from gradlane.models import Role, RoleAdvert, User
 from gradlane.models.accounts import VisaRoute
@@ -47,7 +46,7 @@ def list_matches(user: User, query: MatchQuery) -> Page[Match]:
     return list_page(user, conditions, query, [SponsorRank.LICENSED, SponsorRank.CANNOT_SPONSOR])
 
 
-def list_top_matches(user: User, limit: int = 3, excluded_role_ids: Collection[UUID] = ()) -> list[Match]:
+def list_top_matches(user: User, limit: int, excluded_role_ids: Collection[UUID]) -> list[Match]:
     return list(list_page(user, [Role.id.not_in(excluded_role_ids)], PageQuery(limit=limit)).items)
 
 
@@ -100,8 +99,6 @@ def list_page(
 
 def parse_cursor(cursor: str) -> tuple[int, SortKey]:
     batch_index, score, posted_at, role_id = decode_cursor(cursor, [int, int, date, UUID])
-    if not 0 <= score <= 100:
-        raise InvalidRequestError("cursor: not a cursor that this list returned")
     return batch_index, SortKey(score, posted_at, role_id)
 
 

@@ -14,6 +14,8 @@ from gradlane.errors import InvalidRequestError
 from gradlane.extensions import db
 from gradlane.schemas.base import PageQuery
 
+BIGINT_RANGE = range(-(2**63), 2**63)
+
 ItemT = TypeVar("ItemT")
 
 
@@ -34,7 +36,7 @@ def fetch_page(
     if query.cursor:
         values = decode_cursor(query.cursor, [column.type.python_type for column in sort_columns])
         sort_key = tuple_(*sort_columns)
-        cursor_key = tuple_(*map(literal, values, [column.type for column in sort_columns]))
+        cursor_key = tuple_(*map(literal, values))
         statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
 
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
@@ -58,6 +60,12 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> list[Any]:
         ]
     except (TypeError, ValueError) as error:
         raise InvalidRequestError("cursor: not a cursor that this list returned") from error
-    if any("\0" in value for value in values if isinstance(value, str)):
-        raise InvalidRequestError("cursor: text must not contain the NUL character")
+    if not all(map(is_storable, values)):
+        raise InvalidRequestError("cursor: contains the NUL character or an integer beyond 64 bits")
     return values
+
+
+def is_storable(value: object) -> bool:
+    if isinstance(value, int):
+        return value in BIGINT_RANGE
+    return not isinstance(value, str) or "\0" not in value

@@ -1,18 +1,13 @@
 """Replaces the register in one transaction, so searches see the old edition until it commits."""
 
 import hashlib
-from collections.abc import Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import date
-from functools import lru_cache
 
-from pydantic_core import to_json
-from sqlalchemy import ARRAY, BigInteger, Text, any_, delete, literal, select, text
+from sqlalchemy import delete
 
-from gradlane.analysis.sponsors.names import NamedOrganisation, assign_names
-from gradlane.analysis.sponsors.organisations import Licence, Location
-from gradlane.analysis.sponsors.search_terms import build_filter_terms, build_search_key
+from gradlane.analysis.sponsors.names import assign_names
 from gradlane.analysis.sponsors.snapshot import encode_snapshot
 from gradlane.clients.sponsor_register import (
     RegisterEdition,
@@ -24,22 +19,14 @@ from gradlane.clients.sponsor_register import (
 from gradlane.clock import get_now
 from gradlane.content.brands import load_employer_brands
 from gradlane.extensions import db
-from gradlane.models import Sponsor, SponsorRegister, SponsorWord
-from gradlane.services.bulk_writes import copy_rows
+from gradlane.models import SponsorRegister
 from gradlane.services.role_sponsorship import refresh_sponsor_standings
 from gradlane.services.sponsor_register import find_register, lock_register
+from gradlane.services.sponsor_storage import prepare_search_indexes, replace_sponsors, replace_words
 from gradlane.settings import get_settings
 
 # Editions months apart differ by about 1%; a larger fall has meant an incomplete file.
 MAX_ROW_COUNT_FALL_PERCENT = 5
-# Reading stored keys in batches keeps the import's peak memory down.
-FETCH_SIZE = 5000
-
-_SPONSOR_COLUMNS = (
-    *("id", "search_key", "search_vector", "is_registered_name"),
-    *("name", "company_keys", "is_large_employer"),
-    *("locations", "routes", "type_rating", "standing"),
-)
 
 
 class ShrunkenRegisterError(RegisterError):
@@ -71,12 +58,12 @@ def replace_register(edition: RegisterEdition, published_on: date, *, force: boo
         _validate_row_count(edition.row_count, previous_register.row_count)
 
     organisations = list(assign_names(edition.organisations, load_employer_brands()))
-    _replace_sponsors(organisations)
-    _replace_words(organisations)
+    replace_sponsors(organisations)
+    replace_words(organisations)
     with ThreadPoolExecutor(max_workers=1) as executor:
         # The snapshot is encoded while this thread waits for PostgreSQL.
         pending_snapshot = executor.submit(encode_snapshot, organisations, published_on)
-        _prepare_search_indexes()
+        prepare_search_indexes()
     snapshot = pending_snapshot.result()
     register = SponsorRegister(
         published_on=published_on,
@@ -104,73 +91,3 @@ def _validate_row_count(row_count: int, previous_row_count: int) -> None:
             f"the row count fell by {fall / previous_row_count:.1%}, from {previous_row_count:,} to "
             f"{row_count:,}, which is more than {MAX_ROW_COUNT_FALL_PERCENT}%; the file may be incomplete"
         )
-
-
-def _replace_sponsors(organisations: Sequence[NamedOrganisation]) -> None:
-    # The search index then takes the new rows in one merge, at the end.
-    db.session.execute(text("SET LOCAL gin_pending_list_limit = '64MB'"))
-    obsolete_ids = set(db.session.scalars(select(Sponsor.id).execution_options(yield_per=FETCH_SIZE)))
-
-    def generate_new_rows() -> Iterator[tuple[object, ...]]:
-        for organisation in organisations:
-            for row in _build_rows(organisation):
-                row_id = int.from_bytes(hashlib.blake2b(to_json(row), digest_size=8).digest(), signed=True)
-                if row_id in obsolete_ids:
-                    obsolete_ids.remove(row_id)
-                else:
-                    yield row_id, *row
-
-    copy_rows(Sponsor.__tablename__, _SPONSOR_COLUMNS, generate_new_rows())
-    db.session.execute(
-        delete(Sponsor).where(Sponsor.id == any_(literal(list(obsolete_ids), ARRAY(BigInteger))))
-    )
-
-
-def _build_rows(named: NamedOrganisation) -> Iterator[tuple[object, ...]]:
-    """Yield the values of `_SPONSOR_COLUMNS`, except `id`, for each of the organisation's names."""
-    organisation = named.organisation
-    filter_terms, *licence_values = _encode_licence(organisation.locations, organisation.licence)
-    values = (
-        organisation.name,
-        to_json(named.company_keys).decode(),
-        named.is_large_employer,
-        *licence_values,
-    )
-    # Spellings that differ only in their spaces share a row, so a search key finds an organisation once.
-    terms_by_key: dict[str, str] = {}
-    for search_name in named.search_names:
-        search_key = build_search_key(search_name.split())
-        terms_by_key[search_key] = f"{search_name} {terms_by_key.get(search_key, filter_terms)}"
-    for index, (search_key, terms) in enumerate(terms_by_key.items()):
-        yield search_key, terms, index == 0, *values
-
-
-@lru_cache(maxsize=4096)
-def _encode_licence(locations: tuple[Location, ...], licence: Licence) -> tuple[str, ...]:
-    return (
-        " ".join(build_filter_terms([location.town for location in locations], licence.routes)),
-        to_json(locations).decode(),
-        to_json(licence.routes).decode(),
-        licence.rating.value,
-        licence.standing.value,
-    )
-
-
-def _replace_words(organisations: Sequence[NamedOrganisation]) -> None:
-    new_words = {word for named in organisations for name in named.search_names for word in name.split()}
-    obsolete_words = []
-    for word in db.session.scalars(select(SponsorWord.word).execution_options(yield_per=FETCH_SIZE)):
-        if word in new_words:
-            new_words.remove(word)
-        else:
-            obsolete_words.append(word)
-    copy_rows(SponsorWord.__tablename__, ["word"], ((word,) for word in sorted(new_words)))
-    db.session.execute(
-        delete(SponsorWord).where(SponsorWord.word == any_(literal(obsolete_words, ARRAY(Text))))
-    )
-
-
-def _prepare_search_indexes() -> None:
-    # Searches must be fast from the commit on, not from autovacuum's next visit.
-    db.session.execute(text("SELECT gin_clean_pending_list('ix_sponsors_search_vector')"))
-    db.session.execute(text("ANALYZE sponsors (search_key, search_vector, is_large_employer), sponsor_words"))

@@ -13,7 +13,6 @@ from typing import Any
 from rapidfuzz.distance import OSA
 from sqlalchemy import (
     ColumnElement,
-    Numeric,
     Select,
     SQLColumnExpression,
     cast,
@@ -97,9 +96,7 @@ def _list_sponsors(statement: Select[Sponsor], query: SponsorSearchQuery) -> Pag
     for is_large in [True, False] if is_in_large_group else [False]:
         group = statement.where(Sponsor.is_large_employer == is_large)
         if after:
-            # As NUMERIC, an id beyond BIGINT in a forged cursor is no database error.
-            cursor_key = tuple_(literal(after[0]), literal(after[1], Numeric))
-            group = group.where(tuple_(Sponsor.search_key, Sponsor.id) > cursor_key)
+            group = group.where(tuple_(Sponsor.search_key, Sponsor.id) > tuple_(*map(literal, after)))
         missing_count = query.limit + 1 - len(sponsors)
         sponsors += db.session.scalars(group.order_by(Sponsor.search_key, Sponsor.id).limit(missing_count))
         after = []

@@ -27,6 +27,13 @@ def test_email_ignores_case_and_surrounding_spaces(anonymous_client):
     assert log_in(anonymous_client, "ASHA@example.COM ").status_code == 200
 
 
+@pytest.mark.parametrize(
+    ("email", "expected_status"), [("josé@example.com", 422), ("jose@café.example.com", 201)]
+)
+def test_signup_accepts_only_addresses_that_mail_can_reach(anonymous_client, email, expected_status):
+    assert sign_up(anonymous_client, email).status_code == expected_status
+
+
 def test_password_keeps_surrounding_spaces(anonymous_client):
     sign_up(anonymous_client, password=f" {PASSWORD} ")
 

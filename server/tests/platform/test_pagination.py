@@ -27,3 +27,10 @@ def test_pages_cover_rows_with_equal_times_once_in_order(descending):
 def test_invalid_cursor_is_refused(cursor):
     with pytest.raises(InvalidRequestError):
         fetch_page(select(User), PageQuery(cursor=cursor), [User.email])
+
+
+@pytest.mark.parametrize(("revision", "expected_status"), [(2**40, 200), (2**63, 422)])
+def test_cursor_beyond_range_of_its_column_is_no_server_error(client, revision, expected_status):
+    response = client.get("/applications", query_string={"cursor": encode_cursor([revision])})
+
+    assert response.status_code == expected_status

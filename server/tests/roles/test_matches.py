@@ -183,6 +183,13 @@ def test_query_syntax_in_a_filter_is_text(client, text):
     assert list_matches(client, q=text) == []
 
 
+def test_title_that_expands_when_normalised_is_found(client):
+    role = create_role(title="㌖" * 200, description="Uses PostgreSQL.")
+
+    assert list_match_values(client, "id", q="㌖" * 200) == [str(role.id)]
+    assert list_match_values(client, "id", q="sql") == [str(role.id)]
+
+
 @pytest.mark.parametrize("limit", [1, 2, 7])
 @pytest.mark.parametrize("visa_route", [VisaRoute.NONE, VisaRoute.GRADUATE])
 def test_pages_join_into_the_whole_order(sign_in, varied_roles, visa_route, limit):
@@ -230,6 +237,6 @@ def test_top_matches_leave_out_excluded_roles(user):
     best_role = create_role()
     other_role = create_role(title="Nurse")
 
-    assert [match.role.id for match in list_top_matches(user, excluded_role_ids=[best_role.id])] == [
-        other_role.id
-    ]
+    matches = list_top_matches(user, limit=3, excluded_role_ids=[best_role.id])
+
+    assert [match.role.id for match in matches] == [other_role.id]

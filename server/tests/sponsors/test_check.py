@@ -3,7 +3,8 @@ from collections import Counter
 import pytest
 
 from gradlane.analysis.matching.company_names import normalize_company_name, normalize_legal_name
-from gradlane.content.brands import BRAND_DIRECTORY, load_employer_brands
+from gradlane.content.brands import load_employer_brands
+from gradlane.content.loader import CONTENT_DIRECTORY
 from gradlane.services.sponsor_check import get_sponsor_standings
 from tests.sponsors.factories import build_row, build_rows, load_register
 
@@ -125,7 +126,8 @@ def test_batch_standing_is_unknown_without_register(app):
 
 
 def test_brand_files_list_each_organisation_once():
-    lines = [line for path in BRAND_DIRECTORY.glob("*.yaml") for line in path.read_text().splitlines()]
+    paths = CONTENT_DIRECTORY.glob("employer_brands/*.yaml")
+    lines = [line for path in paths for line in path.read_text().splitlines()]
     entry_count = sum(not line.startswith("#") for line in lines)
 
     assert len(set(map(normalize_legal_name, load_employer_brands()))) == entry_count >= 300

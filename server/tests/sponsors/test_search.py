@@ -127,23 +127,30 @@ def test_pages_list_each_organisation_once(client, query):
     assert sorted(list_all_names(client, query)) == [row[0] for row in rows]
 
 
-@pytest.mark.parametrize("query", ["%", "_", "\\", "' | !(:*", "Ltd", "x" * 300, "東京"])
+@pytest.mark.parametrize("query", ["%", "_", "\\", "' | !(:*", "Ltd", "x" * 300, "東京", "㌖" * 300])
 def test_special_characters_are_not_wildcards(client, query):
     load_register(build_rows("Acme Ltd"))
 
     assert search_names(client, query) == []
 
 
-def test_cursor_with_oversized_id_is_not_server_error(client):
-    load_register(build_rows("Acme Ltd", "Zeta Ltd"))
+def test_name_that_expands_when_normalised_is_found(client):
+    load_register(build_rows("㌖" * 300))
 
-    assert search_names(client, cursor=encode_cursor([False, "acme", 10**30])) == ["Zeta Ltd"]
+    assert search_names(client, "㌖" * 300) == ["㌖" * 300]
 
 
 def test_search_without_register_is_empty(client):
     assert search_sponsors(client, "acme") == {"items": [], "nextCursor": None, "registerDate": None}
 
 
-@pytest.mark.parametrize("parameters", [{"q": "x" * 301}, {"q": "a", "cursor": encode_cursor([-1])}])
+@pytest.mark.parametrize(
+    "parameters",
+    [
+        {"q": "x" * 301},
+        {"q": "a", "cursor": encode_cursor([-1])},
+        {"cursor": encode_cursor([False, "a", 10**30])},
+    ],
+)
 def test_invalid_query_returns_422(client, parameters):
     assert client.get("/sponsors", query_string=parameters).status_code == 422

@@ -4,11 +4,12 @@ Stored tests refer to items by id, so an id is never renumbered or reused.
 """
 
 from functools import cache
+from itertools import chain
 from typing import Self
 
 from pydantic import Field, model_validator
 
-from gradlane.content.loader import CONTENT_DIRECTORY, ContentModel, load_content
+from gradlane.content.loader import ContentModel, load_content, load_content_directory
 
 # The order in which employers' tests present the subtests.
 CRITICAL_THINKING_TOPICS = ("inference", "assumptions", "deduction", "interpretation", "arguments")
@@ -127,25 +128,12 @@ def load_critical_thinking_subtests() -> tuple[CriticalThinkingSubtest, ...]:
 @cache
 def load_verbal_bank() -> VerbalBank:
     bank_format = load_content("aptitude/verbal/format.yaml", VerbalFormat)
-    passages = tuple(
-        passage
-        for path in _list_yaml_paths("aptitude/verbal/passages")
-        for passage in load_content(path, list[VerbalPassage])
-    )
-    return VerbalBank(**dict(bank_format), passages=passages)
+    passages = chain(*load_content_directory("aptitude/verbal/passages", list[VerbalPassage]))
+    return VerbalBank(**dict(bank_format), passages=tuple(passages))
 
 
 @cache
 def load_situational_bank() -> SituationalBank:
     bank_format = load_content("aptitude/situational/format.yaml", SituationalFormat)
-    scenarios = tuple(
-        scenario
-        for path in _list_yaml_paths("aptitude/situational/scenarios")
-        for scenario in load_content(path, list[Scenario])
-    )
-    return SituationalBank(**dict(bank_format), scenarios=scenarios)
-
-
-def _list_yaml_paths(relative_directory: str) -> list[str]:
-    paths = (CONTENT_DIRECTORY / relative_directory).glob("*.yaml")
-    return sorted(f"{relative_directory}/{path.name}" for path in paths)
+    scenarios = chain(*load_content_directory("aptitude/situational/scenarios", list[Scenario]))
+    return SituationalBank(**dict(bank_format), scenarios=tuple(scenarios))

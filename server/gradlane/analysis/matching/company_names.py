@@ -5,6 +5,8 @@ import unicodedata
 
 _LEGAL_FORMS = {"ltd": "ltd", "limited": "ltd", "plc": "plc", "llp": "llp"}
 LEGAL_SUFFIXES = frozenset(_LEGAL_FORMS)
+# One character can decompose into 18, and PostgreSQL refuses a search term of over 2,046 bytes.
+MAX_DECOMPOSED_LENGTH = 500
 
 _COMBINING_MARK = re.compile(r"[\u0300-\u036f]")
 # These letters have no Unicode decomposition, so NFKD leaves their accent in place.
@@ -31,7 +33,7 @@ def split_words(text: str) -> list[str]:
         return text.split()
     text = _INTRA_WORD_PUNCTUATION.sub("", _DOT_BEFORE_SUFFIX.sub(" ", text))
     if not text.isascii():
-        text = _COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text))
+        text = _COMBINING_MARK.sub("", unicodedata.normalize("NFKD", text))[:MAX_DECOMPOSED_LENGTH]
         text = text.lower().translate(_UNDECOMPOSABLE_LETTERS)
     return _WORD.findall(text.replace("&", " and "))
 

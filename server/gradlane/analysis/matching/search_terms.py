@@ -10,6 +10,8 @@ from gradlane.analysis.matching.terms import load_matching_terms
 # A shorter word is a name in itself ("R", "HR", "IT"), and as a prefix it would match most roles.
 MIN_PREFIX_LENGTH = 3
 STEM_CACHE_SIZE = 50_000
+# Skills, companies and towns repeat throughout a feed.
+TEXT_CACHE_SIZE = 20_000
 # "C++" and "C#" would otherwise both be the word "c".
 SYMBOL_NAMES = (("++", "plusplus"), ("#", "sharp"))
 
@@ -36,8 +38,13 @@ def list_title_terms(title: str) -> list[str]:
 
 def build_search_vector(*texts: str) -> str:
     """Return a tsvector literal of each word and its stem. Words are alphanumeric, so need no quoting."""
-    words = split_search_words(" ".join(texts))
-    return " ".join(sorted({*words, *map(stem_word, words)}))
+    return " ".join(sorted({term for text in texts for term in list_index_terms(text)}))
+
+
+@lru_cache(maxsize=TEXT_CACHE_SIZE)
+def list_index_terms(text: str) -> tuple[str, ...]:
+    words = split_search_words(text)
+    return (*words, *map(stem_word, words))
 
 
 def build_search_query(text: str) -> str:
