@@ -57,15 +57,18 @@ def build_legacy_text_box(fragment, x, y):
     return f'<w:pict><v:shape style="{style}">{content}</v:shape></w:pict>'
 
 
-def build_text_box(fragment, x, y, fill="FFFFFF"):
+def build_text_box(fragment, x, y, fill="FFFFFF", text_anchor="t", vertical_origin="page"):
     """Return a run with a box at (x, y) points, stored twice as Word does."""
     return f"""<w:r><mc:AlternateContent><mc:Choice Requires="wps"><w:drawing><wp:anchor>
         <wp:positionH relativeFrom="page"><wp:posOffset>{x * EMUS_PER_POINT}</wp:posOffset></wp:positionH>
-        <wp:positionV relativeFrom="page"><wp:posOffset>{y * EMUS_PER_POINT}</wp:posOffset></wp:positionV>
+        <wp:positionV relativeFrom="{vertical_origin}">
+            <wp:posOffset>{y * EMUS_PER_POINT}</wp:posOffset>
+        </wp:positionV>
         <wp:extent cx="{180 * EMUS_PER_POINT}" cy="{80 * EMUS_PER_POINT}"/>
         <a:graphic><a:graphicData><wps:wsp>
             <wps:spPr><a:solidFill><a:srgbClr val="{fill}"/></a:solidFill></wps:spPr>
             <wps:txbx><w:txbxContent>{fragment}</w:txbxContent></wps:txbx>
+            <wps:bodyPr anchor="{text_anchor}"/>
         </wps:wsp></a:graphicData></a:graphic>
     </wp:anchor></w:drawing></mc:Choice>
     <mc:Fallback>{build_legacy_text_box(fragment, x, y)}</mc:Fallback></mc:AlternateContent></w:r>"""

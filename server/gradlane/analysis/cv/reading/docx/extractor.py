@@ -18,7 +18,7 @@ from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.docx.markup import Element, R, W, get_child_value, parse_number
 from gradlane.analysis.cv.reading.docx.ordering import NodeOrderer
 from gradlane.analysis.cv.reading.docx.pages import estimate_page_count, read_saved_page_count
-from gradlane.analysis.cv.reading.docx.shapes import has_backdrop, has_photo
+from gradlane.analysis.cv.reading.docx.shapes import has_backdrop, has_photo, read_page
 from gradlane.analysis.cv.reading.docx.structure import iterate_blocks
 from gradlane.analysis.cv.reading.docx.styles import StyleSheet, parse_gray_level
 from gradlane.analysis.cv.reading.docx.walker import DocumentWalker
@@ -117,7 +117,7 @@ def extract_docx(content: bytes) -> ExtractedDocument:
     styles = StyleSheet(document.styles.element)
     body_defaults = styles.defaults._replace(background_level=find_page_level(roots, is_in_text_box=False))
     box_defaults = styles.defaults._replace(background_level=find_page_level(roots, is_in_text_box=True))
-    walker = DocumentWalker(styles, box_defaults)
+    walker = DocumentWalker(styles, box_defaults, read_page(roots[0]))
     body_nodes, *margin_nodes = (walker.read_container(root, body_defaults) for root in roots)
 
     blocks = list(iterate_blocks(body_nodes))

@@ -18,8 +18,13 @@ EMUS_PER_POINT = 12_700
 DECIMAL_PATTERN = re.compile(r"-?\d{1,12}(?:\.\d*)?|-?\.\d+")
 
 
+def find_child(parent: Element | None, tag: str) -> Element | None:
+    """Return the first child with a WordprocessingML `tag`. `Element.find` would parse it as a path."""
+    return None if parent is None else next(parent.iterchildren(W + tag), None)
+
+
 def get_child_value(parent: Element | None, tag: str, attribute: str = "val") -> str | None:
-    child = None if parent is None else parent.find(W + tag)
+    child = find_child(parent, tag)
     return None if child is None else child.get(W + attribute)
 
 

@@ -1,8 +1,11 @@
 """Flattens tables and text boxes into logical lines in reading order."""
 
+import math
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import partial
 from itertools import groupby
+from operator import attrgetter
 
 from gradlane.analysis.cv.document import FormatRisk
 from gradlane.analysis.cv.reading.blocks import TextBlock, find_first_section_index, join_cells, merge_columns
@@ -16,7 +19,10 @@ MIN_BOX_LAYOUT_SHARE = 0.7
 BOX_TEXT_WIDTH_SHARE = 0.6
 # Far less than a line, so that the lines of one box stay together when sorted from top to bottom.
 BOX_LINE_STEP = 0.01
-# In points. A box that holds only a heading is often drawn over the top of its content.
+# Distances are in points. Boxes whose tops are closer than half a line can be one row.
+BOX_ROW_TOLERANCE = 5
+MIN_LINE_HEIGHT = 9
+# A box that holds only a heading is often drawn over or beside the top of its content.
 HEADING_BOX_OVERLAP = 14
 MAX_LABEL_CELL_LINE_COUNT = 3
 
@@ -27,6 +33,47 @@ def has_cell_heading(rows: Sequence[Sequence[Cell]]) -> bool:
 
 def spans_line(boundary: int, row: Sequence[Cell]) -> bool:
     return any(cell.start_column < boundary < cell.end_column for cell in row)
+
+
+def is_heading_box(box: TextBox) -> bool:
+    return all(block.is_section_start for block in iterate_blocks(box.nodes))
+
+
+def get_text_right(box: TextBox) -> float:
+    return box.left + box.width * BOX_TEXT_WIDTH_SHARE
+
+
+def is_side_by_side(first: TextBox, second: TextBox) -> bool:
+    return get_text_right(first) < second.left or get_text_right(second) < first.left
+
+
+def is_above(box: TextBox, heading: TextBox) -> bool:
+    """Where a paragraph wraps is only an estimate, so a lone one needs just a line's room over `heading`."""
+    if len(box.nodes) == 1 and not is_side_by_side(box, heading):
+        return box.top + MIN_LINE_HEIGHT <= heading.top
+    return box.top < heading.top and box.bottom < heading.top + BOX_ROW_TOLERANCE
+
+
+def raise_heading_box(heading: TextBox, boxes: list[TextBox]) -> float:
+    """Return a top that precedes the boxes level with `heading`, but none above it."""
+    earlier_tops = [box.top for box in boxes if is_above(box, heading)]
+    min_top = max(earlier_tops, default=-math.inf) + BOX_ROW_TOLERANCE
+    return min(heading.top, max(heading.top - HEADING_BOX_OVERLAP, min_top))
+
+
+def group_box_rows(boxes: list[TextBox]) -> list[list[TextBox]]:
+    """Return the rows from top to bottom, each from left to right. Stacked boxes never share a row."""
+    rows: list[list[TextBox]] = []
+    for box in sorted(boxes, key=attrgetter("top", "left")):
+        if (
+            rows
+            and box.top - rows[-1][0].top < BOX_ROW_TOLERANCE
+            and all(is_side_by_side(box, other) for other in rows[-1])
+        ):
+            rows[-1].append(box)
+        else:
+            rows.append([box])
+    return [sorted(row, key=attrgetter("left")) for row in rows]
 
 
 class NodeOrderer:
@@ -58,15 +105,18 @@ class NodeOrderer:
 
     def _order_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:
         self.format_risks.add(FormatRisk.TEXT_BOXES)
-        lines = []
-        for box in boxes:
-            box_lines = self._order_nodes(box.nodes)
-            top = box.top - HEADING_BOX_OVERLAP * all(line.is_section_start for line in box_lines)
-            for index, line in enumerate(box_lines):
-                line.left, line.right = box.left, box.left + box.width * BOX_TEXT_WIDTH_SHARE
-                line.baseline = top + index * BOX_LINE_STEP + box.left * BOX_LINE_STEP
-                lines.append(line)
-        lines.sort(key=lambda line: line.baseline)
+        placed_boxes = [
+            replace(box, top=raise_heading_box(box, boxes)) if is_heading_box(box) else box for box in boxes
+        ]
+        lines: list[TextBlock] = []
+        baseline = -math.inf
+        for row in group_box_rows(placed_boxes):
+            baseline = max(baseline, row[0].top)
+            for box in row:
+                for line in self._order_nodes(box.nodes):
+                    baseline += BOX_LINE_STEP
+                    line.left, line.right, line.baseline = box.left, get_text_right(box), baseline
+                    lines.append(line)
         return ColumnOrderer(list).order_blocks(align_side_headings(lines))
 
     def _order_anchored_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:

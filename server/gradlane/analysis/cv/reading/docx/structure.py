@@ -22,10 +22,14 @@ class Table:
 
 @dataclass(slots=True)
 class TextBox:
-    """Coordinates are in points from the top left corner of the first page."""
+    """Coordinates are in points from the top left corner of the first page.
+
+    `top` and `bottom` are estimates for the text, which rarely fills its box.
+    """
 
     left: float
     top: float
+    bottom: float
     width: float
     nodes: list["Node"]
 

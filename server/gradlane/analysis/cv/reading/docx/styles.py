@@ -1,7 +1,7 @@
 """Resolves formatting through Word's style inheritance."""
 
 import re
-from typing import NamedTuple
+from typing import Any, NamedTuple
 
 from gradlane.analysis.cv.reading.blocks import (
     MIN_VISIBLE_CONTRAST,
@@ -12,6 +12,7 @@ from gradlane.analysis.cv.reading.docx.markup import (
     TWIPS_PER_POINT,
     Element,
     W,
+    find_child,
     get_child_value,
     parse_number,
 )
@@ -19,8 +20,11 @@ from gradlane.analysis.cv.reading.docx.markup import (
 FALSE_VALUES = frozenset({"0", "false", "off"})
 HEX_COLOR_PATTERN = re.compile(r"[0-9A-Fa-f]{6}")
 NO_LIST_ID = "0"
+TOGGLE_FIELDS = {"b": "is_bold", "caps": "is_uppercase", "vanish": "is_vanished"}
+RUN_PROPERTY_TAGS = tuple(W + name for name in (*TOGGLE_FIELDS, "sz", "color", "highlight", "shd"))
 # Word stores single line spacing as this height.
 SINGLE_LINE_POINTS = 12
+LINE_HEIGHT_EM = 1.2
 
 
 class Formatting(NamedTuple):
@@ -37,6 +41,11 @@ class Formatting(NamedTuple):
     space_before: float = 0.0
     space_after: float = 0.0
     line_spacing: float = 1.0
+    # Whether `line_spacing` is a multiple of `SINGLE_LINE_POINTS`, and not of the font's line height.
+    is_spacing_exact: bool = False
+
+    def get_line_height(self, size: float) -> float:
+        return self.line_spacing * (SINGLE_LINE_POINTS if self.is_spacing_exact else size * LINE_HEIGHT_EM)
 
     @property
     def is_hidden(self) -> bool:
@@ -60,21 +69,22 @@ def apply_shading(formatting: Formatting, properties: Element | None) -> Formatt
 
 
 def apply_run_properties(formatting: Formatting, properties: Element | None) -> Formatting:
-    for child in () if properties is None else properties:
-        value = child.get(W + "val")
-        if child.tag == W + "sz":
-            formatting = formatting._replace(size=parse_number(value, 2 * formatting.size) / 2)
-        elif child.tag == W + "b":
-            formatting = formatting._replace(is_bold=value not in FALSE_VALUES)
-        elif child.tag == W + "caps":
-            formatting = formatting._replace(is_uppercase=value not in FALSE_VALUES)
-        elif child.tag == W + "vanish":
-            formatting = formatting._replace(is_vanished=value not in FALSE_VALUES)
-        elif child.tag == W + "color":
-            formatting = formatting._replace(gray_level=parse_gray_level(value))
-        elif child.tag == W + "highlight" and value not in ("white", "none"):
-            formatting = formatting._replace(background_level=0 if value == "black" else None)
-    return apply_shading(formatting, properties)
+    if properties is None:
+        return formatting
+    changes: dict[str, Any] = {}
+    for child in properties.iterchildren(*RUN_PROPERTY_TAGS):
+        name, value = str(child.tag).removeprefix(W), child.get(W + "val")
+        if name in TOGGLE_FIELDS:
+            changes[TOGGLE_FIELDS[name]] = value not in FALSE_VALUES
+        elif name == "sz":
+            changes["size"] = parse_number(value, 2 * formatting.size) / 2
+        elif name == "color":
+            changes["gray_level"] = parse_gray_level(value)
+        elif name == "highlight" and value not in ("white", "none"):
+            changes["background_level"] = 0 if value == "black" else None
+        elif name == "shd" and (fill_level := parse_gray_level(child.get(W + "fill"))) is not None:
+            changes["background_level"] = fill_level
+    return formatting._replace(**changes) if changes else formatting
 
 
 def apply_spacing(formatting: Formatting, spacing: Element | None) -> Formatting:
@@ -88,14 +98,20 @@ def apply_spacing(formatting: Formatting, spacing: Element | None) -> Formatting
             ("line", formatting.line_spacing * SINGLE_LINE_POINTS),
         )
     )
-    return formatting._replace(space_before=before, space_after=after, line_spacing=line / SINGLE_LINE_POINTS)
+    has_line = spacing.get(W + "line") is not None
+    return formatting._replace(
+        space_before=before,
+        space_after=after,
+        line_spacing=line / SINGLE_LINE_POINTS,
+        is_spacing_exact=spacing.get(W + "lineRule") == "exact" if has_line else formatting.is_spacing_exact,
+    )
 
 
 def apply_paragraph_properties(formatting: Formatting, properties: Element | None) -> Formatting:
     if properties is None:
         return formatting
-    formatting = apply_spacing(formatting, properties.find(W + "spacing"))
-    list_id = get_child_value(properties.find(W + "numPr"), "numId")
+    formatting = apply_spacing(formatting, find_child(properties, "spacing"))
+    list_id = get_child_value(find_child(properties, "numPr"), "numId")
     if list_id is not None:
         formatting = formatting._replace(is_list_item=list_id != NO_LIST_ID)
     return apply_shading(formatting, properties)
@@ -103,7 +119,7 @@ def apply_paragraph_properties(formatting: Formatting, properties: Element | Non
 
 class StyleSheet:
     def __init__(self, root: Element) -> None:
-        self._styles = {style.get(W + "styleId"): style for style in root.iterfind(W + "style")}
+        self._styles = {style.get(W + "styleId"): style for style in root.iterchildren(W + "style")}
         default_style = root.find(f"{W}style[@{W}type='paragraph'][@{W}default='1']")
         self._default_style_id = None if default_style is None else default_style.get(W + "styleId")
         run_defaults = apply_run_properties(Formatting(), root.find(f"{W}docDefaults/{W}rPrDefault/{W}rPr"))
@@ -138,14 +154,13 @@ class StyleSheet:
     def has_shading(self, style_id: str | None) -> bool:
         return any(style.find(f".//{W}shd") is not None for style in self._get_ancestry(style_id))
 
-    def resolve_paragraph(self, paragraph: Element, inherited: Formatting) -> Formatting:
-        properties = paragraph.find(W + "pPr")
+    def resolve_paragraph(self, properties: Element | None, inherited: Formatting) -> Formatting:
+        """`properties` is the paragraph's w:pPr element."""
         style_id = get_child_value(properties, "pStyle") or self._default_style_id
         return apply_paragraph_properties(self._apply_style(inherited, style_id), properties)
 
-    def resolve_run(self, run: Element, paragraph_formatting: Formatting) -> Formatting:
-        properties = run.find(W + "rPr")
-        if properties is None:
-            return paragraph_formatting
-        formatting = self._apply_style(paragraph_formatting, get_child_value(properties, "rStyle"))
+    def resolve_run(self, properties: Element | None, paragraph_formatting: Formatting) -> Formatting:
+        """`properties` is the w:rPr element of a run or of a paragraph mark."""
+        style_id = get_child_value(properties, "rStyle")
+        formatting = self._apply_style(paragraph_formatting, style_id) if style_id else paragraph_formatting
         return apply_run_properties(formatting, properties)
