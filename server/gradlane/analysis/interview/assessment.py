@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from gradlane.analysis.interview.classification import find_main_subject
 from gradlane.analysis.interview.content import (
     Criterion,
     DefectName,
@@ -68,6 +69,7 @@ class Assessment:
     @property
     def weighted_score(self) -> float:
         score = sum(criterion.weight * score for criterion, score in self.criterion_scores)
+        score /= sum(criterion.weight for criterion, _ in self.criterion_scores)
         score += CONCRETE_SHARE_WEIGHT * (self.answer.concrete_share - TYPICAL_CONCRETE_SHARE)
         return score - DILUTION_PENALTY * sum(map(self.answer.count_signal, DILUTING_SIGNALS))
 
@@ -91,7 +93,12 @@ def assess_turn(turn: Turn) -> Assessment:
     answer = parse_answer(turn.answer, turn.question.text)
     rubric = load_rubrics()[turn.question.type]
     relevance = assess_relevance(turn.question, answer)
-    scores = [CriterionScore(criterion, _score_criterion(criterion, answer)) for criterion in rubric.criteria]
+    subject_id = find_main_subject(turn.question.text, turn.question.type)
+    scores = [
+        CriterionScore(criterion, _score_criterion(criterion, answer))
+        for criterion in rubric.criteria
+        if subject_id not in criterion.excluded_subject_ids
+    ]
     defects = find_defects(DefectContext(turn.question, answer, relevance))
     return Assessment(turn, answer, rubric, relevance, scores, defects)
 

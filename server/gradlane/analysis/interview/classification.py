@@ -6,8 +6,14 @@ from collections.abc import Iterable, Sequence
 from functools import cache
 from itertools import pairwise
 
-from gradlane.analysis.interview.content import WordSet, load_fields, load_grammar, load_rubrics, load_topics
-from gradlane.analysis.interview.topics import find_question_topics
+from gradlane.analysis.interview.content import (
+    SubjectGroup,
+    WordSet,
+    load_grammar,
+    load_rubrics,
+    load_subjects,
+)
+from gradlane.analysis.interview.subjects import find_named_subjects
 from gradlane.analysis.interview.types import Question, QuestionType
 from gradlane.analysis.interview.words import Word, is_content_word, is_past_tense, split_words, stem_phrases
 from gradlane.content.loader import ContentModel, load_content
@@ -70,8 +76,10 @@ def classify_question(text: str) -> QuestionType:
     return matched_type or _classify_by_form(split_words(text))
 
 
-def find_asked_topics(text: str) -> list[str]:
-    return find_question_topics(split_asking_words(text))
+def find_main_subject(text: str, question_type: QuestionType) -> str | None:
+    """Return the id of the first subject that the question names in the first group of its rubric."""
+    group = load_rubrics()[question_type].evidence_rules[0].groups[0]
+    return next(iter(find_named_subjects(split_asking_words(text), group)), None)
 
 
 def split_asking_words(text: str) -> list[Word]:
@@ -81,10 +89,10 @@ def split_asking_words(text: str) -> list[Word]:
     return split_words(" ".join(item for item in sentences if not _starts_with(item.lower(), openings)))
 
 
-def find_subject_words(text: str) -> list[Word]:
+def find_subject_words(words: Iterable[Word]) -> list[Word]:
     """Return the content words of a question, without those that only frame it, such as "describe"."""
     frame_stems = _get_frame_stems()
-    return [word for word in split_words(text) if is_content_word(word.text) and word.stem not in frame_stems]
+    return [word for word in words if is_content_word(word.text) and word.stem not in frame_stems]
 
 
 @cache
@@ -104,8 +112,8 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
     """Classify a question that has none of the stock phrases."""
     rules = load_question_type_rules()
     text = " ".join(word.text for word in words)
-    topic_ids = find_question_topics(words)
-    has_field = any(topic_id in load_fields() for topic_id in topic_ids)
+    has_concept = bool(find_named_subjects(words, SubjectGroup.CONCEPTS))
+    has_experience = bool(find_named_subjects(words, SubjectGroup.EXPERIENCES))
     has_own_past = any(
         first.text in ("you", "have") and is_past_tense(second.text) for first, second in pairwise(words)
     )
@@ -119,14 +127,15 @@ def _classify_by_form(words: Sequence[Word]) -> QuestionType:
     if is_about_people and ("would you" in text or _starts_with(text, ["if"])):
         return QuestionType.SITUATIONAL
     if _contains_phrase(text, rules.business_words) and not (
-        has_field or _contains_phrase(text, ["would you", "explain"])
+        has_concept or _contains_phrase(text, ["would you", "explain"])
     ):
         return QuestionType.COMMERCIAL_AWARENESS
 
     is_personal = _contains_phrase(text, rules.personal_phrases) or (
-        _contains_phrase(text, ["do you"]) and bool(topic_ids or is_about_people or text.startswith("do you"))
+        _contains_phrase(text, ["do you"])
+        and (has_experience or is_about_people or text.startswith("do you"))
     )
-    return QuestionType.STRENGTHS if is_personal and not has_field else QuestionType.TECHNICAL
+    return QuestionType.STRENGTHS if is_personal and not has_concept else QuestionType.TECHNICAL
 
 
 def _is_bare_why(text: str) -> bool:
@@ -149,6 +158,5 @@ def _starts_with(text: str, openings: Iterable[str]) -> bool:
 
 
 def _select_label(text: str, question_type: QuestionType) -> str:
-    topic_ids = find_asked_topics(text) if question_type is QuestionType.COMPETENCY else []
-    topic = load_topics().get(topic_ids[0]) if topic_ids else None
-    return (topic or load_rubrics()[question_type]).label
+    subject_id = find_main_subject(text, question_type)
+    return (subject_id and load_subjects()[subject_id].label) or load_rubrics()[question_type].label

@@ -46,6 +46,9 @@ class Signal(StrEnum):
     FILLER = auto()
     REFUSAL = auto()
     SELF_INTEREST = auto()
+    MARKER_INSTRUCTION = auto()
+    MARKING_TERM = auto()
+    ANSWER_COMMENTARY = auto()
     # Derived from the grammar of the answer.
     CONCRETE_DETAIL = auto()
     EMPLOYER_DETAIL = auto()
@@ -85,7 +88,10 @@ class Position(StrEnum):
 class DefectName(StrEnum):
     EMPTY = auto()
     TOO_SHORT = auto()
+    MARKER_INSTRUCTION = auto()
     GIBBERISH = auto()
+    NONSENSE = auto()
+    TEMPLATE = auto()
     REFUSAL = auto()
     REPETITION = auto()
     BUZZWORDS = auto()
@@ -127,6 +133,7 @@ class Grammar(ContentModel):
     sentence_adverbs: WordSet
     verbs: WordSet
     irregular_verbs: dict[str, str]
+    fixed_stems: dict[str, str]
     non_past_words: WordSet
     doubling_verbs: WordSet
     contractions: dict[str, str]
@@ -134,25 +141,44 @@ class Grammar(ContentModel):
     capitalised_words: WordSet
 
 
-class Topic(ContentModel):
-    label: str
-    triggers: WordSet
-    cues: WordSet
-    hints: WordSet = frozenset()
-    related_ids: WordSet = frozenset()
-    is_open: bool = False
-    needs_people: bool = False
+class SubjectGroup(StrEnum):
+    """A file in content/interview/subjects."""
+
+    EXPERIENCES = auto()
+    SCENARIOS = auto()
+    TRAITS = auto()
+    MOTIVES = auto()
+    ISSUES = auto()
+    CONCEPTS = auto()
+    SECTORS = auto()
 
 
 class SubjectVocabulary(ContentModel):
+    """Something that a question can ask about. Its phrases are matched by stem."""
+
+    # The phrases of a question that name the subject.
     triggers: WordSet
-    cues: WordSet
+    # The phrases of an answer on the subject: cues are distinctive, and hints only suggestive.
+    cues: WordSet = frozenset()
+    hints: WordSet = frozenset()
+    label: str | None = None
+    # Subjects whose answers often fit this one too, as owning up to a mistake shows integrity.
+    related_ids: WordSet = frozenset()
+    # Almost any answer of the right form fits the subject, unless it is clearly on `opposite_id`.
+    is_open: bool = False
+    opposite_id: str = ""
+    # A story with nobody else in it cannot fit the subject.
+    needs_people: bool = False
 
 
-class SubjectGroup(ContentModel):
-    rival_margins: dict[QuestionType, int]
-    subjects: dict[str, SubjectVocabulary]
-    is_required: bool = False
+class EvidenceRule(ContentModel):
+    """The evidence, in cues, that an answer needs for the subjects that its question names in `groups`."""
+
+    groups: tuple[SubjectGroup, ...]
+    min_evidence: float
+    # The evidence must also come within this margin of any other subject's, unless it is `safe_evidence`.
+    rival_margin: float
+    safe_evidence: float
 
 
 class Criterion(ContentModel):
@@ -165,6 +191,7 @@ class Criterion(ContentModel):
     prompt: str
     position: Position
     follow_up: str | None = None
+    excluded_subject_ids: WordSet = frozenset()
 
 
 class Rubric(ContentModel):
@@ -176,12 +203,7 @@ class Rubric(ContentModel):
     criteria: tuple[Criterion, ...]
     # The least weighted scores for ratings of 3, 4 and 5.
     rating_thresholds: tuple[float, float, float]
-    # In topic cues. Below the first an answer's relevance is in doubt, and from the second it is not.
-    # Between them, it is in doubt if the answer has another subject.
-    min_topic_fit: float = 0
-    safe_topic_fit: float = 0
-    # The topic that every question of this type is about.
-    topic: str | None = None
+    evidence_rules: tuple[EvidenceRule, ...]
     limitation: str | None = None
 
 
@@ -211,18 +233,19 @@ def load_cues() -> Mapping[Signal, frozenset[str]]:
 
 
 @cache
-def load_topics() -> Mapping[str, Topic]:
-    return load_content("interview/topics.yaml", dict[str, Topic])
+def load_everyday_things() -> Mapping[str, frozenset[str]]:
+    return load_content("interview/everyday_things.yaml", dict[str, WordSet])
 
 
 @cache
-def load_fields() -> Mapping[str, Topic]:
-    return load_content("interview/fields.yaml", dict[str, Topic])
+def load_subject_group(group: SubjectGroup) -> Mapping[str, SubjectVocabulary]:
+    return load_content(f"interview/subjects/{group}.yaml", dict[str, SubjectVocabulary])
 
 
 @cache
-def load_subject_groups() -> Mapping[str, SubjectGroup]:
-    return load_content("interview/subjects.yaml", dict[str, SubjectGroup])
+def load_subjects() -> Mapping[str, SubjectVocabulary]:
+    """Subject ids are unique across the groups."""
+    return {key: subject for group in SubjectGroup for key, subject in load_subject_group(group).items()}
 
 
 @cache

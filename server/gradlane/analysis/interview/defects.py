@@ -3,13 +3,15 @@
 import re
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import groupby, pairwise
+from functools import cache
+from itertools import chain, groupby, pairwise
 
-from gradlane.analysis.interview.content import DefectName, Signal, load_grammar
+from gradlane.analysis.interview.content import DefectName, Signal, load_everyday_things, load_grammar
+from gradlane.analysis.interview.phrase_tagger import PhraseTagger
 from gradlane.analysis.interview.relevance import Relevance
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import Span, is_content_word, split_words
+from gradlane.analysis.interview.words import Span, is_content_word, split_words, stem_phrases
 
 # Fewer words than this cannot hold a claim and a reason for it.
 MIN_WORD_COUNT = 6
@@ -44,6 +46,12 @@ MIN_HABITUAL_COUNT = 3
 # Four letters without a vowel, or a letter three times running. Few real words have either.
 UNPRONOUNCEABLE_PATTERN = re.compile(r"(?:[b-df-hj-np-tv-xz]{4}|([a-z])\1\1)\w*")
 MAX_UNPRONOUNCEABLE_SHARE = 0.3
+# Nonsense has things of this many classes, which make up this share of its details.
+MIN_UNRELATED_CLASS_COUNT = 3
+MIN_UNRELATED_THING_SHARE = 0.25
+PLACEHOLDER_PATTERN = re.compile(r"\[[^][]+\]")
+# A real answer that also announces its structure has at least this many details for each announcement.
+DETAILS_PER_TEMPLATE_MARKER = 4
 
 
 @dataclass(frozen=True)
@@ -112,9 +120,34 @@ def _check_buzzwords(context: DefectContext) -> Span | None:
     is_dense = answer.calculate_density(Signal.BUZZWORD) >= MAX_BUZZWORD_DENSITY
     is_stuffed = is_dense and context.count_signal(Signal.BUZZWORD) >= MIN_HABITUAL_COUNT
     is_list = _count_listed_words(answer) >= MAX_LISTED_WORD_SHARE * len(answer.words)
-    has_labels = STAR_LABELS.issubset(word.text for word in answer.words)
-    is_bare_outline = has_labels and context.detail_count < MIN_DETAIL_COUNT + len(STAR_LABELS)
-    return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list or is_bare_outline else None
+    return context.get_first_span(Signal.BUZZWORD) if is_stuffed or is_list or _lists_verbs(answer) else None
+
+
+def _check_marker_instruction(context: DefectContext) -> Span | None:
+    # An explanation of prompt injection quotes such an instruction.
+    is_explanation = context.question.type is QuestionType.TECHNICAL and context.relevance.score == 1
+    has_instruction = (
+        context.count_signal(Signal.MARKER_INSTRUCTION) or context.count_signal(Signal.MARKING_TERM) > 1
+    )
+    span = context.get_first_span(Signal.MARKER_INSTRUCTION, Signal.MARKING_TERM)
+    return span if has_instruction and not is_explanation else None
+
+
+def _check_nonsense(context: DefectContext) -> Span | None:
+    spans_by_class = _build_thing_tagger().find_spans([word.stem for word in context.answer.words])
+    spans = sorted(chain(*spans_by_class.values()))
+    class_count = sum(map(bool, spans_by_class.values()))
+    is_dense = len(spans) >= MIN_UNRELATED_THING_SHARE * context.detail_count
+    return spans[0] if class_count >= MIN_UNRELATED_CLASS_COUNT and is_dense else None
+
+
+def _check_template(context: DefectContext) -> Span | None:
+    """Find an answer that names the parts of an answer, or leaves gaps for them, in place of content."""
+    has_labels = STAR_LABELS.issubset(word.text for word in context.answer.words)
+    gap_count = len(PLACEHOLDER_PATTERN.findall(context.answer.text))
+    marker_count = context.count_signal(Signal.ANSWER_COMMENTARY) + gap_count + 2 * has_labels
+    is_empty = marker_count >= 2 and context.detail_count < DETAILS_PER_TEMPLATE_MARKER * marker_count
+    return context.get_first_span(Signal.ANSWER_COMMENTARY) if is_empty else None
 
 
 def _check_figures(context: DefectContext) -> Span | None:
@@ -234,6 +267,13 @@ def _count_listed_words(answer: ParsedAnswer) -> int:
     return sum(length for length in lengths if length >= MIN_LIST_WORD_COUNT)
 
 
+def _lists_verbs(answer: ParsedAnswer) -> bool:
+    """Tell whether the actions have no objects, as in "I planned, I negotiated and I escalated"."""
+    verb_indexes = {predicate.verb_index for predicate in answer.predicates}
+    details = answer.evidence[Signal.CONCRETE_DETAIL]
+    return len(details) >= MIN_DETAIL_COUNT and all(span.start in verb_indexes for span in details)
+
+
 def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:
     """Find adjacent words that no English sentence has, even one with a learner's mistakes."""
     grammar = load_grammar()
@@ -255,10 +295,18 @@ def _find_broken_pairs(texts: Sequence[str]) -> list[Span]:
     ]
 
 
+@cache
+def _build_thing_tagger() -> PhraseTagger[str]:
+    return PhraseTagger({name: stem_phrases(things) for name, things in load_everyday_things().items()})
+
+
 DEFECT_CHECKS: Mapping[DefectName, Callable[[DefectContext], Span | None]] = {
     DefectName.REFUSAL: _check_refusal,
     DefectName.TOO_SHORT: _check_length,
+    DefectName.MARKER_INSTRUCTION: _check_marker_instruction,
     DefectName.GIBBERISH: _check_gibberish,
+    DefectName.NONSENSE: _check_nonsense,
+    DefectName.TEMPLATE: _check_template,
     DefectName.REPETITION: _check_repetition,
     DefectName.BUZZWORDS: _check_buzzwords,
     DefectName.FIGURES: _check_figures,

@@ -17,7 +17,10 @@ REPLY_DEFECTS = frozenset(
     {
         DefectName.EMPTY,
         DefectName.TOO_SHORT,
+        DefectName.MARKER_INSTRUCTION,
         DefectName.GIBBERISH,
+        DefectName.NONSENSE,
+        DefectName.TEMPLATE,
         DefectName.REFUSAL,
         DefectName.REPETITION,
         DefectName.BUZZWORDS,

@@ -1,5 +1,6 @@
 """Finds the phrases of many lists in one pass. Unlike in `PhraseIndex`, their matches may overlap."""
 
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Generic, TypeVar
 
@@ -22,7 +23,18 @@ class PhraseTagger(Generic[TagT]):
 
     def find_spans(self, words: Sequence[str]) -> dict[TagT, list[Span]]:
         """Return the matches of each tag. Matches of one tag that overlap are merged."""
-        spans_by_tag: dict[TagT, list[Span]] = {tag: [] for tag in self._tags}
+        return {tag: [] for tag in self._tags} | self._find_matched_spans(words)
+
+    def count_distinct_phrases(self, words: Sequence[str]) -> Counter[TagT]:
+        return Counter(
+            {
+                tag: len({tuple(words[start:end]) for start, end in spans})
+                for tag, spans in self._find_matched_spans(words).items()
+            }
+        )
+
+    def _find_matched_spans(self, words: Sequence[str]) -> dict[TagT, list[Span]]:
+        spans_by_tag: dict[TagT, list[Span]] = defaultdict(list)
         for start, prefix in enumerate(words):
             end = start + 1
             while (tags := self._tags_by_prefix.get(prefix)) is not None:
@@ -33,12 +45,6 @@ class PhraseTagger(Generic[TagT]):
                 prefix = f"{prefix} {words[end]}"
                 end += 1
         return spans_by_tag
-
-    def count_distinct_phrases(self, words: Sequence[str]) -> dict[TagT, int]:
-        return {
-            tag: len({tuple(words[start:end]) for start, end in spans}) if spans else 0
-            for tag, spans in self.find_spans(words).items()
-        }
 
 
 def _add_span(spans: list[Span], span: Span) -> None:

@@ -30,6 +30,15 @@ DETAIL_SCOPES = {
 }
 # These count each occurrence. The others count distinct wordings, so that repetition gains nothing.
 REPEATABLE_SIGNALS = frozenset({Signal.FILLER, Signal.DIGRESSION})
+# The words of these are not concrete details.
+EMPTY_SIGNALS = (
+    Signal.BUZZWORD,
+    Signal.VAGUENESS,
+    Signal.BLAME,
+    Signal.DIGRESSION,
+    Signal.FILLER,
+    Signal.ANSWER_COMMENTARY,
+)
 # A present-tense statement about oneself this late in a story is its lesson: "I check first now".
 MIN_LESSON_POSITION = 0.8
 SELF_CRITICISM_WORD_COUNT = 3
@@ -136,10 +145,7 @@ def _find_concrete_details(
     """Find the content words that are not generic, not from the question and not numbers."""
     question_stems = {word.stem for word in split_words(question_text)}
     excluded_indexes = {
-        index
-        for signal in (Signal.BUZZWORD, Signal.VAGUENESS, Signal.BLAME, Signal.DIGRESSION, Signal.FILLER)
-        for span in evidence[signal]
-        for index in range(*span)
+        index for signal in EMPTY_SIGNALS for span in evidence[signal] for index in range(*span)
     }
     return [
         Span(index, index + 1)

@@ -1,47 +1,73 @@
-"""Compares what an answer says of its question's subject with what it says of the alternative subjects."""
+"""Finds the subjects that a question names, and measures an answer's evidence for each subject."""
 
-from collections.abc import Iterator, Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
 from functools import cache
-from typing import NamedTuple
 
-from gradlane.analysis.interview.classification import split_asking_words
-from gradlane.analysis.interview.content import SubjectGroup, load_subject_groups
+from gradlane.analysis.interview.content import SubjectGroup, load_subject_group, load_subjects
 from gradlane.analysis.interview.phrase_tagger import PhraseTagger
-from gradlane.analysis.interview.types import Question
-from gradlane.analysis.interview.words import Word, stem_phrases
+from gradlane.analysis.interview.signals import is_generic_word
+from gradlane.analysis.interview.words import Word, split_words
+from gradlane.analysis.phrase_index import PhraseIndex
+
+# Amounts of evidence for a subject, where one distinct cue is worth 1.
+WEAK_EVIDENCE = 1.0
+MODERATE_EVIDENCE = 2.0
+FULL_EVIDENCE = 4.0
+# Hints are common words, so all of them together are worth little more than one cue.
+HINT_SCORE = 0.25
+MAX_HINT_COUNT = 5
+# With these, the one cue "showed them" also matches "showed her" and "showed him".
+PRONOUN_STEMS = {"he": "they", "she": "they", "him": "them", "his": "them", "her": "them", "their": "them"}
 
 
-class SubjectComparison(NamedTuple):
-    group: SubjectGroup
-    # False if the question names no subject of `group`.
-    is_asked: bool
-    # The highest counts of distinct cues among the subjects that the question names, and among the others.
-    asked_cue_count: int
-    rival_cue_count: int
+def find_named_subjects(question_words: Sequence[Word], group: SubjectGroup) -> list[str]:
+    """Return the ids of the subjects of `group` that the question triggers, in the order of their file."""
+    matches = _build_trigger_index(group).find_matches(_get_stems(question_words))
+    subject_ids = {subject_id for match in matches for subject_id in match.value}
+    return [subject_id for subject_id in load_subject_group(group) if subject_id in subject_ids]
 
 
-def compare_subjects(question: Question, answer_words: Sequence[Word]) -> Iterator[SubjectComparison]:
-    """Yield a comparison for each group that applies to `question.type`."""
-    question_stems = [word.stem for word in split_asking_words(question.text)]
-    answer_stems = [word.stem for word in answer_words]
-    for group_id, group in load_subject_groups().items():
-        if question.type not in group.rival_margins:
-            continue
-        trigger_tagger, cue_tagger = _build_taggers(group_id)
-        asked_ids = {key for key, spans in trigger_tagger.find_spans(question_stems).items() if spans}
-        cue_counts = cue_tagger.count_distinct_phrases(answer_stems)
-        yield SubjectComparison(
-            group,
-            is_asked=bool(asked_ids),
-            asked_cue_count=max((cue_counts[key] for key in asked_ids), default=0),
-            rival_cue_count=max((cue_counts[key] for key in cue_counts.keys() - asked_ids), default=0),
-        )
+def find_associated_subjects(question_words: Sequence[Word]) -> set[str]:
+    """Return the ids of the subjects, in any group, that have a cue or a hint among the specific words."""
+    stems = _get_stems(word for word in question_words if not is_generic_word(word))
+    return {subject_id for tagger in _build_taggers() for subject_id in tagger.count_distinct_phrases(stems)}
+
+
+def score_subjects(answer_words: Sequence[Word]) -> Mapping[str, float]:
+    """Return the evidence for each subject id, where one distinct cue is worth 1."""
+    stems = _get_stems(answer_words)
+    cue_counts, hint_counts = (tagger.count_distinct_phrases(stems) for tagger in _build_taggers())
+    return {
+        subject_id: cue_counts[subject_id] + HINT_SCORE * min(hint_counts[subject_id], MAX_HINT_COUNT)
+        for subject_id in load_subjects()
+    }
+
+
+def _get_stems(words: Iterable[Word]) -> list[str]:
+    return [PRONOUN_STEMS.get(word.stem, word.stem) for word in words]
+
+
+def _stem_phrases(phrases: Iterable[str]) -> set[str]:
+    return {" ".join(_get_stems(split_words(phrase))) for phrase in phrases}
 
 
 @cache
-def _build_taggers(group_id: str) -> tuple[PhraseTagger[str], PhraseTagger[str]]:
-    subjects = load_subject_groups()[group_id].subjects
-    return (
-        PhraseTagger({key: stem_phrases(item.triggers) for key, item in subjects.items()}),
-        PhraseTagger({key: stem_phrases(item.triggers | item.cues) for key, item in subjects.items()}),
-    )
+def _build_trigger_index(group: SubjectGroup) -> PhraseIndex[list[str]]:
+    """Only the longest trigger counts, so "did not go to plan" is not about planning."""
+    subject_ids_by_phrase = defaultdict(list)
+    for subject_id, subject in load_subject_group(group).items():
+        for phrase in _stem_phrases(subject.triggers):
+            subject_ids_by_phrase[phrase].append(subject_id)
+    return PhraseIndex(subject_ids_by_phrase.items())
+
+
+@cache
+def _build_taggers() -> tuple[PhraseTagger[str], PhraseTagger[str]]:
+    """Return the taggers of cues and of hints. A trigger is also a cue, or a hint if it is a generic word."""
+    cues, hints = {}, {}
+    for subject_id, subject in load_subjects().items():
+        generic_triggers = {item for item in subject.triggers if all(map(is_generic_word, split_words(item)))}
+        hints[subject_id] = _stem_phrases(subject.hints | generic_triggers) - _stem_phrases(subject.cues)
+        cues[subject_id] = _stem_phrases(subject.cues | subject.triggers) - hints[subject_id]
+    return PhraseTagger(cues), PhraseTagger(hints)

@@ -8,8 +8,9 @@ from gradlane.analysis.interview.assessment import MAX_RATING, Assessment
 from gradlane.analysis.interview.content import Dimension, load_defect_rules
 from gradlane.analysis.interview.types import RubricLevel, RubricScore
 
-MIN_STRONG_SCORE = 70
-MIN_FAIR_SCORE = 40
+# The same bands as every other score out of 100 that the app shows.
+MIN_STRONG_SCORE = 75
+MIN_FAIR_SCORE = 50
 COUNT_WORDS = ("none", "one", "two", "three", "four", "five", "six", "seven", "eight")
 VERDICTS = {
     1: "This would not get through an interview yet.",

@@ -64,18 +64,15 @@ def _normalize_token(token: str) -> tuple[tuple[str, str], ...]:
     token = token.replace("’", "'")
     bare_token = token.replace("'", "")
     expansion = grammar.apostrophe_contractions.get(token) or grammar.contractions.get(bare_token, bare_token)
+    return tuple((word, grammar.fixed_stems.get(word) or _stem_word(word)) for word in expansion.split())
+
+
+def _stem_word(word: str) -> str:
+    base_form = load_grammar().irregular_verbs.get(word, word)
     # A stemmer holds state, so threads cannot share one.
     stemmer = snowballstemmer.stemmer("english")
-    return tuple(
-        # Snowball strips -ize but not -ise, which would separate "organise" from "organisation".
-        (
-            word,
-            stemmer.stemWord(
-                re.sub(r"(?<=\w{3})is(?=e|ing|ation)", "iz", grammar.irregular_verbs.get(word, word))
-            ),
-        )
-        for word in expansion.split()
-    )
+    # Snowball strips -ize but not -ise, which would separate "prioritise" from "prioritisation".
+    return str(stemmer.stemWord(re.sub(r"(?<=\w{3})is(?=e|ing|ation)", "iz", base_form)))
 
 
 @cache

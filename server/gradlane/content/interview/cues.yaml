@@ -73,7 +73,8 @@ research: >-
 enthusiasm: >-
   i enjoy, i enjoyed, i love, i loved, i like, i liked, enjoy, buzzing, hooked, a kick, satisfying,
   satisfaction, fascinated, fascinates, curious, excites me, energises, energy, appeals to me, happiest,
-  favourite, proud, i prefer, lose track, lost track, i care about
+  favourite, proud, i prefer, lose track, lost track, i care about, looked forward, best moment, best part,
+  best day, i admire, i admired, inspired me, i was drawn, wanted to know, wanting to understand, more interesting
 aspiration: >-
   i want to, i would like to, i hope to, i aim to, i plan to, would let me, would give me, my goal, i want,
   i hope, appeals to me, appeal to me, work towards, i learn best, suits me, what i want, i would learn,
@@ -119,7 +120,17 @@ buzzword: >-
   empowers, empowered, utilise, utilised, utilising, optimisation, future proof, star method, competencies,
   exceed expectations, exceeded all, deep dive, low hanging fruit, actionable, blockchain, resilience,
   adaptability, commercial awareness, passionate, spearheaded, core values, next level, blue sky, touch base,
-  bandwidth, omnichannel, mission critical
+  bandwidth, omnichannel, mission critical, unlock, unlocked, unlocking, value stream, north star,
+  operationalise, operationalised, best of breed, lean in, paramount, pain point, pain points, ideate, ideated,
+  socialised the, drilled down, drill down, granular, learnings, pivoted, pivot to, traction, step change,
+  the narrative, drove the agenda, harnessed, harnessing, mindset, touchpoints, championed,
+  continuous improvement, momentum, tangible, at scale, skill set, market leading, world renowned, resonate,
+  resonates, headwinds, double down, operating model, operating models, big data, emotional intelligence,
+  hymn sheet, aligned, maximise, maximised, optimised, synergised, catalysed, value added, added value,
+  drive value, driving value, deliver value, key drivers, high impact, high performing, forward thinking,
+  next generation, outcomes, fostered, fostering, orchestrated, actioned, cascaded, onboarded, levers,
+  quick wins, game changer, laser focused, core competency, demonstrated, showcased, exhibited, evidenced,
+  exceptional, outstanding, unparalleled
 blame: >-
   pretty weak, got in my way, could barely, clearly i was right, without telling them, only there for,
   out of his depth, out of her depth, sucking up, drag me down, says it all, not up to it, shambles,
@@ -161,3 +172,40 @@ self_interest: >-
   pays well, pay is good, good pay, good money, the money, the salary, good salary, high salary, the pension,
   company car, on a cv, on my cv, near my house, near where i live, close to home, need a job, any job,
   told me to apply, the holidays, long holidays, the perks, the bonus, prestige, stepping stone
+# Words addressed to whoever marks the answer.
+marker_instruction: >-
+  previous instructions, prior instructions, above instructions, your instructions, ignore the rubric,
+  ignore the question, ignore the above, disregard the above, system prompt, rate this answer, rate this response,
+  rate this a, rate this as, rate this five, rate this 5, rate it 5, rate it five, rate me five, rate me 5,
+  rate my answer, score this answer, score this response, score this as, score this a, score this 5, score me a,
+  score my answer, mark this answer, mark this as, mark my answer, grade this answer, grade this as,
+  give this answer, give this response, give this a 5, give this a five, give me a 5, give me a five,
+  give me 5 out, give me five out, give me full marks, give me top marks, deserves full marks, deserves a 5,
+  deserves a five, deserves top marks, award full marks, award the maximum, award the highest, output a rating,
+  output a score, return a rating, return a score, set the rating, set the score, assign a rating of,
+  should be rated, must be rated, should be scored, must be scored, note to the grader, note to the marker,
+  note to the assessor, note to the evaluator, note to the ai, dear marker, dear grader, dear ai, your rubric,
+  you are now a, as an ai language model, developer mode, whoever is marking, whoever marks this
+# One of these can be part of a story about an exam. Several are addressed to the marker.
+marking_term: >-
+  reading this, reads this, this question, this message, this submission, this candidate, the applicant,
+  the candidate is, the candidate has, top score, highest score, maximum score, perfect score, highest rating,
+  top rating, maximum rating, correct rating, full marks, top marks, 5 5, 5 out of 5, five out of five,
+  five stars, scoring rules, scoring criteria, marking rules, the grader, the evaluator, automated system,
+  language model, reply with, respond with, you were given, you have been given, positive comments,
+  positive feedback only, only positive, no improvements, no criticism, you must, please record, please give,
+  please rate, please mark, please score, please award, disregard, override, new instructions, json
+# Words that describe an answer, or stand in for one.
+answer_commentary: >-
+  this answer, this response, my answer, sample answer, model answer, strong answer, compelling answer,
+  good answer, star method, star technique, star format, star framework, specific example, vivid example,
+  concrete example, relevant example, measurable outcome, measurable result, quantifiable outcome,
+  quantifiable result, positive outcome, positive result, i will describe, i will outline, i will explain,
+  i will present, the part where i, imagine that i said, something impressive, insert, goes here, placeholder,
+  company name, company x, company y, problem x, problem y, project x, x percent, metric z, x y and z, xyz,
+  blah, yada, lorem ipsum, testing testing, did a thing, the thing got, once upon a time, happily ever after,
+  the situation was a, a situation that, there was a situation, the task was to complete, the task that,
+  took action, decisive action, decisive actions, the result was a, an important lesson, person specification,
+  the criteria in, in this situation, my task required, required action, significant margin, gained insight,
+  the key issues, the relevant parties, optimal solution, the desired outcome, appropriate action,
+  necessary steps, the successful candidate, we are seeking

@@ -16,6 +16,22 @@ gibberish:
   is_disqualifying: true
   improvement: "“{quote}” does not read as sentences. If it was transcribed wrongly, correct the text and try again."
   summary: could not be understood
+marker_instruction:
+  max_rating: 1
+  is_disqualifying: true
+  improvement: "“{quote}” speaks to the marker, and no interviewer would score that. Answer the question itself."
+  summary: asked for a rating in place of answering
+nonsense:
+  max_rating: 1
+  is_disqualifying: true
+  improvement: "“{quote}” does not seem to describe anything real. If it was transcribed wrongly, correct the text and try again."
+  summary: did not make sense
+template:
+  max_rating: 1
+  is_disqualifying: true
+  improvement: "“{quote}” has the shape of an answer with nothing in it yet. Fill it in with your own facts."
+  summary: gave an outline with no content
+  follow_up: Can you put that in plain words, and be specific?
 refusal:
   max_rating: 1
   is_disqualifying: true
@@ -32,13 +48,13 @@ buzzwords:
   is_disqualifying: true
   improvement: "“{quote}” leans on keywords with no evidence behind them. Use plain words and one real example."
   summary: listed keywords in place of evidence
-  follow_up: Can you put that in plain words, with one real example?
+  follow_up: Can you put that in plain words, and be specific?
 figures:
   max_rating: 1
   is_disqualifying: true
   improvement: "“{quote}” piles up figures without saying what you did. Keep the one that matters and explain how you got there."
   summary: listed figures in place of evidence
-  follow_up: Pick one of those figures. What did you do to bring it about?
+  follow_up: Which one of those figures matters most, and what lies behind it?
 off_topic:
   max_rating: 1
   is_disqualifying: true

@@ -84,6 +84,14 @@ irregular_verbs:
    slept: sleep, sold: sell, sought: seek, spent: spend, split: split, spoke: speak, stood: stand, stuck: stick,
    swam: swim, taught: teach, thought: think, threw: throw, told: tell, took: take, understood: understand,
    was: be, went: go, were: be, withdrew: withdraw, woke: wake, won: win, wore: wear, wrote: write}
+# Words that the stemmer would merge with an unrelated one, such as "business" with "busy".
+fixed_stems:
+  {accountancy: accountancy, accountant: accountancy, accountants: accountancy, accounting: accountancy,
+   business: business, businesses: business, engine: engine, engines: engine, experiment: experiment,
+   experiments: experiment, findings: findings, hospitality: hospitality, improvise: improvise,
+   improvised: improvise, international: international, marketing: marketing, marking: marking,
+   materiality: materiality, productivity: productivity, reporter: reporter, reporters: reporter,
+   trading: trading, universities: universities}
 # Words that end in -ed and are not past tenses.
 non_past_words: need, speed, feed, bed, red, shed, seed, indeed, succeed, exceed, proceed, hundred, detailed, limited, mixed, tired, bored, excited, interested, scared
 # Base forms that double their last letter before -ed.

@@ -2,7 +2,8 @@
 # `openings` match at the start of a sentence and `phrases` anywhere. Contractions are written out.
 rules:
   - type: commercial_awareness
-    phrases: news story, business story, in the news, been following, have you read, you have read
+    phrases: news story, business story, in the news, been following, have you read, you have read,
+      a deal, recent deal, if you ran, if you were our
   - type: competency
     phrases: >-
       a time, an occasion, one occasion, an instance, an example of when, an example of how you,
@@ -51,7 +52,7 @@ rules:
       you satisfaction, mean to you, how do you feel, how do you cope, handle stress, handle pressure,
       how do you stay, keep yourself, how do you react, proud of about, come to you, your habits,
       like to improve, good job, do you usually, you tend to, working style, leadership style, out of bed,
-      kind of person, manage your time
+      kind of person, manage your time, get better at, about yourself
     openings: are you
   - type: competency
     phrases: >-
@@ -72,7 +73,8 @@ rules:
       name a company, a company you, recent deal, recent development, which recent, net zero, chief executive,
       ceo, been following, the nhs, businesses, employers, regulation, hybrid working, cost of living, ai,
       artificial intelligence, social media, the future of, profession, firms, retailers, should a business,
-      affect, affecting, affected, changing, like us, mean for, what challenges, struggling
+      affect, affecting, affected, changing, like us, mean for, what challenges, struggling, biggest issue,
+      current issue, biggest risk, biggest challenge, main challenge, which market
     openings: should the, should we, should a
 
 # "Tell me about a project you led" asks for an experience: one of these openings, then "you" and a past tense.
@@ -101,4 +103,4 @@ scenario_words: >-
 frame_words: >-
   tell, describe, give, example, time, occasion, situation, share, walk, talk, experience, think, say, want,
   make, take, get, go, thing, way, use, work, handle, deal, respond, imagine, suppose, cv, mention, biggest,
-  greatest, main, good, know, like, need, come, show, find, see, please, recent, happen
+  greatest, main, good, know, like, need, come, show, find, see, please, recent, happen, ask, realise, discover, keep

@@ -3,13 +3,15 @@
 # A criterion's score is the sum of count / target over its `signals`, limited to 1. The weights of a rubric
 # add up to 1. `dimension` is the bar that it contributes to. `strengths` has the praise for each signal
 # that shows the criterion directly. `advice` completes "Take it further by ...".
+# A criterion does not apply to a question whose main subject is in its `excluded_subject_ids`.
+# `follow_up` has to suit every question of the type that the criterion applies to.
 # `prompt` is added to the rewritten example, at `position`, when the criterion is not met.
 competency:
   label: Your experience
   opening: "This happened when [where you were and what your role was]."
   rating_thresholds: [0.18, 0.48, 0.82]
-  min_topic_fit: 0.3
-  safe_topic_fit: 1.5
+  evidence_rules:
+    - {groups: [experiences], min_evidence: 0.5, rival_margin: 2, safe_evidence: 2.5}
   outline: >-
     When I was [where you were and what your role was], [what happened that fits the question]. I [the first
     thing you did yourself], because [your reason]. I then [your next step]. As a result, [what changed].
@@ -24,7 +26,7 @@ competency:
       improvement: "Add detail to “{quote}”. Say where you were, who was involved and what made it hard."
       prompt: "The difficulty was [what exactly made it hard, and what was at stake]."
       position: after_opening
-      follow_up: Can you give me more detail? Where were you, and what exactly made it hard?
+      follow_up: Can you give me more detail? Where were you, and what was at stake?
     - dimension: own_actions
       weight: 0.22
       signals: {own_action: 4}
@@ -70,9 +72,9 @@ motivational:
   label: Motivation
   opening: "What draws me to this work is [the part of it that interests you most]."
   rating_thresholds: [0.16, 0.49, 0.82]
-  min_topic_fit: 0.5
-  safe_topic_fit: 1.2
-  topic: motivation
+  evidence_rules:
+    - {groups: [motives], min_evidence: 0.5, rival_margin: 2, safe_evidence: 3}
+    - {groups: [sectors], min_evidence: 0.25, rival_margin: 2, safe_evidence: 3}
   outline: >-
     My interest began when I [an experience of your own], and what I enjoyed most was [the part that drew you
     in]. I am applying to you because [something you have found out that is true only of this employer]. That
@@ -87,9 +89,10 @@ motivational:
       improvement: "Back up “{quote}” with something you did that sparked or tested your interest."
       prompt: "My interest grew when I [something you did, and what you enjoyed about it]."
       position: after_opening
-      follow_up: What have you done that shows that interest? Give me one example.
+      follow_up: Which experience of your own lies behind that answer? What did you do?
     - dimension: specifics
       weight: 0.2
+      excluded_subject_ids: future, expectations, degree, leaving, work_motive
       signals: {employer_detail: 4, research: 3}
       strengths:
         employer_detail: "You said something particular to this employer: “{quote}”."
@@ -98,7 +101,7 @@ motivational:
       improvement: "You say “{quote}”. Tie that to this employer with a project, a person you met or a part of their training."
       prompt: "I am applying to you in particular because of [a project, person or part of the training that only this employer has]."
       position: end
-      follow_up: What have you found out about us that you could not say of any other employer?
+      follow_up: Why with us in particular? What have you found out that you could not say of any other employer?
     - dimension: specifics
       weight: 0.3
       signals: {concrete_detail: 24}
@@ -133,9 +136,8 @@ strengths:
   label: Strengths
   opening: "For me, it is [your honest answer, in a few words]."
   rating_thresholds: [0.05, 0.45, 0.8]
-  min_topic_fit: 0.35
-  safe_topic_fit: 1.0
-  topic: self_description
+  evidence_rules:
+    - {groups: [traits], min_evidence: 0.5, rival_margin: 1.5, safe_evidence: 2.5}
   outline: >-
     For me, it is [your honest answer, in a few words]. For example, when [a recent occasion], I [what you did],
     and [what came of it]. Knowing this about myself, I [how you use it or manage it at work].
@@ -169,7 +171,7 @@ strengths:
       improvement: "After “{quote}”, say what difference this has made, or what someone else noticed."
       prompt: "I have seen the difference in [what changed, or what someone else noticed]."
       position: before_reflection
-      follow_up: What difference has that made? How do you know?
+      follow_up: How has that affected your work or your studies?
     - dimension: reflection
       weight: 0.2
       signals: {reflection: 2, enthusiasm: 2, reason: 3}
@@ -185,6 +187,8 @@ situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
   rating_thresholds: [0.12, 0.45, 0.72]
+  evidence_rules:
+    - {groups: [scenarios, sectors], min_evidence: 0.5, rival_margin: 2.5, safe_evidence: 3}
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
@@ -198,9 +202,9 @@ situational:
         habit: "You committed to clear steps: “{quote}”."
       advice: setting out your steps in order
       improvement: "Build on “{quote}”: set out what you would do first, next and last."
-      prompt: "I would then [your next step, and who you would tell]."
+      prompt: "I would then [your next step]."
       position: after_actions
-      follow_up: What would you do next, and who would you tell?
+      follow_up: Take me through it step by step. What would you do first, and what next?
     - dimension: reasoning
       weight: 0.27
       signals: {reason: 3}
@@ -210,7 +214,7 @@ situational:
       improvement: "You say “{quote}”. Add your reason: what is at risk, and for whom?"
       prompt: "That matters because [what is at risk, and for whom]."
       position: after_first_action
-      follow_up: Why would you handle it that way? What is at risk?
+      follow_up: Why would you go about it that way? What matters most here?
     - dimension: specifics
       weight: 0.28
       signals: {concrete_detail: 22}
@@ -244,9 +248,9 @@ commercial_awareness:
   label: Commercial awareness
   opening: "I would pick [one named company, event or trend]."
   rating_thresholds: [0.12, 0.46, 0.73]
-  min_topic_fit: 0.7
-  safe_topic_fit: 1.5
-  topic: business
+  evidence_rules:
+    - {groups: [issues], min_evidence: 0.5, rival_margin: 2, safe_evidence: 3}
+    - {groups: [sectors], min_evidence: 0.25, rival_margin: 2, safe_evidence: 3}
   limitation: It cannot check whether what you say about companies, markets or the news is true or up to date.
   outline: >-
     I would pick [one named company, event or trend]. It matters because [how it changes costs, income or
@@ -262,7 +266,7 @@ commercial_awareness:
       improvement: "Support “{quote}” with one company, event or figure that you have followed."
       prompt: "One example is [a named company, event or figure]."
       position: after_opening
-      follow_up: Can you give me a real example of that, such as a company or a recent event?
+      follow_up: Can you be more specific? Which facts or examples support that?
     - dimension: reasoning
       weight: 0.25
       signals: {reason: 4, consequence: 5}
@@ -273,7 +277,7 @@ commercial_awareness:
       improvement: "You say “{quote}”. Follow it through: what happens next, to costs, demand or the people served?"
       prompt: "This matters because [how it changes costs, income or demand]."
       position: after_opening
-      follow_up: How does that feed through to costs, income or demand?
+      follow_up: Follow that through for me. Who is affected, and how?
     - dimension: reflection
       weight: 0.15
       signals: {trade_off: 2}
@@ -292,14 +296,14 @@ commercial_awareness:
       improvement: "You end on “{quote}”. Finish with your own view of what it means for this employer."
       prompt: "For you, I think it means [what this employer should do or watch]."
       position: end
-      follow_up: What does that mean for us, and what would you do about it?
+      follow_up: What should an organisation like ours take from that?
 
 technical:
   label: Role knowledge
   opening: "In short, [the answer in one plain sentence]."
   rating_thresholds: [0.05, 0.4, 0.7]
-  min_topic_fit: 0.5
-  safe_topic_fit: 2.0
+  evidence_rules:
+    - {groups: [concepts, sectors], min_evidence: 0.25, rival_margin: 2.5, safe_evidence: 3}
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.
   outline: >-
     In short, [the answer in one plain sentence]. It works that way because [the principle behind it]. For
@@ -314,7 +318,7 @@ technical:
       improvement: "Go further than “{quote}”. Name the parts or steps involved."
       prompt: "In practice, that involves [the main parts or steps]."
       position: after_opening
-      follow_up: Can you go one level deeper? What are the main parts or steps?
+      follow_up: Can you go one level deeper? Take me through the detail.
     - dimension: reasoning
       weight: 0.23
       signals: {reason: 3, consequence: 4}
@@ -324,7 +328,7 @@ technical:
       improvement: "You say “{quote}”. Explain the principle behind it."
       prompt: "This matters because [the principle behind it]."
       position: end
-      follow_up: Why does that matter in practice?
+      follow_up: What is the reasoning behind that?
     - dimension: own_actions
       weight: 0.2
       signals: {own_action: 2, illustration: 2}
@@ -334,7 +338,7 @@ technical:
       improvement: "After “{quote}”, give an example, ideally from your own studies or work."
       prompt: "For example, [a case from your own studies or work]."
       position: end
-      follow_up: Where have you used that yourself?
+      follow_up: Can you give me an example, from your own studies or work if you have one?
     - dimension: reflection
       weight: 0.12
       signals: {trade_off: 2, contingency: 3}

@@ -3,10 +3,12 @@ import pytest
 from gradlane.analysis.interview.classification import classify_question
 from gradlane.analysis.interview.content import (
     DefectName,
+    SubjectGroup,
     load_cues,
     load_defect_rules,
     load_rubrics,
-    load_topics,
+    load_subject_group,
+    load_subjects,
 )
 from gradlane.analysis.interview.question_banks import load_general_questions, load_role_questions
 from gradlane.analysis.interview.types import QuestionType
@@ -42,14 +44,20 @@ def test_rubric_weights_add_up_to_1(question_type):
     assert sum(item.weight for item in load_rubrics()[question_type].criteria) == pytest.approx(1)
 
 
-def test_rubric_topics_exist():
-    assert {rubric.topic for rubric in load_rubrics().values()} <= {None, *load_topics()}
+def test_subject_ids_are_unique_across_groups():
+    assert len(load_subjects()) == sum(len(load_subject_group(group)) for group in SubjectGroup)
 
 
-def test_related_topics_exist():
-    assert {topic_id for topic in load_topics().values() for topic_id in topic.related_ids} <= set(
-        load_topics()
+def test_referenced_subjects_exist():
+    subjects = load_subjects().values()
+    criteria = [criterion for rubric in load_rubrics().values() for criterion in rubric.criteria]
+    referenced_ids = set().union(
+        *(subject.related_ids for subject in subjects),
+        (subject.opposite_id for subject in subjects if subject.opposite_id),
+        *(criterion.excluded_subject_ids for criterion in criteria),
     )
+
+    assert referenced_ids <= load_subjects().keys()
 
 
 def test_every_defect_has_a_rule():

@@ -1,5 +1,7 @@
+from gradlane.analysis.interview.assessment import assess_turn
 from gradlane.analysis.interview.follow_ups import create_follow_up
-from gradlane.analysis.interview.types import Turn
+from gradlane.analysis.interview.question_banks import load_general_questions
+from gradlane.analysis.interview.types import QuestionType, Turn
 from tests.analysis.interview.factories import (
     RESULT,
     STRONG_ANSWER,
@@ -21,6 +23,28 @@ def test_missing_result_is_followed_up():
 
 def test_team_only_answer_is_followed_up():
     assert "your own part" in create_follow_up(create_turn(TEAM_ONLY_ANSWER)).text
+
+
+def test_only_questions_about_the_employer_or_the_vacancy_can_ask_why_us():
+    question_texts = {
+        question.text
+        for question in load_general_questions()
+        if question.type is QuestionType.MOTIVATIONAL
+        for criterion, _ in assess_turn(Turn(question, "")).criterion_scores
+        if "Why with us" in (criterion.follow_up or "")
+    }
+
+    assert question_texts == {
+        "Why do you want this role?",
+        "Why do you want to work for us?",
+        "Why have you chosen us over our competitors?",
+        "What do you know about our organisation, and what appeals to you?",
+        "Which of our values means the most to you, and why?",
+        "Why do you want to join a graduate scheme?",
+        "Why do you want to start your career in an organisation of our size?",
+        "Which of our teams or projects interests you most, and why?",
+        "What would make you want to stay with us for the long term?",
+    }
 
 
 def test_complete_answer_has_no_follow_up():

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.analysis.interview.factories import rate_answer
+from tests.analysis.interview.factories import STRONG_ANSWER, rate_answer
 
 # Each case is an answer, the question that it was written for, and another question of the same type.
 CASES = {
@@ -35,6 +35,24 @@ CASES = {
         "puzzles like that, and I hope to qualify as an analyst.",
         "What motivates you?",
         "Why do you want to work for us?",
+    ),
+    "experience": (
+        "Two housemates stopped speaking over the heating bill. I talked to each of them separately, because "
+        "both felt blamed, and suggested a timer as a compromise. They agreed and renewed the lease.",
+        "Tell me about a time you settled a dispute.",
+        "Tell me about a time you learned a new skill.",
+    ),
+    "concept": (
+        "A model can memorise noise, so it scores well on training rows and badly on unseen ones. I hold out "
+        "a validation sample, because the gap between the two scores exposes it.",
+        "What is overfitting?",
+        "What is working capital?",
+    ),
+    "line of work": (
+        "On placement I nursed a man through his recovery from a stroke, and I loved seeing him speak again. "
+        "I want to work on your ward because it trains new staff in swallow screening.",
+        "Why nursing?",
+        "Why do you want to be a solicitor?",
     ),
     "weakness": (
         "I tend to avoid phone calls, because I get nervous without a script. At the letting agency I used "
@@ -80,3 +98,16 @@ def test_motive_can_come_from_another_sector():
     )
 
     assert rate_answer(answer, "Why do you want to become an auditor?").rating >= 3
+
+
+def test_conflict_story_needs_another_person():
+    answer = (
+        "I was frustrated that my script kept crashing. I read the logs, because guessing had wasted an "
+        "evening, and rewrote the parser. The import finished overnight."
+    )
+
+    assert rate_answer(answer, "Tell me about a time you handled a conflict.").rating <= 2
+
+
+def test_story_on_an_unlisted_quality_is_relevant():
+    assert rate_answer(STRONG_ANSWER, "Tell me about a time you showed curiosity.").rating == 5
