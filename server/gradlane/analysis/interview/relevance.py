@@ -121,7 +121,7 @@ def _match_unlisted_subject(
     scores: Mapping[str, float],
 ) -> SubjectMatch:
     """Require a link to the question's words, but only from an answer that is clearly on a listed subject."""
-    associated_ids = find_associated_subjects(subject_words)
+    associated_ids = find_associated_subjects(subject_words, [*rule.groups, SubjectGroup.SECTORS])
     if question_type in PERSONAL_TYPES:
         # A story shows a quality such as humility without naming it, but does name its line of work.
         is_checkable = bool(find_named_subjects(subject_words, SubjectGroup.SECTORS))

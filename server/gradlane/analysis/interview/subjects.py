@@ -28,10 +28,11 @@ def find_named_subjects(question_words: Sequence[Word], group: SubjectGroup) -> 
     return [subject_id for subject_id in load_subject_group(group) if subject_id in subject_ids]
 
 
-def find_associated_subjects(question_words: Sequence[Word]) -> set[str]:
-    """Return the ids of the subjects, in any group, that have a cue or a hint among the specific words."""
+def find_associated_subjects(question_words: Sequence[Word], groups: Iterable[SubjectGroup]) -> set[str]:
+    """Return the ids of the subjects in `groups` that have a cue or a hint among the specific words."""
     stems = _get_stems(word for word in question_words if not is_generic_word(word))
-    return {subject_id for tagger in _build_taggers() for subject_id in tagger.count_distinct_phrases(stems)}
+    subject_ids = {key for tagger in _build_taggers() for key in tagger.count_distinct_phrases(stems)}
+    return {key for group in groups for key in load_subject_group(group).keys() & subject_ids}
 
 
 def score_subjects(answer_words: Sequence[Word]) -> Mapping[str, float]:
