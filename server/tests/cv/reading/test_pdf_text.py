@@ -184,6 +184,12 @@ def test_hidden_word_is_left_out_of_a_line_with_an_object_for_each_glyph(name):
     assert read_words(build_pieces(glyphs, y=134)) == "Built weekly reports for the team"
 
 
+def test_invisible_word_after_a_line_with_an_object_for_each_glyph_is_left_out():
+    pieces = [*((character, {}) for character in "Built weekly reports "), ("Kubernetes", {"render_mode": 3})]
+
+    assert read_words(build_pieces(pieces, y=134)) == "Built weekly reports"
+
+
 def test_word_under_a_highlight_of_its_own_color_is_left_out():
     left, width = (stringWidth(text, "Helvetica", 10) for text in ("Built weekly reports ", "Kubernetes"))
     items = [

@@ -1,7 +1,7 @@
 """Per-character queries on a PDFium text page.
 
 Each query is a foreign call, and these calls dominate reading time. Output buffers are therefore
-reused, and the queries that are made for every word take many indexes at once.
+reused, and the queries that are made for every word take all the words at once.
 """
 
 import ctypes
@@ -20,7 +20,7 @@ from gradlane.analysis.cv.reading.blocks import (
     TextStyle,
     calculate_gray_level,
 )
-from gradlane.analysis.cv.reading.pdf.fonts import Font, read_font
+from gradlane.analysis.cv.reading.pdf.fonts import Font, FontCache, read_font
 
 # A damaged file can report an infinite or undefined size.
 MAX_FONT_SIZE = 1000.0
@@ -55,7 +55,7 @@ class ColorBuffer:
 
 
 class CharacterReader:
-    def __init__(self, text_page: pypdfium2.PdfTextPage) -> None:
+    def __init__(self, text_page: pypdfium2.PdfTextPage, fonts: FontCache) -> None:
         self._text_page = text_page
         # ctypes accepts a structure for a pointer parameter, and checks its type faster than a pointer's.
         self._handle = text_page.raw.contents
@@ -63,7 +63,7 @@ class CharacterReader:
         self._color = ColorBuffer()
         self._box = pdfium.FS_RECTF()
         self._matrix = pdfium.FS_MATRIX()
-        self._fonts_by_address: dict[bytes, Font] = {}
+        self._fonts_by_address = fonts
         self._styles: dict[Hashable, tuple[Font, TextStyle]] = {}
 
     def read_text(self) -> str:
@@ -150,6 +150,10 @@ class CharacterReader:
 
     def count_generated(self, indexes: Iterable[int]) -> int:
         return list(map(pdfium.FPDFText_IsGenerated, repeat(self._handle), indexes)).count(1)
+
+    def is_unpainted(self, index: int) -> bool:
+        text_object = pdfium.FPDFText_GetTextObject(self._handle, index)
+        return bool(pdfium.FPDFTextObj_GetTextRenderMode(text_object) == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE)
 
     def count_objects(self, start: int, end: int) -> int:
         """Count the text objects in a range. Each has one font, size, colour and rendering mode."""

@@ -1,5 +1,6 @@
 """Extracts a PDF's logical lines in reading order."""
 
+from collections.abc import Iterator
 from contextlib import closing
 from functools import partial
 
@@ -14,6 +15,8 @@ from gradlane.analysis.cv.reading.cover_letter import find_cover_letter
 from gradlane.analysis.cv.reading.errors import CvReadError, ReadFailure
 from gradlane.analysis.cv.reading.headings import mark_headings
 from gradlane.analysis.cv.reading.limits import check_character_count, check_page_count
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader
+from gradlane.analysis.cv.reading.pdf.fonts import FontCache
 from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 from gradlane.analysis.cv.reading.pdf.links import read_link_targets
 from gradlane.analysis.cv.reading.pdf.margins import split_margins
@@ -59,17 +62,27 @@ def has_hyphenating_producer(pdf: pypdfium2.PdfDocument) -> bool:
     return any(name in producer for name in load_phrases().hyphenating_producers)
 
 
+def open_pages(pdf: pypdfium2.PdfDocument) -> Iterator[tuple[pypdfium2.PdfPage, FontCache]]:
+    """PDFium frees a font with the last page that uses it, so the first page stays open for the others."""
+    first_page_fonts = FontCache()
+    with closing(pdf[0]) as first_page:
+        yield first_page, first_page_fonts
+        for page_index in range(1, len(pdf)):
+            with closing(pdf[page_index]) as page:
+                yield page, first_page_fonts.copy()
+
+
 def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[list[TextBlock]]:
     """Return the blocks of each page that has text, and record everything else on `document`."""
     pages = []
     hidden_words: list[str] = []
     character_count = 0
-    for page_index in range(len(pdf)):
-        with closing(pdf[page_index]) as page, closing(page.get_textpage()) as text_page:
+    for page_index, (page, fonts) in enumerate(open_pages(pdf)):
+        with closing(page.get_textpage()) as text_page:
             character_count += text_page.count_chars()
             check_character_count(character_count)
             graphics = read_graphics(page)
-            runs = RunReader(text_page, graphics).read_runs()
+            runs = RunReader(CharacterReader(text_page, fonts), graphics).read_runs()
             hidden_runs = find_hidden_blocks(page, runs, graphics)
             document.link_targets += read_link_targets(pdf, page)
         if page_index == 0 and has_photo(graphics):

@@ -19,7 +19,7 @@ class FontRole(Enum):
 
 
 class CharacterWidths(dict[str, float]):
-    """The advance width of each character in ems, queried on first use. Valid while the page is open."""
+    """The advance width of each character in ems, queried on first use."""
 
     def __init__(self, font_handle: pdfium.FPDF_FONT) -> None:
         self._font_handle = font_handle
@@ -36,6 +36,10 @@ class Font(NamedTuple):
     is_bold: bool
     role: FontRole
     widths: CharacterWidths
+
+
+# By the address of the font's handle, so an entry is valid only while a page that uses the font is open.
+FontCache = dict[bytes, Font]
 
 
 @lru_cache(maxsize=256)

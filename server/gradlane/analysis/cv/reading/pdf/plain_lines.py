@@ -57,7 +57,7 @@ def read_plain_line(characters: CharacterReader, line: re.Match[str]) -> TextBlo
             excess_em -= space_count * (gap_em - font.widths[" "])
             if abs(excess_em) > WIDTH_TOLERANCE_EM or not MAX_KERNING_GAP_EM < gap_em < MIN_CELL_GAP_EM:
                 return None
-    run = TextBlock(text, style, left=left, right=max(left, right), baseline=-y)
-    if line["bullet"]:
-        run.is_bullet = 0 < left - characters.get_origin(line.start())[0] < style.size * MAX_BULLET_GAP_EM
-    return run
+    is_bullet = line["bullet"] is not None and (
+        0 < left - characters.get_origin(line.start())[0] < style.size * MAX_BULLET_GAP_EM
+    )
+    return TextBlock(text, style, is_bullet, left=left, right=max(left, right), baseline=-y)

@@ -3,7 +3,7 @@
 from operator import attrgetter
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
-from gradlane.analysis.cv.reading.heading_vocabulary import is_wrapped_heading
+from gradlane.analysis.cv.reading.heading_vocabulary import has_heading_opening, is_wrapped_heading
 from gradlane.analysis.cv.reading.headings import find_body_style
 from gradlane.analysis.cv.reading.pdf.words import (
     BASELINE_TOLERANCE_EM,
@@ -89,6 +89,8 @@ def merge_wrapped_headings(blocks: list[TextBlock]) -> list[TextBlock]:
     merged_pieces: set[TextBlock] = set()
     for index in reversed(range(len(pieces))):
         first = pieces[index]
+        if not has_heading_opening(first.text):
+            continue
         for second in pieces[index + 1 : index + 1 + HEADING_PIECE_LOOKAHEAD]:
             if (
                 second.style.size == first.style.size

@@ -3,8 +3,6 @@
 import re
 from itertools import groupby
 
-import pypdfium2
-
 from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, TextBlock, TextStyle
 from gradlane.analysis.cv.reading.pdf.characters import UNPAINTED_GRAY_LEVEL, CharacterReader, Word
 from gradlane.analysis.cv.reading.pdf.fonts import FontRole
@@ -29,8 +27,8 @@ ICON_TEXT_PATTERN = re.compile(r"\S{1,2}|[a-z_-]+|\W+")
 class RunReader:
     """A run's baseline is the negated PDF y coordinate, so that it grows downwards."""
 
-    def __init__(self, text_page: pypdfium2.PdfTextPage, graphics: list[Graphic]) -> None:
-        self._characters = CharacterReader(text_page)
+    def __init__(self, characters: CharacterReader, graphics: list[Graphic]) -> None:
+        self._characters = characters
         self._words = WordReader(self._characters)
         self._text = self._words.text
         self._graphics = graphics
@@ -107,7 +105,9 @@ class RunReader:
         samples = span.narrow_words
         object_count = characters.count_objects(start, end)
         if object_count > MAX_SAMPLED_OBJECT_COUNT:
-            # Browsers never use the invisible rendering mode, so colour and width reveal all hidden words.
+            # Browsers never use the invisible rendering mode, but an editor can append words in it.
+            if characters.is_unpainted(words[-1][0]):
+                return False
             samples = samples + characters.select_word_per_color(words)[1:]
         elif object_count > 1:
             samples = samples + characters.select_word_per_object(words)[1:]

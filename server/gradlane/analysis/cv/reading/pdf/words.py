@@ -113,7 +113,9 @@ class WordReader:
 
     def _is_cell_start(self, start: int, left: float, previous: Word, size: float) -> bool:
         gap_em = (left - self._characters.get_right(previous[1] - 1)) / size
-        return gap_em >= MIN_CELL_GAP_EM and is_cell_gap(gap_em, size, self._characters.get_size(start))
+        # The second size takes two more queries, and matters only between the two limits.
+        is_borderline = MIN_CELL_GAP_EM <= gap_em <= MAX_WORD_GAP_EM
+        return is_cell_gap(gap_em, size, self._characters.get_size(start) if is_borderline else size)
 
     def join_words(self, span: Span) -> str:
         """Return the span's text without the spaces that letter spacing or kerning put inside words."""
