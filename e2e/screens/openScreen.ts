@@ -1,6 +1,7 @@
 import type { Browser, Page } from '@playwright/test';
 
 import { prepareContext } from '../support/accounts';
+import { WEB_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { NETWORK_CONDITIONS } from './network';
 import { getPersona } from './personas';
@@ -14,6 +15,14 @@ async function signInAndResolvePath(page: Page, browser: Browser, state: ScreenS
   return path(account.api);
 }
 
+/** The context is reused between screens, and keeps the previous one's offline setting and saved register. */
+async function resetReusedContext(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', { origin: WEB_URL, storageTypes: 'cache_storage' });
+  await session.detach();
+}
+
 /** Loads `screen` in `state`, and resolves once it has stopped changing. */
 export async function openScreen(page: Page, browser: Browser, screen: ScreenDefinition, state: ScreenState) {
   // The first screen of each persona also builds that account's history.
@@ -21,8 +30,7 @@ export async function openScreen(page: Page, browser: Browser, screen: ScreenDef
   const path = await signInAndResolvePath(page, browser, state, state.path ?? screen.path);
   const isStalled = state.network === 'stalled';
   const skeletons = page.getByRole('progressbar', { name: 'Loading', exact: true });
-  // The context is reused between screens, and keeps the previous one's offline setting.
-  await page.context().setOffline(false);
+  await resetReusedContext(page);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   if (state.network) await NETWORK_CONDITIONS[state.network](page);
 

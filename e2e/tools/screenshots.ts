@@ -53,7 +53,11 @@ for (const screen of SCREENS) {
 
       // A skeleton has no text.
       if (state.network === 'stalled') return;
+      const dialogCount = await page.getByRole('dialog').count();
       await emulateFontScale(page, LARGE_FONT_SCALE);
+      await resizeViewport(page, SMALL_PHONE_VIEWPORT);
+      // Large text moves a list's filters, which closes their sheet.
+      if ((await page.getByRole('dialog').count()) < dialogCount) await state.interact?.(page);
       await captureViewport(page, SMALL_PHONE_VIEWPORT, `320-large-text/${name}`);
       await resizeViewport(page, PHONE_VIEWPORT);
       await captureFullHeight(page, `390-large-text/${name}`);

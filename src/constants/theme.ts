@@ -74,6 +74,9 @@ export type TextVariant = keyof typeof typography;
 /** The largest multiple of its size to which the system's text setting enlarges text. */
 export const MAX_FONT_SCALE = 2;
 
+/** Score rings, and icons inside a line of text, grow with the text up to this multiple. */
+export const MAX_GRAPHIC_SCALE = 1.5;
+
 /** As in the system's own styles, type that is already large grows less, so that its words still fit a line. */
 export const HEADING_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
   display: 1.3,

@@ -54,6 +54,10 @@ export function useUserId(): string | undefined {
   return useSessionStore((state) => state.session?.user.id);
 }
 
+export function useMayNeedSponsor(): boolean {
+  return useUser()?.profile?.visaRoute !== 'none';
+}
+
 export function useIsSignedIn(): boolean {
   return useUserId() !== undefined;
 }

@@ -68,6 +68,17 @@ test.each([
   expect(getSession()?.user.tier).toBe('free');
 });
 
+test('a move to a lower tier says when it applies', async () => {
+  const eliteUser = buildUser({ tier: 'elite' });
+  server.reply('post', '/billing/verify', eliteUser);
+  await openPaywall(eliteUser);
+  await pressControl(/^Pro,/, 'radio');
+
+  await pressControl('Switch to Pro');
+
+  expect(await screen.findByText(/You keep Elite until your paid month ends/)).toBeOnTheScreen();
+});
+
 test('a refused receipt keeps the tier and shows the reason', async () => {
   server.replyWithError('post', '/billing/verify', 422, {
     code: 'invalid_receipt',

@@ -177,3 +177,11 @@ test('an earlier scan is deleted after confirmation', async () => {
     { url: `/cv/scans/${SCAN_ID}` },
   ]);
 });
+
+test('a scan for an earlier goal says how to score the CV for the new one', async () => {
+  serveScans([buildScan({ targetRole: 'Actuary' })]);
+
+  await renderApp('/cv');
+
+  expect(await screen.findByText(/^Your goal is now Graduate Data Analyst/)).toBeOnTheScreen();
+});

@@ -235,3 +235,11 @@ describe('feedback', () => {
     expect(screen.queryByRole('button', { name: 'Try this answer again' })).toBeNull();
   });
 });
+
+test('a follow-up shows the answer that it refers to', async () => {
+  const followUp = buildTurn({ index: 1, question: 'Could you tell me more?', isFollowUp: true });
+
+  await renderInterview(buildInterview({ turns: [buildTurn({ answer: 'I fixed it.' }), followUp] }));
+
+  expect(await screen.findByText('You said: I fixed it.')).toBeOnTheScreen();
+});

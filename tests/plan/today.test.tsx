@@ -77,6 +77,16 @@ test('the next round is listed under Coming up', async () => {
   expect(await screen.findByRole('button', { name: /^Video interview, In 5 days/ })).toBeOnTheScreen();
 });
 
+test('a trend opens its history', async () => {
+  const cvScores = [{ at: '2027-01-01T09:00:00Z', value: 55 }];
+  server.reply('get', '/progress', { cvScores, tests: [], interviewRatings: [], applications: [] });
+  const app = await renderApp('/progress');
+
+  await pressControl('CV score: see history');
+
+  expect(app.getPathname()).toBe('/scans');
+});
+
 test('progress shows the change since the first score', async () => {
   const cvScores = [
     { at: '2027-01-01T09:00:00Z', value: 55 },

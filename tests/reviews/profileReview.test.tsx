@@ -56,6 +56,16 @@ test('reaching the limit opens the paywall', async () => {
   expect(app.getPathname()).toBe('/paywall');
 });
 
+test('the form shows no limit error once the paywall is closed', async () => {
+  server.replyWithLimitReached('/reviews', 'reviews');
+  await submitHeadline();
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: 'Score my profile' })).toBeOnTheScreen();
+  expect(screen.queryByText(/reached this month's limit/)).toBeNull();
+});
+
 test('offline, the form says so and cannot be sent', async () => {
   await renderApp('/profile-review');
 

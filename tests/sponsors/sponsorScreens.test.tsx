@@ -131,6 +131,29 @@ describe('the saved register', () => {
 });
 
 describe('detail', () => {
+  test('an employer with no open roles can be added to the tracker', async () => {
+    server.reply('get', '/sponsors/detail', {
+      ...buildSponsor(),
+      websiteUrl: null,
+      hiringLocations: [],
+      roles: [],
+    });
+    await renderApp(DETAIL_PATH);
+
+    await pressControl('Add an application');
+
+    expect(await screen.findByLabelText('Company')).toHaveDisplayValue('Acme Analytics Ltd');
+  });
+
+  test('a server failure shows the saved licence and says that the roles are missing', async () => {
+    await saveRegister(buildRegisterInfo(), SNAPSHOT);
+    server.dropConnection('get', '/sponsors/detail');
+
+    await renderApp(DETAIL_PATH);
+
+    expect(await screen.findByText("We couldn't load this employer's open roles.")).toBeOnTheScreen();
+  });
+
   test('shows the company details and open roles', async () => {
     server.reply('get', '/sponsors/detail', {
       ...buildSponsor({ openRoleCount: 1 }),

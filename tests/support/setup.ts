@@ -8,12 +8,14 @@ import { hideToast } from '@/stores/toast';
 
 import { scheduledNotifications } from './standInNotifications';
 import { server } from './standInServer';
+import { setWindowDimensions } from './windowDimensions';
 
 apiClient.defaults.adapter = server.handleRequest;
 
 beforeEach(async () => {
   jest.clearAllMocks();
   server.reset();
+  setWindowDimensions();
   onlineManager.setOnline(true);
   setSession(null);
   hideToast();

@@ -47,6 +47,14 @@ export const INTERVIEW_SCREENS: ScreenDefinition[] = [
       content: { persona: 'student', interact: fillField('Your answer', ANSWER) },
       long: { persona: 'student', path: buildNewInterviewPath({ customQuestions: [buildLongText(280)] }) },
       offline: { persona: 'student', interact: goOffline },
+      'follow-up': {
+        persona: 'student',
+        interact: runSteps(
+          fillField('Your answer', 'I like numbers.'),
+          pressButton('Send answer'),
+          waitForText('You said'),
+        ),
+      },
       'leave-dialog': { persona: 'student', interact: pressButton('Close') },
     },
   },

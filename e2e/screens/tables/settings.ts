@@ -1,4 +1,4 @@
-import { NETWORK_STATES, pressButton } from '../steps';
+import { fillField, NETWORK_STATES, pressButton, runSteps } from '../steps';
 import type { ScreenDefinition } from '../types';
 
 export const SETTINGS_SCREENS: ScreenDefinition[] = [
@@ -10,6 +10,16 @@ export const SETTINGS_SCREENS: ScreenDefinition[] = [
       paid: { persona: 'subscriber' },
       limit: { persona: 'lawApplicant' },
       long: { persona: 'longTextUser' },
+      'sign-out-dialog': {
+        persona: 'student',
+        path: '/profile-review',
+        interact: runSteps(
+          fillField('Headline', 'Law graduate'),
+          pressButton('Back'),
+          pressButton('Settings'),
+          pressButton('Sign out'),
+        ),
+      },
       'delete-dialog': { persona: 'student', interact: pressButton('Delete account') },
       ...NETWORK_STATES,
     },

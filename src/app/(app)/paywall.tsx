@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useServices } from '@/hooks/useServices';
 import { useProducts } from '@/queries/billing';
 import { useTiers, useUsage } from '@/queries/usage';
@@ -25,6 +26,7 @@ const SUGGESTED_TIERS = { free: 'pro', pro: 'premium', premium: 'elite', elite: 
 export default function PaywallScreen() {
   const { counter } = useLocalSearchParams<{ counter?: string }>();
   const { PaywallControls } = useServices();
+  const isNarrow = useIsNarrowScreen();
   const currentTier = useUser()?.tier ?? 'free';
   const { data: usage } = useUsage();
   const tiersQuery = useTiers();
@@ -39,8 +41,8 @@ export default function PaywallScreen() {
       footer={tiersQuery.data && selectedProduct && <PurchaseActions tier={selectedProduct.tier} />}
     >
       <Column align="center" gap="sm" style={{ marginBottom: spacing.md }}>
-        <IconDisc icon="rocket" size={56} />
-        <Text variant="title" role="heading" isCentered>
+        {!isNarrow && <IconDisc icon="rocket" size={56} />}
+        <Text variant={isNarrow ? 'heading' : 'title'} role="heading" isCentered>
           Keep your progress going
         </Text>
         {usage && (
@@ -49,7 +51,7 @@ export default function PaywallScreen() {
           </Text>
         )}
       </Column>
-      <QueryState query={tiersQuery} skeleton={<Skeleton shapes={[100, 100, 80]} />}>
+      <QueryState isSection query={tiersQuery} skeleton={<Skeleton shapes={[100, 100, 80]} />}>
         {(tiers) => (
           <Column role={selectedProduct && 'radiogroup'} aria-label={selectedProduct && 'Plans'}>
             {tiers

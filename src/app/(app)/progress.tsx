@@ -27,6 +27,7 @@ export default function ProgressScreen() {
               unit=" out of 100"
               minRange={20}
               start={{ message: 'Upload your CV for a first score', onPress: () => router.dismissTo('/cv') }}
+              onOpenHistory={() => router.navigate('/scans')}
             />
             <TrendCard
               title="Interview rating"
@@ -39,6 +40,7 @@ export default function ProgressScreen() {
                 message: "Take today's drill for a first rating",
                 onPress: () => router.dismissTo('/coach'),
               }}
+              onOpenHistory={() => router.navigate('/interviews/history')}
             />
             <SectionHeading title="Test accuracy" />
             {tests.map(({ type, accuracies }) => (
@@ -51,6 +53,7 @@ export default function ProgressScreen() {
                 unit="%"
                 minRange={40}
                 start={{ message: 'No tests taken yet', onPress: () => router.navigate(`/practice/${type}`) }}
+                onOpenHistory={() => router.navigate(`/practice/${type}`)}
               />
             ))}
             <SectionHeading title="Applications by stage" />

@@ -5,11 +5,15 @@ import type { GoalValues } from '@/components/goal/goalForm';
 import { TargetRoleField } from '@/components/goal/TargetRoleField';
 import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useSignOut } from '@/queries/auth';
+import { useUser } from '@/stores/session';
 
 export default function TargetRoleScreen() {
   const form = useFormikContext<GoalValues>();
   const signOut = useSignOut();
+  const user = useUser();
 
   async function continueWhenValid(): Promise<void> {
     const errors = await form.setFieldTouched('targetRole');
@@ -26,12 +30,14 @@ export default function TargetRoleScreen() {
       }
     >
       <TargetRoleField isLabelHidden returnKeyType="next" onSubmitEditing={continueWhenValid} />
-      <Button
-        variant="link"
-        label="Use a different account"
-        onPress={() => signOut.mutate()}
-        style={{ marginTop: 'auto' }}
-      />
+      <Column gap="none" style={{ marginTop: 'auto' }}>
+        {user?.emailVerified === false && (
+          <Text variant="small" tone="muted" isCentered>
+            We've sent a confirmation link to {user.email}.
+          </Text>
+        )}
+        <Button variant="link" label="Use a different account" onPress={() => signOut.mutate()} />
+      </Column>
     </OnboardingStep>
   );
 }

@@ -10,12 +10,17 @@ import { showToast } from '@/stores/toast';
 import { playHaptic } from '@/utils/haptics';
 import { navigateBack } from '@/utils/navigation';
 
-import { TIER_NAMES } from './labels';
+import { isLowerTier, TIER_NAMES } from './labels';
 
-function announceTier(): void {
+/** The store applies a move to a lower tier only when the paid month ends. */
+function announceTier(boughtTier?: PaidTier): void {
   const tier = getSession()?.user.tier ?? 'free';
+  const isDeferred = boughtTier !== undefined && isLowerTier(boughtTier, tier);
+  const message = isDeferred
+    ? `You keep ${TIER_NAMES[tier]} until your paid month ends, then move to ${TIER_NAMES[boughtTier]}.`
+    : `You're on ${TIER_NAMES[tier]}.`;
   playHaptic('result');
-  showToast({ kind: 'success', message: `You're on ${TIER_NAMES[tier]}.` });
+  showToast({ kind: 'success', message });
   navigateBack();
 }
 
@@ -39,22 +44,23 @@ export function PurchaseActions({ tier }: { tier: PaidTier }) {
 
   const lastAttempt = purchase.submittedAt > restoration.submittedAt ? purchase : restoration;
   const isCurrentTier = tier === user.tier;
+  const verb = isLowerTier(tier, user.tier) ? 'Switch to' : 'Get';
   return (
     <>
       <ErrorBanner error={lastAttempt.error} />
       <Column gap="xs">
         <Button
-          label={isCurrentTier ? `You're on ${TIER_NAMES[tier]}` : `Get ${TIER_NAMES[tier]}`}
+          label={isCurrentTier ? `You're on ${TIER_NAMES[tier]}` : `${verb} ${TIER_NAMES[tier]}`}
           isDisabled={isCurrentTier || restoration.isPending}
           isLoading={purchase.isPending}
-          onPress={() => purchase.mutate(tier, { onSuccess: announceTier })}
+          onPress={() => purchase.mutate(tier, { onSuccess: () => announceTier(tier) })}
         />
         <Button
           variant="link"
           label="Restore purchases"
           isDisabled={purchase.isPending}
           isLoading={restoration.isPending}
-          onPress={() => restoration.mutate(undefined, { onSuccess: announceTier })}
+          onPress={() => restoration.mutate(undefined, { onSuccess: () => announceTier() })}
         />
       </Column>
     </>

@@ -1,12 +1,15 @@
+import { StyleSheet } from 'react-native';
+
 import type { Schemas } from '@/api/types';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-import { formatLimits, TIER_NAMES } from './labels';
+import { describeLimits, TIER_NAMES } from './labels';
 
 type TierCardProps = {
   tier: Schemas['TierResponse'];
@@ -19,14 +22,14 @@ type TierCardProps = {
 
 export function TierCard({ tier, price, isCurrent, isSelected, onSelect }: TierCardProps) {
   const name = TIER_NAMES[tier.tier];
-  const limitsText = formatLimits(tier.limits);
+  const limitDescriptions = describeLimits(tier.limits);
   const card = (
     <Card variant={isSelected ? 'highlight' : 'default'}>
       <Row align="flex-start">
         {price && <SelectionMark isSelected={isSelected} />}
         <Column gap="xs" isFlexible>
           <Row justify="space-between" gap="xs" isWrapping>
-            <Row gap="sm" isWrapping style={{ flexShrink: 1 }}>
+            <Row gap="sm" isWrapping style={styles.shrinkable}>
               <Text variant="subheading">{name}</Text>
               {isCurrent && <Badge label="Your plan" tone="green" />}
             </Row>
@@ -39,9 +42,16 @@ export function TierCard({ tier, price, isCurrent, isSelected, onSelect }: TierC
               </Text>
             )}
           </Row>
-          <Text variant="small" tone="muted">
-            {limitsText}
-          </Text>
+          <Row isWrapping lineGap="xs">
+            {limitDescriptions.map((description) => (
+              <Row key={description} gap="xs" style={styles.shrinkable}>
+                <Icon name="checkmark" tone="accent" size={14} isInline />
+                <Text variant="small" tone="muted" style={styles.shrinkable}>
+                  {description}
+                </Text>
+              </Row>
+            ))}
+          </Row>
         </Column>
       </Row>
     </Card>
@@ -51,7 +61,7 @@ export function TierCard({ tier, price, isCurrent, isSelected, onSelect }: TierC
   return (
     <Touchable
       role="radio"
-      label={`${name}, ${price} a month${isCurrent ? ', your plan' : ''}. ${limitsText}`}
+      label={`${name}, ${price} a month${isCurrent ? ', your plan' : ''}. ${limitDescriptions.join(', ')}`}
       aria-checked={isSelected}
       haptic="choice"
       onPress={onSelect}
@@ -60,3 +70,5 @@ export function TierCard({ tier, price, isCurrent, isSelected, onSelect }: TierC
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ shrinkable: { flexShrink: 1 } });

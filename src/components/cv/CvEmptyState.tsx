@@ -1,5 +1,7 @@
+import { AllowanceNote } from '@/components/billing/AllowanceNote';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { CV_FILE_HINT } from '@/utils/cvFile';
@@ -15,9 +17,12 @@ export function CvEmptyState({ onUpload, onAddAdvert }: { onUpload: () => void; 
       message="Get a score out of 100 and the fixes that will raise it most."
     >
       <Button label="Upload your CV" icon="cloud-upload-outline" isDisabled={!isOnline} onPress={onUpload} />
-      <Text variant="caption" tone="muted" isCentered>
-        {CV_FILE_HINT}
-      </Text>
+      <Column gap="xs">
+        <Text variant="caption" tone="muted" isCentered>
+          {CV_FILE_HINT}
+        </Text>
+        <AllowanceNote counter="cvScans" />
+      </Column>
       <Button variant="link" label="Scan against a job advert" isDisabled={!isOnline} onPress={onAddAdvert} />
     </EmptyState>
   );

@@ -43,7 +43,7 @@ export function ScoreCard({ scan, history }: ScoreCardProps) {
             />
             <Text variant="caption" tone="muted">
               {formatCount(comparableScans.length, 'scan')} since{' '}
-              {format(parseISO(oldestScan.createdAt), 'd MMMM')}
+              {format(parseISO(oldestScan.createdAt), 'd MMM')}
             </Text>
           </>
         ) : (

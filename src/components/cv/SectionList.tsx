@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 import { SECTION_TITLES } from './sections';
 
@@ -66,5 +66,5 @@ export function SectionList({ scan }: { scan: CvScan }) {
 const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   text: { flex: 1 },
-  fix: { minHeight: sizes.touchTarget },
+  fix: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

@@ -29,7 +29,7 @@ export function TargetRoleField(props: Partial<FormFieldProps>) {
         {...props}
       />
       {!suggestions.includes(value) && (
-        <Row gap="sm" isWrapping style={{ rowGap: 0 }}>
+        <Row gap="sm" isWrapping lineGap="none">
           {suggestions.map((suggestion) => (
             <Chip key={suggestion} label={suggestion} onPress={() => selectSuggestion(suggestion)} />
           ))}

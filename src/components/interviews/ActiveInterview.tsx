@@ -11,6 +11,7 @@ import { formatCount } from '@/utils/format';
 
 import { AnswerScreen } from './AnswerScreen';
 import { PendingFeedbackScreen } from './PendingFeedbackScreen';
+import { PreviousAnswerCard } from './PreviousAnswerCard';
 
 type OpenQuestionProps = { interview: Interview; turn: InterviewTurn; onFinishEarly: () => void };
 
@@ -25,6 +26,7 @@ function OpenQuestion({ interview, turn, onFinishEarly }: OpenQuestionProps) {
   const submitAnswer = useSubmitAnswer(interview.id);
   const questionNumber = turn.index + 1;
   const progressLabel = `Question ${questionNumber} of ${interview.questionCount}`;
+  const previousTurn = interview.turns[turn.index - 1];
   const isDrill = interview.kind === 'drill';
 
   async function confirmFinishEarly(): Promise<void> {
@@ -52,6 +54,7 @@ function OpenQuestion({ interview, turn, onFinishEarly }: OpenQuestionProps) {
         !isDrill && <ProgressBar label={progressLabel} fraction={questionNumber / interview.questionCount} />
       }
     >
+      {turn.isFollowUp && previousTurn && <PreviousAnswerCard turn={previousTurn} />}
       {turn.index > 0 && <Button variant="link" label="Finish early" onPress={confirmFinishEarly} />}
     </AnswerScreen>
   );

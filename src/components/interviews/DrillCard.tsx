@@ -26,7 +26,7 @@ export function DrillCard() {
   if (!isOnline && !drillQuery.data) return null;
 
   return (
-    <QueryState query={drillQuery} skeleton={<Skeleton shapes={[180]} />}>
+    <QueryState isSection query={drillQuery} skeleton={<Skeleton shapes={[180]} />}>
       {({ question, session }) => (
         <Card variant="highlight">
           <Row justify="space-between" isWrapping>

@@ -5,7 +5,6 @@ import { Row } from '@/components/ui/Layout';
 import { Meter } from '@/components/ui/Meter';
 import { Text } from '@/components/ui/Text';
 import { WrappingColumn } from '@/components/ui/WrappingColumn';
-import { spacing } from '@/constants/theme';
 import { SCORE_BANDS } from '@/utils/score';
 
 import { formatRating, MAX_RATING } from './labels';
@@ -33,7 +32,7 @@ export function FeedbackSummaryCard({ interview: { rating, summary, rubric } }: 
       <Text variant="small" tone="muted">
         {summary}
       </Text>
-      <Row gap="gutter" isWrapping style={{ rowGap: spacing.md }}>
+      <Row gap="gutter" isWrapping lineGap="md">
         {rubric.map(({ name, score, level }) => (
           <WrappingColumn key={name} minWidth={MIN_METER_WIDTH}>
             <Meter

@@ -22,6 +22,7 @@ export function RecentInterviews() {
     <>
       <SectionHeading title="Past interviews" />
       <QueryState
+        isSection
         query={historyQuery}
         skeleton={<Skeleton shapes={['row', 'row']} />}
         empty={

@@ -5,7 +5,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { typography } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 import type { VoiceRecorder } from '@/hooks/useVoiceRecorder';
+
+const MIN_LINE_COUNT = 3;
 
 function getPlaceholder({ status, transcript }: VoiceRecorder): string {
   if (status === 'idle') return 'Your words will appear here as you speak. Aim for 60 to 90 seconds.';
@@ -14,6 +18,7 @@ function getPlaceholder({ status, transcript }: VoiceRecorder): string {
 
 export function TranscriptCard({ recorder }: { recorder: VoiceRecorder }) {
   const scrollViewRef = useRef<ScrollView>(null);
+  const minTextHeight = MIN_LINE_COUNT * typography.body.lineHeight * useFontScale();
   const { finalText = '', partialText = '' } = recorder.transcript ?? {};
   const isLive = recorder.status === 'recording' && recorder.transcript !== null;
   return (
@@ -29,8 +34,8 @@ export function TranscriptCard({ recorder }: { recorder: VoiceRecorder }) {
         ref={scrollViewRef}
         tabIndex={0}
         nestedScrollEnabled
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd()}
-        style={styles.text}
+        onContentSizeChange={() => isLive && scrollViewRef.current?.scrollToEnd()}
+        style={[styles.text, { flexBasis: minTextHeight }]}
       >
         <Text>
           {finalText && `${finalText} `}
@@ -44,5 +49,5 @@ export function TranscriptCard({ recorder }: { recorder: VoiceRecorder }) {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   // The text scrolls inside the space that is left, so its newest line stays in view.
-  text: { flexGrow: 1, flexBasis: 72 },
+  text: { flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ export function MatchFilterBar({ filters, onChange }: MatchFilterBarProps) {
         value={filters.q}
         onChangeText={(q) => onChange({ ...filters, q })}
       />
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping lineGap="none">
         <Chip
           role="checkbox"
           label="Sponsors only"

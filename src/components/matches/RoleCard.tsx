@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
-import { useUser } from '@/stores/session';
+import { useMayNeedSponsor } from '@/stores/session';
 
 import { formatRoleTiming, listRoleNotices } from './labels';
 import { MatchRing } from './MatchRing';
@@ -20,8 +20,7 @@ export function RoleCard({ role }: { role: Schemas['RoleResponse'] }) {
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? 6 : 3;
   const timing = formatRoleTiming(role);
-  const canWorkWithoutVisa = useUser()?.profile?.visaRoute === 'none';
-  const notices = canWorkWithoutVisa ? [] : listRoleNotices(role);
+  const notices = useMayNeedSponsor() ? listRoleNotices(role) : [];
   const matchRing = <MatchRing percent={role.matchPct} size={52} />;
   const spokenParts = [
     role.title,

@@ -25,7 +25,7 @@ function StatTile({ icon, tone, value, label }: StatTileProps) {
       >
         <Card style={styles.card}>
           <Row gap="xs" isWrapping>
-            <Icon name={icon} tone={tone} size={17} />
+            <Icon name={icon} tone={tone} size={17} isInline />
             <Text variant="subheading">{value}</Text>
           </Row>
           <Text variant="caption" tone="muted">

@@ -30,7 +30,7 @@ function HistoryRow({ test }: { test: TestScore }) {
   ];
   return (
     <ListRow
-      leading={<BandedScoreRing label={`${test.percentage}%`} score={test.percentage} unit="%" />}
+      score={<BandedScoreRing label={`${test.percentage}%`} score={test.percentage} unit="%" />}
       title={`${test.correct} out of ${test.questions}`}
       subtitle={details.filter(Boolean).join(' · ')}
       onPress={() => router.navigate(`/tests/${test.id}`)}
@@ -50,6 +50,7 @@ export function PracticeOverview({ type }: { type: AptitudeType }) {
       title={`${APTITUDE_TYPES[type].label} test`}
       exit="back"
       query={historyQuery}
+      isSection
       skeleton={<Skeleton shapes={['row', 'row']} />}
       empty={<Text tone="muted">Finish a test to see your score here, with every answer explained.</Text>}
       list={{

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { TestResult } from '@/api/aptitude';
+import { AllowanceNote } from '@/components/billing/AllowanceNote';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -29,12 +30,15 @@ function PracticeAgainButton({ result }: { result: TestResult }) {
   }
 
   return (
-    <Button
-      label={weakestTopic ? `Practise ${weakestTopic.label.toLowerCase()}` : 'Take another test'}
-      isLoading={start.isPending}
-      isDisabled={!isOnline}
-      onPress={startTest}
-    />
+    <>
+      <Button
+        label={weakestTopic ? `Practise ${weakestTopic.label.toLowerCase()}` : 'Take another test'}
+        isLoading={start.isPending}
+        isDisabled={!isOnline}
+        onPress={startTest}
+      />
+      <AllowanceNote counter="tests" detail="It counts once you start." />
+    </>
   );
 }
 

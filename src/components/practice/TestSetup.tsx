@@ -11,6 +11,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Column, Row } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
+import { WrappingColumn } from '@/components/ui/WrappingColumn';
 import { APTITUDE_TYPES } from '@/constants/aptitude';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartTest, useTestSummaries } from '@/queries/aptitude';
@@ -86,13 +87,13 @@ export function TestSetup({ type }: { type: AptitudeType }) {
 
   return (
     <>
-      <Row>
+      <Row isWrapping>
         <IconDisc icon={icon} tone={tone} size={48} />
-        <Column isFlexible>
+        <WrappingColumn minWidth={200}>
           <Text variant="small" tone="secondary">
             {description}
           </Text>
-        </Column>
+        </WrappingColumn>
       </Row>
       {unfinishedTest ? (
         <Card variant="highlight">

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { ChangeBadge } from '@/components/ui/ChangeBadge';
@@ -6,9 +8,10 @@ import { IconDisc } from '@/components/ui/IconDisc';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { TrendChart } from '@/components/ui/TrendChart';
 import { WrappingColumn } from '@/components/ui/WrappingColumn';
-import type { Tone } from '@/constants/theme';
+import { sizes, spacing, type Tone } from '@/constants/theme';
 import { formatDate } from '@/utils/format';
 
 type TrendCardProps = {
@@ -21,9 +24,19 @@ type TrendCardProps = {
   minRange: number;
   /** How to get a first result, and where. */
   start: { message: string; onPress: () => void };
+  onOpenHistory: () => void;
 };
 
-export function TrendCard({ title, icon, tone, points, unit, minRange, start }: TrendCardProps) {
+export function TrendCard({
+  title,
+  icon,
+  tone,
+  points,
+  unit,
+  minRange,
+  start,
+  onOpenHistory,
+}: TrendCardProps) {
   const [first] = points;
   const latest = points.at(-1);
   const disc = <IconDisc icon={icon} tone={tone} />;
@@ -46,11 +59,25 @@ export function TrendCard({ title, icon, tone, points, unit, minRange, start }: 
       {points.length > 1 && (
         <TrendChart label={title} values={points.map(({ value }) => value)} minRange={minRange} tone={tone} />
       )}
-      <Text variant="caption" tone="muted">
-        {points.length > 1
-          ? `${points.length} results since ${formatDate(first.at)}`
-          : 'Your next result will start the trend.'}
-      </Text>
+      <Row justify="space-between" isWrapping lineGap="none" style={styles.footer}>
+        <Text variant="caption" tone="muted" style={styles.caption}>
+          {points.length > 1
+            ? `${points.length} results since ${formatDate(first.at, 'MMM')}`
+            : 'One result so far'}
+        </Text>
+        <Touchable label={`${title}: see history`} onPress={onOpenHistory} style={styles.link}>
+          <Text variant="chip" tone="accent">
+            History
+          </Text>
+        </Touchable>
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the padding inside the link's touch target.
+  footer: { marginVertical: -spacing.md },
+  caption: { flexShrink: 1 },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

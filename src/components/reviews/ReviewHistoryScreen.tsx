@@ -23,7 +23,7 @@ function ReviewRow({ review }: { review: ProfileReview }) {
       subtitle={date}
       isTruncated
       label={`${title}, ${date}, ${score}`}
-      leading={<BandedScoreRing label={score} score={review.total} />}
+      score={<BandedScoreRing label={score} score={review.total} />}
       onPress={() => router.navigate(`/profile-review/${review.id}`)}
     />
   );

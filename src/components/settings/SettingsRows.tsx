@@ -17,7 +17,7 @@ export function ConfirmEmailRow() {
       leading={<IconDisc icon="mail-unread" tone="gold" />}
       title="Confirm your e-mail"
       subtitle="Needed before you upgrade"
-      control={
+      trailing={
         <Button variant="link" label="Resend" isLoading={resend.isPending} onPress={() => resend.mutate()} />
       }
     />

@@ -58,7 +58,7 @@ export function SkillsEditor() {
         onSubmitEditing={addSkill}
         control={<IconButton icon="add-circle" label="Add skill" tone="accent" onPress={addSkill} />}
       />
-      <Row gap="sm" isWrapping style={{ rowGap: 0 }}>
+      <Row gap="sm" isWrapping lineGap="none">
         {values.skills.map((skill) => (
           <Chip
             key={skill}

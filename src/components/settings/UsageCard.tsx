@@ -42,7 +42,7 @@ export function UsageCard({ user }: { user: Session['user'] }) {
           onPress={() => router.navigate('/paywall')}
         />
       </Row>
-      <QueryState query={usageQuery} skeleton={<Skeleton shapes={[32, 32, 32, 32]} />}>
+      <QueryState isSection query={usageQuery} skeleton={<Skeleton shapes={[32, 32, 32, 32]} />}>
         {(usage) => (
           <>
             {COUNTERS.map(({ counter, noun }) => (

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import type { Schemas } from '@/api/types';
 import { RoleCard } from '@/components/matches/RoleCard';
+import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -35,7 +37,19 @@ export function CompanyDetails({ sponsor }: { sponsor: Schemas['SponsorDetailRes
       )}
       <SectionHeading title={openRoleCount > 0 ? formatOpenRoleCount(openRoleCount) : 'Open roles'} />
       {roles.length === 0 && (
-        <Text tone="muted">We have no open roles from this employer. Try its own careers page.</Text>
+        <>
+          <Text tone="muted">
+            We have no open roles from this employer. If you find one on its own careers page, track it here.
+          </Text>
+          <Button
+            variant="secondary"
+            icon="add"
+            label="Add an application"
+            onPress={() =>
+              router.navigate({ pathname: '/applications/new', params: { company: sponsor.name } })
+            }
+          />
+        </>
       )}
       {openRoleCount > roles.length && (
         <Text variant="small" tone="muted">

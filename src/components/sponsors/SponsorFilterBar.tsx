@@ -17,7 +17,7 @@ export function SponsorFilterBar({ filters, onChange }: SponsorFilterBarProps) {
         value={filters.q}
         onChangeText={(q) => onChange({ ...filters, q })}
       />
-      <Row gap="sm" isWrapping>
+      <Row gap="sm" isWrapping lineGap="none">
         <LocationFilter
           emptyLabel="Any town"
           suggestions={SUGGESTED_TOWNS}

@@ -28,14 +28,19 @@ const INITIAL_STATUS_OPTIONS = listAllowedStatuses('saved')
   .filter((status) => isInProgress({ status }))
   .map((status) => ({ value: status, label: STATUS_STYLES[status].label }));
 
+type ApplicationFormProps = { application?: ApplicationVersion; initialCompany?: string };
+
 /** Edits `application`, or adds a new one when it is omitted. */
-export function ApplicationForm({ application }: { application?: ApplicationVersion }) {
+export function ApplicationForm({ application, initialCompany = '' }: ApplicationFormProps) {
   const tracker = useTracker();
   const applications = useApplications();
   const titleRef = useRef<TextInput>(null);
   const urlRef = useRef<TextInput>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const { company, title, url, closingDate, status } = application ?? EMPTY_CONTENT;
+  const { company, title, url, closingDate, status } = application ?? {
+    ...EMPTY_CONTENT,
+    company: initialCompany,
+  };
 
   const form = useFormik({
     initialValues: { company, title, url: url ?? '', closingDate, status },
@@ -58,7 +63,11 @@ export function ApplicationForm({ application }: { application?: ApplicationVers
 
   return (
     <FormikProvider value={form}>
-      <FormScreen title={application ? 'Edit application' : 'Add an application'} isSaved={isSaved}>
+      <FormScreen
+        title={application ? 'Edit application' : 'Add an application'}
+        isSaved={isSaved}
+        successMessage={initialCompany ? 'Added to your tracker.' : undefined}
+      >
         <FormField
           name="company"
           label="Company"

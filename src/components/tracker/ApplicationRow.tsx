@@ -5,7 +5,6 @@ import { CompanyAvatar } from '@/components/ui/CompanyAvatar';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { TrackedApplication } from '@/utils/tracker/application';
 import { listUpcomingEvents } from '@/utils/tracker/selectors';
 import { capitalizeFirstLetter, formatRelativeDay } from '@/utils/format';
@@ -14,7 +13,6 @@ import { formatEventTime } from './labels';
 
 export function ApplicationRow({ application }: { application: TrackedApplication }) {
   const { id, title, company, updatedAt, isPending } = application;
-  const isNarrow = useIsNarrowScreen();
   const [nextEvent] = listUpcomingEvents([application], new Date());
   const subtitle = nextEvent ? company : `${company} · ${formatRelativeDay(updatedAt)}`;
   const labelParts = [
@@ -26,7 +24,7 @@ export function ApplicationRow({ application }: { application: TrackedApplicatio
 
   return (
     <ListRow
-      leading={!isNarrow && <CompanyAvatar name={company} />}
+      leading={<CompanyAvatar name={company} />}
       title={title}
       subtitle={subtitle}
       isTruncated

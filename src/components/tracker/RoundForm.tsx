@@ -75,12 +75,7 @@ export function RoundForm({ application, roundId }: { application: ApplicationVe
   return (
     <FormikProvider value={form}>
       <FormScreen title={isExisting ? 'Edit round' : 'Add a round'} isSaved={isSaved}>
-        <FormField
-          name="type"
-          label="Type of round"
-          placeholder="Choose below, or type your own"
-          returnKeyType="done"
-        />
+        <FormField name="type" label="Type of round" placeholder="Choose or type one" returnKeyType="done" />
         <ChipGroup
           label="Common rounds"
           options={TYPE_OPTIONS}

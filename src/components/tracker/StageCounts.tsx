@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { TrackedApplication } from '@/utils/tracker/application';
 
 import { STATUS_STYLES } from './labels';
@@ -8,11 +11,12 @@ import { STATUS_STYLES } from './labels';
 const STAGES = ['saved', 'applied', 'interviewing', 'offer'] as const;
 
 export function StageCounts({ applications }: { applications: TrackedApplication[] }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row gap="sm" justify="space-around" isWrapping>
         {STAGES.map((stage) => (
-          <Column key={stage} accessible gap="xs" align="center">
+          <Column key={stage} accessible gap="xs" align="center" style={isLargeText && styles.fullWidthStage}>
             <Text variant="heading" tone={STATUS_STYLES[stage].tone}>
               {applications.filter(({ status }) => status === stage).length}
             </Text>
@@ -25,3 +29,7 @@ export function StageCounts({ applications }: { applications: TrackedApplication
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidthStage: { width: '100%', flexDirection: 'row-reverse', justifyContent: 'space-between' },
+});

@@ -10,7 +10,7 @@ type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
 export function Badge({ label, tone = 'accent', icon }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: getToneFill(tone) }]}>
-      {icon && <Icon name={icon} tone={tone} size={13} />}
+      {icon && <Icon name={icon} tone={tone} size={13} isInline />}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>

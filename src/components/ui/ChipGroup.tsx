@@ -24,7 +24,7 @@ export function ChipGroup<Value extends string | number>({
   const columnGap = useIsNarrowScreen() ? NARROW_GAP : spacing.sm;
   // Each chip's touch target already adds vertical space, so lines need no gap.
   return (
-    <Row role="radiogroup" aria-label={label} isWrapping style={{ columnGap, rowGap: 0 }}>
+    <Row role="radiogroup" aria-label={label} isWrapping lineGap="none" style={{ columnGap }}>
       {options.map((option) => (
         <Chip
           key={option.value}

@@ -1,4 +1,5 @@
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '@/constants/theme';
 import { closeDialog, useDialogStore } from '@/stores/dialog';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 /** Renders the confirmation opened by `requestConfirmation`. Mounted once, in the root layout. */
 export function Dialog() {
   const dialog = useDialogStore((state) => state.dialog);
+  const insets = useSafeAreaInsets();
   if (!dialog) return null;
   return (
     <Modal
@@ -19,7 +21,13 @@ export function Dialog() {
       aria-label={dialog.title}
       onRequestClose={() => closeDialog(false)}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.content}>
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={[
+          styles.content,
+          { paddingVertical: Math.max(insets.top, insets.bottom) + spacing.gutter },
+        ]}
+      >
         <Column style={styles.dialog}>
           <Text variant="heading" role="heading">
             {dialog.title}
@@ -45,7 +53,7 @@ export function Dialog() {
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: colors.backdrop },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.gutter },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter },
   dialog: {
     width: '100%',
     maxWidth: 380,

@@ -24,7 +24,7 @@ export function EmptyState({ title, message, icon, tone, illustration, children 
     <Column gap="section" justify="center" style={styles.container}>
       <Column align="center" gap="section">
         {illustration ?? (icon && <IconDisc icon={icon} tone={tone} size={72} />)}
-        <Column gap="sm">
+        <Column gap="sm" style={styles.text}>
           <Text variant="heading" role="heading" aria-level={2} isCentered>
             {title}
           </Text>
@@ -38,4 +38,7 @@ export function EmptyState({ title, message, icon, tone, illustration, children 
   );
 }
 
-const styles = StyleSheet.create({ container: { flexGrow: 1, paddingVertical: spacing.section } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: spacing.section },
+  text: { alignSelf: 'stretch' },
+});

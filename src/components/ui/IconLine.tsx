@@ -13,7 +13,7 @@ type IconLineProps = { icon: IconName; tone: Tone; children: ReactNode };
 export function IconLine({ icon, tone, children }: IconLineProps) {
   return (
     <Row gap="sm" align="flex-start">
-      <Icon name={icon} tone={tone} size={18} />
+      <Icon name={icon} tone={tone} size={18} isInline />
       <Text variant="small" style={styles.text}>
         {children}
       </Text>

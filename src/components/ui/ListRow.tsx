@@ -20,8 +20,10 @@ type RowTextProps = {
 };
 
 type ListRowProps = RowTextProps & {
-  /** An IconDisc or a CompanyAvatar. Large text takes its space. */
+  /** An IconDisc or a CompanyAvatar. It is left out where the text needs its space. */
   leading?: ReactNode;
+  /** A ring in place of `leading`. With large text, it goes below the text. */
+  score?: ReactNode;
   /** Replaces the chevron with a badge or an icon. With large text, it goes below the text. */
   trailing?: ReactNode;
   /** A separate control at the end of the row, such as a Checkbox. */
@@ -72,13 +74,15 @@ function useContentStyle(hasLeading: boolean) {
   return [styles.content, useIsNarrowScreen() && hasLeading && styles.narrowContent];
 }
 
-export function ListRow({ leading, trailing, control, onPress, label, ...text }: ListRowProps) {
+export function ListRow({ leading, score, trailing, control, onPress, label, ...text }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const contentStyle = [useContentStyle(Boolean(leading)), control ? styles.contentBeforeControl : null];
+  const isCrowded = useIsNarrowScreen() && Boolean(trailing);
+  const start = !isLargeText && (score ?? (!isCrowded && leading));
+  const contentStyle = [useContentStyle(Boolean(start)), control ? styles.contentBeforeControl : null];
   const content = (
     <>
-      {!isLargeText && leading}
-      <RowText {...text}>{isLargeText && trailing}</RowText>
+      {start}
+      <RowText {...text}>{isLargeText && (score ?? trailing)}</RowText>
       {trailing && !isLargeText
         ? trailing
         : onPress && !control && <Icon name="chevron-forward" tone="muted" />}

@@ -12,7 +12,7 @@ type MeterProps = { label: string; valueText: string; fraction: number; tone?: T
 export function Meter({ label, valueText, fraction, tone }: MeterProps) {
   return (
     <Column gap="xs">
-      <Row justify="space-between" isWrapping style={styles.row}>
+      <Row justify="space-between" isWrapping lineGap="none">
         <Text variant="small" style={styles.label}>
           {label}
         </Text>
@@ -25,4 +25,4 @@ export function Meter({ label, valueText, fraction, tone }: MeterProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { rowGap: 0 }, label: { flexShrink: 1 } });
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

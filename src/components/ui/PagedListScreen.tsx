@@ -12,6 +12,8 @@ type PagedListScreenProps<Item> = Omit<ListScreenProps<Item>, 'list' | 'onRefres
   query: UseInfiniteQueryResult<Item[]>;
   skeleton: ReactNode;
   empty: ReactNode;
+  /** The list is one section, below other content. */
+  isSection?: boolean;
   list: Omit<ListScreenProps<Item>['list'], 'data'>;
 };
 
@@ -20,6 +22,7 @@ export function PagedListScreen<Item>({
   query,
   skeleton,
   empty,
+  isSection,
   list,
   ...screen
 }: PagedListScreenProps<Item>) {
@@ -35,7 +38,7 @@ export function PagedListScreen<Item>({
         data: query.data,
         onEndReached: fetchNextPage,
         ListEmptyComponent: (
-          <QueryState query={query} skeleton={skeleton} empty={empty}>
+          <QueryState query={query} skeleton={skeleton} empty={empty} isSection={isSection}>
             {() => null}
           </QueryState>
         ),

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, Defs, LinearGradient, Stop } from 'react-native-svg';
 
-import { colors, gradients, tones, type Tone } from '@/constants/theme';
+import { colors, gradients, MAX_GRAPHIC_SCALE, tones, type Tone } from '@/constants/theme';
 import { useAnimatedFraction } from '@/hooks/useAnimatedFraction';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Text } from './Text';
 
@@ -17,18 +18,21 @@ export type ScoreRingProps = {
   fraction: number;
   valueText: string;
   caption?: string;
-  size?: number;
+  /** The diameter at the default text size. */
+  size: number;
   /** The brand gradient is used when omitted. */
   tone?: Tone;
 };
 
-export function ScoreRing({ label, fraction, valueText, caption, size = 116, tone }: ScoreRingProps) {
+export function ScoreRing({ label, fraction, valueText, caption, size: baseSize, tone }: ScoreRingProps) {
+  const size = baseSize * useFontScale(MAX_GRAPHIC_SCALE);
   const gradientId = useId();
   const strokeWidth = Math.round(size / 13);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
   const fontSize = size * (valueText.length > 2 ? 0.27 : 0.33);
+  const captionFontSize = size * 0.115;
 
   const animatedFraction = useAnimatedFraction(fraction);
   const animatedProps = useAnimatedProps(() => ({
@@ -59,7 +63,12 @@ export function ScoreRing({ label, fraction, valueText, caption, size = 116, ton
         {valueText}
       </Text>
       {caption && (
-        <Text variant="caption" tone="muted" allowFontScaling={false}>
+        <Text
+          variant="caption"
+          tone="muted"
+          allowFontScaling={false}
+          style={{ fontSize: captionFontSize, lineHeight: captionFontSize * 1.3 }}
+        >
           {caption}
         </Text>
       )}

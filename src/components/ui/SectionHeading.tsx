@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export function SectionHeading({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
-    <Row isWrapping style={styles.row}>
+    <Row isWrapping lineGap="none" style={styles.row}>
       <Text variant="subheading" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
@@ -19,6 +19,6 @@ export function SectionHeading({ title, trailing }: { title: string; trailing?: 
 
 const styles = StyleSheet.create({
   // Adds to the screen's row gap to make up the gap between sections.
-  row: { marginTop: spacing.section - spacing.md, rowGap: 0 },
+  row: { marginTop: spacing.section - spacing.md },
   title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -22,10 +22,13 @@ export function TrendChart({ label, values, minRange, tone = 'accent' }: TrendCh
   const [width, setWidth] = useState(0);
 
   const highestValue = Math.max(...values);
-  const range = Math.max(minRange, highestValue - Math.min(...values));
+  const lowestValue = Math.min(...values);
+  const range = Math.max(minRange, highestValue - lowestValue);
+  // A spread smaller than the range is centred, so that a flat run of low scores is not drawn at the top.
+  const topValue = (highestValue + lowestValue + range) / 2;
   const points = values.map((value, index) => ({
     x: PADDING + (index / Math.max(1, values.length - 1)) * (width - 2 * PADDING),
-    y: PADDING + ((highestValue - value) / range) * (HEIGHT - 3 * PADDING),
+    y: PADDING + ((topValue - value) / range) * (HEIGHT - 3 * PADDING),
   }));
   const linePoints = points.map(({ x, y }) => `${x},${y}`).join(' ');
   const lastPoint = points.at(-1);

@@ -1,6 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_FONT_SCALE } from '@/constants/theme';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import { Column, type LayoutProps } from './Layout';
 
@@ -11,7 +9,7 @@ type WrappingColumnProps = LayoutProps & {
 
 /** Takes the free space of a wrapping Row, or a line of its own when less than `minWidth` is free. */
 export function WrappingColumn({ minWidth, style, ...props }: WrappingColumnProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   return (
     <Column style={[{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * fontScale }, style]} {...props} />
   );

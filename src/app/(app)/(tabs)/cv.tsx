@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { AdvertSheet } from '@/components/cv/AdvertSheet';
 import { CvEmptyState } from '@/components/cv/CvEmptyState';
 import { CvIllustration } from '@/components/cv/CvIllustration';
 import { ScanResult, ScanSkeleton } from '@/components/cv/ScanResult';
+import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -62,7 +62,7 @@ export default function CvScreen() {
       onRefresh={scansQuery.refetch}
     >
       {scansQuery.data && <OfflineBanner detail="Reconnect to scan a CV." />}
-      {!hasErrorCode(upload.error, 'limit_reached') && <ErrorBanner error={upload.error} />}
+      <ErrorBanner error={upload.error} />
       <QueryState
         query={{ ...scansQuery, data: scansQuery.data && (latestScan ?? null) }}
         skeleton={<ScanSkeleton />}
@@ -70,6 +70,13 @@ export default function CvScreen() {
       >
         {(scan) => (
           <>
+            {profile && scan.targetRole !== profile.targetRole && (
+              <Banner
+                tone="blue"
+                icon="information-circle"
+                message={`Your goal is now ${profile.targetRole}. Upload your CV again to score it for that role.`}
+              />
+            )}
             <ScanResult key={scan.id} scan={scan} history={scansQuery.data} />
             {isOnline && (
               <ListRow

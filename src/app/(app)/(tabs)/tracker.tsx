@@ -73,7 +73,9 @@ export default function TrackerScreen() {
                 icon="search"
                 title="No results"
                 message="Try another company, title or word from your notes."
-              />
+              >
+                <Button variant="secondary" label="Show all applications" onPress={() => setSearchText('')} />
+              </EmptyState>
             )}
           </QueryState>
         ),

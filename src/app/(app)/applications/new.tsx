@@ -1,5 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { ApplicationForm } from '@/components/tracker/ApplicationForm';
 
 export default function NewApplicationScreen() {
-  return <ApplicationForm />;
+  const { company } = useLocalSearchParams<{ company?: string }>();
+  return <ApplicationForm initialCompany={company} />;
 }

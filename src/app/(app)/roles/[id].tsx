@@ -1,22 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PractiseRoleRow } from '@/components/interviews/PractiseRoleRow';
-import { GraduateRouteNote } from '@/components/matches/GraduateRouteNote';
 import { MatchCard } from '@/components/matches/MatchCard';
 import { RoleDescription } from '@/components/matches/RoleDescription';
 import { RoleHeader } from '@/components/matches/RoleHeader';
-import { SponsorshipEvidence } from '@/components/matches/SponsorshipEvidence';
-import { VisaSalaryNote } from '@/components/matches/VisaSalaryNote';
-import { SponsorCheckCard } from '@/components/sponsors/SponsorCheckCard';
+import { RoleSponsorship } from '@/components/matches/RoleSponsorship';
 import { RoleActions } from '@/components/tracker/RoleActions';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useRole } from '@/queries/roles';
+import { useMayNeedSponsor } from '@/stores/session';
 
 export default function RoleScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const roleQuery = useRole(id);
+  const mayNeedSponsor = useMayNeedSponsor();
   return (
     <Screen
       exit="back"
@@ -28,13 +27,10 @@ export default function RoleScreen() {
           <>
             <RoleHeader role={role} />
             <MatchCard role={role} />
-            <SponsorCheckCard company={role.company}>
-              <SponsorshipEvidence role={role} />
-              <VisaSalaryNote role={role} />
-              <GraduateRouteNote role={role} />
-            </SponsorCheckCard>
+            {mayNeedSponsor && <RoleSponsorship role={role} />}
             <PractiseRoleRow roleId={role.id} title={role.title} />
             <RoleDescription role={role} />
+            {!mayNeedSponsor && <RoleSponsorship role={role} />}
           </>
         )}
       </QueryState>

@@ -15,7 +15,7 @@ function ScanRow({ scan }: { scan: CvScan }) {
   const scoreLabel = `Score ${score} out of 100`;
   return (
     <ListRow
-      leading={<BandedScoreRing label={scoreLabel} score={score} />}
+      score={<BandedScoreRing label={scoreLabel} score={score} />}
       title={document.fileName}
       subtitle={formatDate(createdAt)}
       isTruncated

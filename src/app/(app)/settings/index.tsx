@@ -48,9 +48,9 @@ export default function SettingsScreen() {
       />
       {user.tier !== 'free' && <ManageSubscriptionRow />}
       <DownloadDataRow />
-      <LegalLinks />
       <SignOutButton />
       <DeleteAccountButton />
+      <LegalLinks />
     </Screen>
   );
 }

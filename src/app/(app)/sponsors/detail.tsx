@@ -2,17 +2,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { CompanyDetails } from '@/components/sponsors/CompanyDetails';
 import { LicenceDetails } from '@/components/sponsors/LicenceDetails';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSponsor } from '@/queries/sponsors';
 
 export default function SponsorScreen() {
   const { name = '', town = '' } = useLocalSearchParams<{ name?: string; town?: string }>();
   const sponsorQuery = useSponsor(name, town);
+  const isOnline = useIsOnline();
   return (
     <Screen exit="back" onRefresh={sponsorQuery.refetch}>
       <QueryState
@@ -35,7 +38,22 @@ export default function SponsorScreen() {
           <>
             <LicenceDetails sponsor={sponsor} />
             <OfflineBanner detail="Open roles will load when you reconnect." />
-            {'roles' in sponsor && <CompanyDetails sponsor={sponsor} />}
+            {'roles' in sponsor ? (
+              <CompanyDetails sponsor={sponsor} />
+            ) : (
+              isOnline && (
+                <>
+                  <Banner message="We couldn't load this employer's open roles." />
+                  <Button
+                    variant="link"
+                    icon="refresh"
+                    label="Retry"
+                    isLoading={sponsorQuery.isFetching}
+                    onPress={sponsorQuery.refetch}
+                  />
+                </>
+              )
+            )}
           </>
         )}
       </QueryState>

@@ -22,7 +22,7 @@ export function DataList({ data }: ChartProps) {
         >
           <Text variant="chip">{label}</Text>
           {series.map(({ name, formattedValues }) => (
-            <Row key={name} justify="space-between" isWrapping style={styles.figure}>
+            <Row key={name} justify="space-between" isWrapping lineGap="none">
               <Text variant="small" tone="muted" style={styles.name}>
                 {name}
               </Text>
@@ -37,6 +37,5 @@ export function DataList({ data }: ChartProps) {
 
 const styles = StyleSheet.create({
   item: { paddingVertical: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
-  figure: { rowGap: 0 },
   name: { flexShrink: 1 },
 });
