@@ -29,11 +29,6 @@ def read_experience(items, **options):
     return read_sections(build_pdf(top + items, **options))["experience"].removeprefix("Data Intern\n")
 
 
-def read_words(items):
-    """Return the experience without the tab that marks the gap where a word was left out."""
-    return read_experience(items).replace("\t", " ")
-
-
 HEADINGS = {
     "letter_spaced": [Text("KEY SKILLS", y=300, size=13, font="Helvetica-Bold", letter_spacing=4)],
     "small_caps": build_pieces([("S", {"size": 15}), ("KILLS", {"size": 11})], y=300),
@@ -173,7 +168,7 @@ def test_hidden_text_is_reported_and_in_no_section(hidden_text):
 def test_one_hidden_word_inside_a_visible_line_is_left_out(fields):
     pieces = [("Built weekly reports ", {}), ("Kubernetes ", fields), ("for the sales team in Leeds", {})]
 
-    assert read_words(build_pieces(pieces, y=134)) == "Built weekly reports for the sales team in Leeds"
+    assert read_experience(build_pieces(pieces, y=134)) == "Built weekly reports for the sales team in Leeds"
 
 
 @pytest.mark.parametrize("name", ["white", "transparent", "tiny"])
@@ -181,13 +176,13 @@ def test_hidden_word_is_left_out_of_a_line_with_an_object_for_each_glyph(name):
     pieces = [("Built weekly reports ", {}), ("Kubernetes ", HIDING_FIELDS[name]), ("for the team", {})]
     glyphs = [(character, fields) for text, fields in pieces for character in text]
 
-    assert read_words(build_pieces(glyphs, y=134)) == "Built weekly reports for the team"
+    assert read_experience(build_pieces(glyphs, y=134)) == "Built weekly reports for the team"
 
 
 def test_invisible_word_after_a_line_with_an_object_for_each_glyph_is_left_out():
     pieces = [*((character, {}) for character in "Built weekly reports "), ("Kubernetes", {"render_mode": 3})]
 
-    assert read_words(build_pieces(pieces, y=134)) == "Built weekly reports"
+    assert read_experience(build_pieces(pieces, y=134)) == "Built weekly reports"
 
 
 def test_word_under_a_highlight_of_its_own_color_is_left_out():
@@ -197,14 +192,14 @@ def test_word_under_a_highlight_of_its_own_color_is_left_out():
         Text("Built weekly reports Kubernetes daily", y=134),
     ]
 
-    assert read_words(items) == "Built weekly reports daily"
+    assert read_experience(items) == "Built weekly reports daily"
 
 
 def test_word_in_the_color_of_its_panel_is_left_out_of_a_visible_line():
     pieces = [("Built reports ", {}), ("Kubernetes ", {"color": "skyblue"}), ("for the team", {})]
     items = [Rectangle(0, 122, 595, 60, "skyblue"), *build_pieces(pieces, y=134)]
 
-    assert read_words(items) == "Built reports for the team"
+    assert read_experience(items) == "Built reports for the team"
 
 
 @pytest.mark.parametrize(("word", "expected_text"), [("Kubernetes", "Kubernetes"), ("envelope", "")])

@@ -21,7 +21,7 @@ from gradlane.analysis.cv.reading.pdf.graphics import Graphic, read_graphics
 from gradlane.analysis.cv.reading.pdf.links import read_link_targets
 from gradlane.analysis.cv.reading.pdf.margins import split_margins
 from gradlane.analysis.cv.reading.pdf.paragraphs import build_lines
-from gradlane.analysis.cv.reading.pdf.rows import merge_runs, merge_wrapped_headings
+from gradlane.analysis.cv.reading.pdf.rows import merge_runs, merge_wrapped_headings, remove_hidden_runs
 from gradlane.analysis.cv.reading.pdf.runs import RunReader
 from gradlane.analysis.cv.reading.pdf.visibility import find_hidden_blocks
 from gradlane.analysis.cv.reading.phrases import load_phrases
@@ -88,7 +88,7 @@ def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[
         if page_index == 0 and has_photo(graphics):
             document.format_risks.add(FormatRisk.PHOTO)
         hidden_words += [word for run in hidden_runs for word in clean_text(run.text).split()]
-        if blocks := merge_runs(exclude_blocks(runs, hidden_runs), page_index):
+        if blocks := merge_runs(remove_hidden_runs(runs, hidden_runs), page_index):
             pages.append(blocks)
     if hidden_words and is_worth_reporting(hidden_words):
         document.hidden_text = " ".join(hidden_words)
@@ -117,7 +117,7 @@ def read_document(pdf: pypdfium2.PdfDocument) -> ExtractedDocument:
     document.margin_lines = [block for block in footer if find_contact(block.text, (), ()) != Contact()]
     blocks = merge_wrapped_headings(stack_pages(pages)) if pages else []
     mark_headings(blocks)
-    is_hyphenated = any(block.text[-1] == "-" for block in blocks) and has_hyphenating_producer(pdf)
+    is_hyphenated = any(block.text.endswith("-") for block in blocks) and has_hyphenating_producer(pdf)
     orderer = ColumnOrderer(partial(build_lines, is_hyphenated=is_hyphenated))
     document.lines = orderer.order_blocks(align_side_headings(blocks))
     if orderer.has_columns:

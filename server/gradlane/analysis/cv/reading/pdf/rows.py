@@ -3,6 +3,7 @@
 from operator import attrgetter
 
 from gradlane.analysis.cv.reading.blocks import TextBlock, exclude_blocks
+from gradlane.analysis.cv.reading.continuations import starts_in_lowercase
 from gradlane.analysis.cv.reading.heading_vocabulary import has_heading_opening, is_wrapped_heading
 from gradlane.analysis.cv.reading.headings import find_body_style
 from gradlane.analysis.cv.reading.pdf.words import (
@@ -61,6 +62,24 @@ def merge_row(row: list[TextBlock]) -> list[TextBlock]:
         run.text, run.is_bullet, bullet = text, run.is_bullet or is_bullet or follows_bullet, None
         blocks.append(run)
     return blocks
+
+
+def remove_hidden_runs(runs: list[TextBlock], hidden_runs: list[TextBlock]) -> list[TextBlock]:
+    """Join the parts of a sentence around hidden words, since their gap would read as two cells."""
+    if not hidden_runs:
+        return runs
+    hidden = set(hidden_runs)
+    visible_runs: list[TextBlock] = []
+    follows_hidden_run = False
+    for run in runs:
+        if run not in hidden:
+            previous = visible_runs[-1] if follows_hidden_run and visible_runs else None
+            if previous and previous.baseline == run.baseline and starts_in_lowercase(run.text):
+                previous.text, previous.right = f"{previous.text} {run.text}", run.right
+            else:
+                visible_runs.append(run)
+        follows_hidden_run = run in hidden
+    return visible_runs
 
 
 def merge_runs(runs: list[TextBlock], page_index: int) -> list[TextBlock]:

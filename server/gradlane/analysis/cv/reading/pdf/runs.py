@@ -1,25 +1,17 @@
 """Turns a page's spans into styled runs, without their icons."""
 
 import re
-from itertools import groupby
 
 from gradlane.analysis.cv.reading.blocks import MIN_VISIBLE_FONT_SIZE, TextBlock, TextStyle
-from gradlane.analysis.cv.reading.pdf.characters import UNPAINTED_GRAY_LEVEL, CharacterReader, Word
+from gradlane.analysis.cv.reading.pdf.characters import CharacterReader, Word
 from gradlane.analysis.cv.reading.pdf.fonts import FontRole
 from gradlane.analysis.cv.reading.pdf.glyphs import restore_glyphs
 from gradlane.analysis.cv.reading.pdf.graphics import Graphic
+from gradlane.analysis.cv.reading.pdf.hidden_words import HiddenWordSplitter
 from gradlane.analysis.cv.reading.pdf.plain_lines import LINE_PATTERN, read_plain_line
-from gradlane.analysis.cv.reading.pdf.visibility import (
-    has_similar_color,
-    is_faint,
-    is_highlight,
-    matches_background,
-)
 from gradlane.analysis.cv.reading.pdf.words import Span, WordReader
 from gradlane.analysis.cv.reading.text import BULLET_PATTERN, NON_TEXT_PATTERN
 
-# A span with more text objects comes from a browser, which writes one for every few glyphs.
-MAX_SAMPLED_OBJECT_COUNT = 8
 # A glyph or two, or an icon's name.
 ICON_TEXT_PATTERN = re.compile(r"\S{1,2}|[a-z_-]+|\W+")
 
@@ -31,35 +23,19 @@ class RunReader:
         self._characters = characters
         self._words = WordReader(self._characters)
         self._text = self._words.text
-        self._graphics = graphics
-        self._covered_indexes = self._find_covered_indexes()
+        self._splitter = HiddenWordSplitter(characters, graphics)
         self._runs: list[TextBlock] = []
 
     def read_runs(self) -> list[TextBlock]:
         unread_index = 0
         for line in LINE_PATTERN.finditer(self._text):
             run = read_plain_line(self._characters, line)
-            if run and not (self._covered_indexes and self._is_partly_covered(*line.span())):
+            if run and not self._splitter.is_partly_covered(*line.span()):
                 self._add_range(unread_index, line.start() if run.is_bullet else line.start("text"))
                 self._runs.append(run)
                 unread_index = line.end()
         self._add_range(unread_index, len(self._text))
         return self._runs
-
-    def _find_covered_indexes(self) -> list[int]:
-        """Return a character index for each highlight that has the colour of the text on it."""
-        indexes = []
-        for highlight in filter(is_highlight, self._graphics):
-            x, y = (highlight.left + highlight.right) / 2, (highlight.bottom + highlight.top) / 2
-            index = self._characters.find_index(x, y)
-            if index is not None and has_similar_color(
-                highlight, self._characters.get_style(index)[1].gray_level
-            ):
-                indexes.append(index)
-        return indexes
-
-    def _is_partly_covered(self, start: int, end: int) -> bool:
-        return any(start <= index < end for index in self._covered_indexes)
 
     def _add_range(self, start: int, end: int) -> None:
         if not self._text[start:end].isspace():
@@ -70,7 +46,7 @@ class RunReader:
         if words:
             font, style = self._characters.get_style(words[0][0])
             right = max(self._characters.get_right(words[-1][1] - 1), words[-1][2])
-            narrow_words = [word for word in parent.narrow_words if word in words]
+            narrow_words = parent.narrow_words.intersection(words)
             self._add_runs(Span(words, parent.y, right, font, style, narrow_words))
 
     def _add_runs(self, span: Span) -> None:
@@ -89,54 +65,12 @@ class RunReader:
         may_be_icon = font.role is not FontRole.TEXT or (is_glyph and NON_TEXT_PATTERN.match(text, start))
         if may_be_icon and (stripped_words := self._strip_icon(words[0])) != words[:1]:
             self._add_words(stripped_words + words[1:], span)
-        elif len(words) > 1 and (groups := self._split_by_visibility(span) or self._split_at_icon(words)):
+        elif len(words) > 1 and (groups := self._splitter.split_span(span) or self._split_at_icon(words)):
             for group in groups:
                 self._add_words(group, span)
         else:
             text = restore_glyphs(self._words.join_words(span))
             self._runs.append(TextBlock(text, span.style, left=left, right=span.right, baseline=-span.y))
-
-    def _is_uniform(self, span: Span) -> bool:
-        """Return False if hidden words could share this span with visible ones."""
-        characters, words, style = self._characters, span.words, span.style
-        start, end = words[0][0], words[-1][1]
-        if self._covered_indexes and self._is_partly_covered(start, end):
-            return False
-        samples = span.narrow_words
-        object_count = characters.count_objects(start, end)
-        if object_count > MAX_SAMPLED_OBJECT_COUNT:
-            # Browsers never use the invisible rendering mode, but an editor can append words in it.
-            if characters.is_unpainted(words[-1][0]):
-                return False
-            samples = samples + characters.select_word_per_color(words)[1:]
-        elif object_count > 1:
-            samples = samples + characters.select_word_per_object(words)[1:]
-        for word in samples:
-            _, sample = characters.get_style(word[0])
-            if min(sample.size, style.size) < MIN_VISIBLE_FONT_SIZE or (
-                sample.gray_level != style.gray_level
-                and self._classify_visibility(word) != self._classify_visibility(words[0])
-            ):
-                return False
-        return True
-
-    def _split_by_visibility(self, span: Span) -> list[list[Word]] | None:
-        """Separate the words that could be hidden from the others. Return None if all are alike."""
-        if self._is_uniform(span):
-            return None
-        groups = [list(group) for _, group in groupby(span.words, self._classify_visibility)]
-        return groups if len(groups) > 1 else None
-
-    def _classify_visibility(self, word: Word) -> tuple[bool, ...]:
-        """Return whether the word is tiny, unpainted, faint, and the colour of the shape behind it."""
-        start, _, left, y = word
-        _, (size, _, _, gray_level) = self._characters.get_style(start)
-        return (
-            size < MIN_VISIBLE_FONT_SIZE,
-            gray_level == UNPAINTED_GRAY_LEVEL,
-            is_faint(gray_level),
-            matches_background(gray_level, left, left, y + size / 3, self._graphics),
-        )
 
     def _split_at_icon(self, words: list[Word]) -> list[list[Word]] | None:
         """A row of contact details has an icon before each item. Return None for any other row."""

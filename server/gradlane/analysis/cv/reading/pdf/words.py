@@ -44,7 +44,7 @@ class Span:
     font: Font
     style: TextStyle
     # Words that take too little room for the size of `style`.
-    narrow_words: list[Word]
+    narrow_words: set[Word]
 
 
 def has_ligature_ending(text: str) -> bool:
@@ -89,26 +89,26 @@ class WordReader:
         min_y, max_y = span_y - size * BASELINE_TOLERANCE_EM, span_y + size * BASELINE_TOLERANCE_EM
         min_width, typical_width = size * MIN_CHARACTER_WIDTH_EM, size * TYPICAL_CHARACTER_WIDTH_EM
         gap_allowance = size * TYPICAL_GAP_ALLOWANCE_EM
-        narrow_words = []
-        for index in range(first_index + 1, len(words)):
+        narrow_words = set()
+        index, word_count = first_index + 1, len(words)
+        while index < word_count:
             previous_length = end - start
             start, end, left, y = words[index]
             advance = left - previous_left
             if not min_y < y < max_y or advance < 0.0:
                 break
             if advance < previous_length * min_width:
-                narrow_words.append(words[index - 1])
+                narrow_words.add(words[index - 1])
             elif advance > previous_length * typical_width + gap_allowance and self._is_cell_start(
                 start, left, words[index - 1], size
             ):
                 break
             previous_left = left
-        else:
-            index = len(words)
+            index += 1
         start, end, left, _ = last_word = words[index - 1]
         right = max(self._characters.get_right(end - 1), left)
         if right - left < (end - start) * min_width:
-            narrow_words.append(last_word)
+            narrow_words.add(last_word)
         return Span(words[first_index:index], span_y, right, font, style, narrow_words)
 
     def _is_cell_start(self, start: int, left: float, previous: Word, size: float) -> bool:
