@@ -22,6 +22,12 @@ MAX_LISTENER_WORD_COUNT = 3
 LISTENER_VERB_STEMS = frozenset({"tell", "remind", "assur", "warn", "promis", "teach"})
 # A sentence that starts with one of these has its main clause still to come.
 FRONTED_SUBORDINATORS = frozenset({"if", "when", "while", "once", "although", "unless"})
+SETTING_PREPOSITIONS = frozenset({"in", "on", "at", "during", "for", "as", "by", "after"})
+QUANTIFIERS = frozenset({"more", "most", "other", "many", "few", "fewer", "some", "those", "several"})
+# After these, "if", "when" and "which" introduce a question instead of a clause of their own.
+QUESTION_VERB_STEMS = frozenset({"ask", "see", "check", "decid", "know", "wonder", "as"})
+# A passage this long has a main verb, even if none was recognised.
+MIN_UNPARSED_CLAUSE_WORD_COUNT = 7
 COMMA_CONJUNCTIONS = frozenset({"but", "so", "then"})
 
 
@@ -40,15 +46,20 @@ def infer_breaks(answer: ParsedAnswer, passage: Span) -> Iterator[ClauseBreak]:
     for position, predicate in enumerate(predicates):
         start = _find_clause_start(words, predicate, filler_indexes, min_index)
         lead_words = {word.text for word in words[start : predicate.start]}
-        is_fronted = bool(lead_words & FRONTED_SUBORDINATORS) and _precedes_main_clause(
-            words, predicates[position + 1 :], lead_words
+        is_fronted = (
+            bool(lead_words & FRONTED_SUBORDINATORS)
+            and words[start - 1].stem not in QUESTION_VERB_STEMS
+            and _precedes_main_clause(words, predicates[position + 1 :], lead_words)
         )
         is_main = not _is_dependent(words, predicate, start, lead_words)
         word_count = start - sentence_start
+        if word_count >= MIN_UNPARSED_CLAUSE_WORD_COUNT and min_index <= sentence_start:
+            has_main_clause = words[sentence_start].text not in FRONTED_SUBORDINATORS | SETTING_PREPOSITIONS
+            min_index = sentence_start + 1
         has_room = min(word_count, passage.end - start - 1) >= MIN_SENTENCE_WORD_COUNT
         if (is_main or is_fronted) and min_index > sentence_start and has_room:
-            is_new = not _completes_condition(words, predicate) and _starts_sentence(
-                predicate, lead_words, word_count
+            is_new = not _completes_condition(words, predicate, min_index) and _starts_sentence(
+                words, predicate, lead_words, word_count
             )
             if has_main_clause and (is_fronted or is_new):
                 yield ClauseBreak(start, is_sentence_start=True)
@@ -57,11 +68,23 @@ def infer_breaks(answer: ParsedAnswer, passage: Span) -> Iterator[ClauseBreak]:
                 yield ClauseBreak(start, is_sentence_start=False)
         has_main_clause = has_main_clause or is_main
         min_index = predicate.verb_index + 1
-    for index in range(passage.start + MIN_SENTENCE_WORD_COUNT, passage.end):
+    yield from _infer_phrase_breaks(words, passage)
+
+
+def _infer_phrase_breaks(words: Sequence[Word], passage: Span) -> Iterator[ClauseBreak]:
+    """Find the breaks that a word or a stock phrase shows by itself."""
+    openings = tuple(f"{opening} " for opening in load_grammar().sentence_openings)
+    for index in range(passage.start + MIN_SENTENCE_WORD_COUNT, passage.end - MIN_SENTENCE_WORD_COUNT):
         previous_word = words[index - 1]
-        follows_noun = is_content_word(previous_word.text) and not is_reporting_verb(previous_word)
-        if words[index].text in {"but", "which", "although", "whereas"} and follows_noun:
+        takes_clause = is_reporting_verb(previous_word) or previous_word.stem in QUESTION_VERB_STEMS
+        if takes_clause or not (is_content_word(previous_word.text) or previous_word.text == "now"):
+            continue
+        if words[index].text in {"but", "which", "although", "whereas"}:
             yield ClauseBreak(index, is_sentence_start=False)
+        elif " ".join(word.text for word in words[index : index + MAX_OPENING_WORD_COUNT + 1]).startswith(
+            openings
+        ):
+            yield ClauseBreak(index, is_sentence_start=True)
 
 
 def can_end_clause(word: Word) -> bool:
@@ -77,24 +100,33 @@ def can_end_clause(word: Word) -> bool:
     )
 
 
-def _starts_sentence(predicate: Predicate, lead_words: set[str], word_count: int) -> bool:
+def _starts_sentence(
+    words: Sequence[Word], predicate: Predicate, lead_words: set[str], word_count: int
+) -> bool:
     if not predicate.has_own_subject:
         return False
     if lead_words.isdisjoint(load_grammar().coordinators):
         return True
     # "So the next shift knows" gives a purpose, and cannot stand alone as "So I rang her" can.
     is_purpose = "so" in lead_words and not (predicate.subject is Subject.SELF and predicate.is_action)
-    return word_count >= LONG_SENTENCE_WORD_COUNT and not is_purpose and "or" not in lead_words
+    # Before a noun, "and" may join two nouns: "training and spare parts are cheaper".
+    has_pronoun = words[predicate.start].text in load_grammar().subject_pronouns
+    return (
+        word_count >= LONG_SENTENCE_WORD_COUNT and has_pronoun and not is_purpose and "or" not in lead_words
+    )
 
 
-def _completes_condition(words: Sequence[Word], predicate: Predicate) -> bool:
+def _completes_condition(words: Sequence[Word], predicate: Predicate, min_index: int) -> bool:
     """Tell whether `predicate` is the second half of "and if that failed I would..."."""
     preceding_words = words[max(predicate.start - MAX_FRONTED_PHRASE_WORD_COUNT, 0) : predicate.start]
     has_condition = any(
         first.text in {"and", "but"} and second.text in {"if", "whichever", "whatever"}
         for first, second in pairwise(preceding_words)
     )
-    return has_condition and predicate.tense is Tense.CONDITIONAL
+    # An "if" since the last recognised verb opens a clause whose own verb was not recognised.
+    has_condition |= any(word.text == "if" for word in words[min_index : predicate.start - 2])
+    is_reason = ("because", "if") in pairwise(word.text for word in preceding_words)
+    return is_reason or (has_condition and predicate.tense is Tense.CONDITIONAL)
 
 
 def _needs_comma(words: Sequence[Word], predicates: Sequence[Predicate], lead_words: set[str]) -> bool:
@@ -131,15 +163,29 @@ def _find_clause_start(
         if " ".join(word.text for word in words[index:start]) in grammar.clause_openings:
             start = index
             break
+    start = _find_setting_start(words, start, min_index) if predicate.has_own_subject else start
+    if words[start].text == "people" and get_word_text(words, start - 1) in QUANTIFIERS:
+        start -= 1
     # "And at my job I helped" starts at "and".
     for index in range(start - 3, max(min_index, start - MAX_FRONTED_PHRASE_WORD_COUNT) - 1, -1):
-        is_preposition = words[index + 1].text in grammar.prepositions | {"after", "before", "instead"}
+        next_index = next(item for item in range(index + 1, len(words)) if item not in filler_indexes)
+        is_preposition = words[next_index].text in grammar.prepositions | {"after", "before", "instead"}
         if words[index].text in grammar.coordinators and is_preposition and predicate.has_own_subject:
             start = index
             break
     lead_words = grammar.coordinators | FRONTED_SUBORDINATORS | grammar.sentence_adverbs
     while start > min_index and (start - 1 in filler_indexes or words[start - 1].text in lead_words):
         start -= 1
+    return start
+
+
+def _find_setting_start(words: Sequence[Word], start: int, min_index: int) -> int:
+    """Return the index of a phrase such as "in my final year" that ends at `start`, or else `start`."""
+    if get_word_text(words, start - 1) not in load_grammar().setting_nouns:
+        return start
+    for index in range(start - 2, max(min_index, start - MAX_OPENING_WORD_COUNT - 1), -1):
+        if words[index].text in SETTING_PREPOSITIONS and can_end_clause(words[index - 1]):
+            return index
     return start
 
 
@@ -173,9 +219,14 @@ def _is_relative(words: Sequence[Word], predicate: Predicate) -> bool:
     lacks_object = next_word in {"", "because", "is", "was", "but", "so"} or (
         next_word == "and" and not predicate.is_action
     )
-    # "A dose I could supply if..." and "the problem I want to work on" have their object before them.
-    lacks_object |= get_word_text(words, predicate.start - 2) in grammar.determiners and (
-        next_word == "if"
+    # "The agents I met could draw" and "the problem I want to work on" have their object before them.
+    follows_noun_phrase = any(
+        get_word_text(words, predicate.start - distance) in {"the", "a", "every"} for distance in (2, 3)
+    )
+    is_question = words[predicate.verb_index].stem in QUESTION_VERB_STEMS
+    lacks_object |= follows_noun_phrase and (
+        (next_word == "if" and not is_question)
+        or next_word in grammar.modals | {"were", "are", "had", "most"}
         or (len(words) - predicate.verb_index <= MAX_OPENING_WORD_COUNT and not can_end_clause(words[-1]))
     )
     return lacks_object and words[predicate.start].text in grammar.subject_pronouns

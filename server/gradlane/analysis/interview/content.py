@@ -131,6 +131,8 @@ class Grammar(ContentModel):
     clause_openings: WordSet
     clause_endings: WordSet
     sentence_adverbs: WordSet
+    sentence_openings: WordSet
+    setting_nouns: WordSet
     verbs: WordSet
     irregular_verbs: dict[str, str]
     fixed_stems: dict[str, str]
@@ -139,6 +141,16 @@ class Grammar(ContentModel):
     contractions: dict[str, str]
     apostrophe_contractions: dict[str, str]
     capitalised_words: WordSet
+
+
+class Corrections(ContentModel):
+    phrases: dict[str, str]
+    definite_nouns: WordSet
+    indefinite_nouns: WordSet
+    article_contexts: WordSet
+    adjectives: WordSet
+    definite_adjectives: WordSet
+    set_phrases: WordSet
 
 
 class SubjectGroup(StrEnum):
@@ -220,6 +232,11 @@ class DefectRule(ContentModel):
 @cache
 def load_grammar() -> Grammar:
     return load_content("interview/grammar.yaml", Grammar)
+
+
+@cache
+def load_corrections() -> Corrections:
+    return load_content("interview/corrections.yaml", Corrections)
 
 
 @cache

@@ -1,7 +1,6 @@
 """Finds the phrases of many lists in one pass. Unlike in `PhraseIndex`, their matches may overlap."""
 
-from collections import Counter, defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from typing import Generic, TypeVar
 
 from gradlane.analysis.interview.words import Span
@@ -23,28 +22,36 @@ class PhraseTagger(Generic[TagT]):
 
     def find_spans(self, words: Sequence[str]) -> dict[TagT, list[Span]]:
         """Return the matches of each tag. Matches of one tag that overlap are merged."""
-        return {tag: [] for tag in self._tags} | self._find_matched_spans(words)
+        spans_by_tag: dict[TagT, list[Span]] = {tag: [] for tag in self._tags}
+        for phrase, start, end in self._find_phrases(words):
+            for tag in self._tags_by_prefix[phrase]:
+                _add_span(spans_by_tag[tag], Span(start, end))
+        return spans_by_tag
 
-    def count_distinct_phrases(self, words: Sequence[str]) -> Counter[TagT]:
-        return Counter(
-            {
-                tag: len({tuple(words[start:end]) for start, end in spans})
-                for tag, spans in self._find_matched_spans(words).items()
-            }
-        )
+    def count_distinct_phrases(self, words: Sequence[str]) -> dict[TagT, int]:
+        """Return the count for each tag that has a match. Matches of one tag that overlap count once."""
+        counts: dict[TagT, int] = {}
+        ends: dict[TagT, int] = {}
+        seen_phrases = set()
+        for phrase, start, end in self._find_phrases(words):
+            if phrase not in seen_phrases:
+                seen_phrases.add(phrase)
+                for tag in self._tags_by_prefix[phrase]:
+                    counts[tag] = counts.get(tag, 0) + (start >= ends.get(tag, 0))
+                    ends[tag] = end
+        return counts
 
-    def _find_matched_spans(self, words: Sequence[str]) -> dict[TagT, list[Span]]:
-        spans_by_tag: dict[TagT, list[Span]] = defaultdict(list)
+    def _find_phrases(self, words: Sequence[str]) -> Iterator[tuple[str, int, int]]:
+        """Yield each phrase with its start and end indexes."""
         for start, prefix in enumerate(words):
             end = start + 1
             while (tags := self._tags_by_prefix.get(prefix)) is not None:
-                for tag in tags:
-                    _add_span(spans_by_tag[tag], Span(start, end))
+                if tags:
+                    yield prefix, start, end
                 if end == len(words):
                     break
                 prefix = f"{prefix} {words[end]}"
                 end += 1
-        return spans_by_tag
 
 
 def _add_span(spans: list[Span], span: Span) -> None:

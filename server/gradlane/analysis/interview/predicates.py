@@ -22,7 +22,7 @@ CLAUSE_CONJUNCTIONS = frozenset({"and", "but", "or", "so", "then", "if", "becaus
 SETTING_CONJUNCTIONS = frozenset({"where", "when", "while", "whilst"})
 NON_FINITE_AUXILIARIES = frozenset({"be", "been", "being"})
 # These are always subjects, unlike "it" and "you".
-NOMINATIVE_PRONOUNS = frozenset({"i", "we", "he", "she", "they"})
+NOMINATIVE_PRONOUNS = frozenset({"i", "we", "he", "she", "they", "nobody"})
 
 
 class Subject(Enum):
@@ -97,7 +97,10 @@ def _parse_pronoun_clause(words: Sequence[Word], start: int) -> Predicate | None
     if verb_index is None:
         return None
     is_object_too = pronoun not in NOMINATIVE_PRONOUNS
-    if is_object_too and (not _has_finite_verb(words, start + 1) or _is_object_position(words, start)):
+    is_finite = _has_finite_verb(words, start + 1) or (
+        pronoun == "it" and _is_third_person(words[verb_index].text)
+    )
+    if is_object_too and (not is_finite or _is_object_position(words, start)):
         return None
     return _build_predicate(words, PRONOUN_SUBJECTS.get(pronoun, Subject.OTHER), start, verb_index)
 
@@ -205,7 +208,7 @@ def _build_predicate(words: Sequence[Word], subject: Subject, start: int, verb_i
 def _has_finite_verb(words: Sequence[Word], index: int) -> bool:
     grammar = load_grammar()
     word = get_word_text(words, index)
-    if word in grammar.adverbs or word in {"all", "both"}:
+    if (word in grammar.adverbs and word != "then") or word in {"all", "both"}:
         word = get_word_text(words, index + 1)
     return (
         is_past_tense(word)
@@ -228,6 +231,10 @@ def _is_object_position(words: Sequence[Word], index: int) -> bool:
         or previous_word.text in grammar.prepositions
         or (_is_verb(previous_word.text) and not is_noun)
     )
+
+
+def _is_third_person(word: str) -> bool:
+    return word.endswith("s") and (is_base_verb(word[:-1]) or is_base_verb(word.removesuffix("es")))
 
 
 def _is_verb(word: str) -> bool:

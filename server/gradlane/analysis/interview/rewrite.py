@@ -4,10 +4,11 @@ from collections.abc import Mapping, Sequence
 
 from gradlane.analysis.interview.assessment import MAX_RATING, Assessment
 from gradlane.analysis.interview.content import DefectName, Position, Signal, load_grammar
+from gradlane.analysis.interview.corrections import find_word_corrections
 from gradlane.analysis.interview.sentences import Segmentation
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import QuestionType
-from gradlane.analysis.interview.wording import find_tense_corrections, render_sentence
+from gradlane.analysis.interview.wording import render_sentence
 from gradlane.analysis.interview.words import Span
 
 # A sentence with fewer details than this for each stock phrase adds nothing to the answer.
@@ -95,10 +96,20 @@ def _find_replacements(assessment: Assessment) -> dict[int, str]:
         fillers = [
             span for span in fillers if answer.words[span.start].text in {"yeah", "basically", *hesitations}
         ]
-    replacements = {index: "" for span in fillers for index in range(*span)}
-    if assessment.turn.question.type is QuestionType.COMPETENCY and not _lacks_occasion(assessment):
-        replacements |= find_tense_corrections(answer)
-    return replacements
+    replacements = {
+        index: "" for span in fillers if not _is_comparison(answer, span) for index in range(*span)
+    }
+    is_story = assessment.turn.question.type is QuestionType.COMPETENCY and not _lacks_occasion(assessment)
+    return find_word_corrections(answer, is_story=is_story) | replacements
+
+
+def _is_comparison(answer: ParsedAnswer, filler: Span) -> bool:
+    """Tell "it is like a hinge", which needs its "like", from "over like a weekend"."""
+    texts = [word.text for word in answer.words[max(filler.start - 1, 0) : filler.end + 1]]
+    return (
+        texts[1:] in (["like", "a"], ["like", "an"], ["like", "oh"])
+        and texts[0] not in load_grammar().prepositions
+    )
 
 
 def _insert_prompts(assessment: Assessment, sentences: Mapping[Span, str]) -> list[str]:

@@ -1,5 +1,6 @@
 """Finds the evidence in an answer that the rubrics and the defect checks count."""
 
+from bisect import bisect_left
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache, cached_property
@@ -49,15 +50,19 @@ class ParsedAnswer:
     text: str
     words: Sequence[Word]
     predicates: Sequence[Predicate]
+    # Each sequence is sorted.
     evidence: Mapping[Signal, Sequence[Span]]
 
     def count_signal(self, signal: Signal) -> int:
         return len(self.evidence[signal])
 
     def count_in_span(self, span: Span, *signals: Signal) -> int:
-        return sum(
-            span.start <= item.start < span.end for signal in signals for item in self.evidence[signal]
-        )
+        """Count the evidence that starts within `span`."""
+        count = 0
+        for signal in signals:
+            spans = self.evidence[signal]
+            count += bisect_left(spans, (span.end,)) - bisect_left(spans, (span.start,))
+        return count
 
     @property
     def last_span(self) -> Span:
@@ -233,7 +238,7 @@ def _remove_repeats(words: Sequence[Word], spans: Iterable[Span], signal: Signal
     for span in spans:
         wording = tuple(word.stem for word in words[span.start : span.end + context_word_count])
         spans_by_wording.setdefault(wording, span)
-    return list(spans_by_wording.values())
+    return sorted(spans_by_wording.values())
 
 
 @cache

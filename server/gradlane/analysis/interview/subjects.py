@@ -39,10 +39,10 @@ def score_subjects(answer_words: Sequence[Word]) -> Mapping[str, float]:
     """Return the evidence for each subject id, where one distinct cue is worth 1."""
     stems = _get_stems(answer_words)
     cue_counts, hint_counts = (tagger.count_distinct_phrases(stems) for tagger in _build_taggers())
-    return {
-        subject_id: cue_counts[subject_id] + HINT_SCORE * min(hint_counts[subject_id], MAX_HINT_COUNT)
-        for subject_id in load_subjects()
-    }
+    scores = dict.fromkeys(load_subjects(), 0.0) | cue_counts
+    for subject_id, hint_count in hint_counts.items():
+        scores[subject_id] += HINT_SCORE * min(hint_count, MAX_HINT_COUNT)
+    return scores
 
 
 def _get_stems(words: Iterable[Word]) -> list[str]:

@@ -30,7 +30,7 @@ consequence: >-
   lets, allows, stops, prevents, as a result, in turn, hence, thus, means, depends
 result: >-
   as a result, in the end, the result, result was, the outcome, which led to, this led to, ended up,
-  eventually, on time, ahead of schedule, under budget, went up, went down, fell, rose, dropped, doubled,
+  eventually, on time, in time for, ahead of schedule, under budget, went up, went down, fell, rose, dropped, doubled,
   halved, increased, improved, reduced, saved, raised, grew, won, passed, scored, achieved, sold out, agreed,
   accepted, approved, adopted, renewed, thanked, praised, promoted, awarded, still use, still uses, is still,
   are still, has since, have since, is now, are now, now uses, a first, distinction, came second, came first,
@@ -44,7 +44,8 @@ reflection: >-
   i took away, the lesson, my lesson, from this i, from that i, i understood, made me realise, i have since,
   i have found, i used to, from then on, that was when, since that, until now i, today i, do differently,
   do it differently, done differently, things differently, i now do, now always, after this i always,
-  after that i always, i took from it, what i took, now before, now if, now whenever
+  after that i always, i took from it, what i took, now before, now if, now whenever, it showed me,
+  from this i learn
 contingency: >-
   if it, if they, if he, if she, if that, if not, if i could not, if i still, if there, if the, if neither,
   if nothing, if things, if so, if needed, if necessary, if this, if someone, if only, if we, if both,

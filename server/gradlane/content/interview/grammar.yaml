@@ -52,11 +52,24 @@ clause_openings: >-
   after that, afterwards, later, after this, in the end, since then, from this, from that, these days, now, next time,
   looking back, as a result, for example, for instance, anyway, eventually, finally, at first, otherwise,
   however, hopefully, honestly, luckily, unfortunately, last year, last month, last term, last summer, last week,
-  the next day, next day, one day, by the end, in future, maybe, overall, also, apparently, originally
+  the next day, next day, one day, by the end, in future, meanwhile, immediately, at the end, that evening,
+  that night, that afternoon, the next morning, next morning, the next year, this year, either way, first, maybe, overall, also, apparently, originally
+
+# Phrases that start a sentence wherever the word before them can end one.
+sentence_openings: >-
+  that is why, this is why, what i took, what i learned, what i learnt, the risk is, the catch is, the danger is,
+  the trade off is, the downside is, the benefit is, the problem was, the problem is, the result was, the lesson was,
+  for example, for instance, looking back, since then, it taught me, it showed me, that is exactly
+# A phrase that ends in one of these, such as "on placement", more often opens a clause than closes one.
+setting_nouns: >-
+  placement, internship, university, uni, degree, dissertation, thesis, job, project, projects, module, year, term,
+  masters, course, society, experience, treasurer, captain, president, secretary, volunteer, shift, january, february,
+  march, april, june, july, august, september, october, november, december, christmas, summer
 
 # Action verbs in their base form. A word after "I" or "we", or one ending in -ed, need not be listed.
 verbs: >-
-  accept, acknowledge, adapt, add, adjust, advise, agree, aim, alert, allocate, allow, analyse, answer,
+  accept, acknowledge, adapt, arrive, disturb, expire, receive, happen, reach, serve,
+  collapse, complain, cook, shout, attach, load, pack, add, adjust, advise, agree, aim, alert, allocate, allow, analyse, answer,
   apologise, apply, approach, arrange, ask, assess, assign, attend, avoid, book, borrow, brief, calculate, call,
   cancel, carry, challenge, change, chase, check, clarify, clean, close, collect, compare, complete, confirm,
   consult, contact, continue, convince, copy, correct, count, cover, create, decide, decline, delegate, deliver,
@@ -79,7 +92,7 @@ irregular_verbs:
    laid: lay, learnt: learn, led: lead, left: leave, lent: lend, let: let, lost: lose, made: make, meant: mean,
    met: meet, overcame: overcome, oversaw: oversee,
    undertook: undertake, paid: pay, put: put, quit: quit, ran: run, rang: ring, read: read,
-   rebuilt: rebuild, redid: redo, redrew: redraw, repaid: repay, reran: rerun, rewrote: rewrite, rose: rise,
+   remade: remake, rebuilt: rebuild, redid: redo, redrew: redraw, repaid: repay, reran: rerun, rewrote: rewrite, rose: rise,
    said: say, sang: sing, sat: sit, saw: see, sent: send, set: set, shook: shake, shot: shoot, shut: shut,
    slept: sleep, sold: sell, sought: seek, spent: spend, split: split, spoke: speak, stood: stand, stuck: stick,
    swam: swim, taught: teach, thought: think, threw: throw, told: tell, took: take, understood: understand,
@@ -99,7 +112,7 @@ doubling_verbs: cancel, drop, flag, label, log, map, plan, refer, stop, submit, 
 
 # Written without the apostrophe, so that "don't" and "dont" are read alike.
 contractions:
-  {im: i am, ive: i have, id: i would, ill: i will, weve: we have, hes: he is, shes: she is, hed: he would,
+  {im: i am, ive: i have, id: i would, weve: we have, hes: he is, shes: she is, hed: he would,
    theyre: they are, theyve: they have, theyd: they would, theyll: they will, youre: you are, youve: you have,
    youd: you would, thats: that is, theres: there is, whats: what is, whos: who is, dont: do not,
    doesnt: does not, didnt: did not, cant: can not, cannot: can not, couldnt: could not, wont: will not,
@@ -108,7 +121,7 @@ contractions:
    gonna: going to, wanna: want to, cos: because, coz: because, kinda: kind of, sorta: sort of}
 # These are other words without their apostrophe.
 apostrophe_contractions:
-  {it's: it is, it'd: it would, it'll: it will, we're: we are, we'd: we would, we'll: we will, she'd: she would,
+  {i'll: i will, it's: it is, it'd: it would, it'll: it will, we're: we are, we'd: we would, we'll: we will, she'd: she would,
    she'll: she will, he'll: he will}
 
 # Restored when a transcript is rewritten.
@@ -119,4 +132,5 @@ capitalised_words: >-
   JavaScript, PowerPoint, Instagram, TikTok, LinkedIn, YouTube, Facebook, WhatsApp, Google, Amazon, London,
   Manchester, Birmingham, Leeds, England, Scotland, Wales, Ireland, Europe, China, India, English, French,
   Spanish, German, Chinese, Ofsted, Brexit, Covid, IP, CPU, DNS, CT, MRI, ICU, CAD, SEO, CRM, Portugal, Spain,
-  France, Germany, Italy
+  France, Germany, Italy, Bristol, Bradford, Liverpool, Sheffield, Glasgow, Edinburgh, Cardiff, Belfast, Nigeria,
+  Pakistan, Poland, Tesco, Aldi, Lidl, Microsoft, Netflix, SENCO, OT, MSc, BSc, HTML, CSS, PDF

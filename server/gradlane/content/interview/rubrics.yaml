@@ -110,7 +110,7 @@ motivational:
       advice: naming the parts of the work that appeal to you
       improvement: "Go one level deeper than “{quote}”. Which part of the day-to-day work do you mean?"
       prompt: "The part of the work that appeals most is [a task you would do in the job]."
-      position: after_opening
+      position: end
     - dimension: reasoning
       weight: 0.15
       signals: {reason: 2, aspiration: 2, enthusiasm: 4}
@@ -223,7 +223,7 @@ situational:
       advice: saying exactly what you would check and say
       improvement: "Make “{quote}” concrete: what exactly would you check, and what would you say?"
       prompt: "I would also check [the facts you would need]."
-      position: after_first_action
+      position: after_actions
     - dimension: outcome
       weight: 0.15
       signals: {contingency: 1}
@@ -317,7 +317,7 @@ technical:
       advice: naming the parts or steps involved
       improvement: "Go further than “{quote}”. Name the parts or steps involved."
       prompt: "In practice, that involves [the main parts or steps]."
-      position: after_opening
+      position: end
       follow_up: Can you go one level deeper? Take me through the detail.
     - dimension: reasoning
       weight: 0.23

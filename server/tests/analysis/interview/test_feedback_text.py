@@ -1,5 +1,6 @@
 import re
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -127,6 +128,53 @@ def test_rewrite_puts_a_story_into_the_past_tense():
     )
 
     assert "I counted the leftovers and I rewrote the baking sheet" in rate_answer(answer).rewritten_example
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_sentence"),
+    [
+        (
+            "The owner was busy and she don't check the bins.",
+            "The owner was busy and she didn't check the bins.",
+        ),
+        ("Nobody want to weigh the trays.", "Nobody wanted to weigh the trays."),
+        ("I wrote script and showed it to supervisor.", "I wrote a script and showed it to the supervisor."),
+        ("I told to the baker after three week.", "I told the baker after three weeks."),
+        ("We discussed about the ovens one time per day.", "We discussed the ovens once a day."),
+    ],
+)
+def test_rewrite_corrects_a_learners_grammar(sentence, expected_sentence):
+    rewrite = rate_answer(f"{BACKGROUND} {sentence} {ACTIONS} {RESULT}").rewritten_example
+
+    assert expected_sentence in rewrite
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "On placement I had to plan and report, and I went on to volunteer.",
+        "The owner suggested that we weigh the trays and that we label the bins.",
+        "I let everyone speak after a three week trial.",
+        "One of our customers was ill.",
+    ],
+)
+def test_rewrite_leaves_correct_grammar_unchanged(sentence):
+    assert sentence in rate_answer(f"{BACKGROUND} {sentence} {ACTIONS} {RESULT}").rewritten_example
+
+
+@pytest.mark.parametrize(
+    "passage",
+    [
+        "I asked if I could weigh the trays",
+        "I showed the owner the bins. On my placement I had seen the same waste",
+        "I showed the owner the bins. That is why the trays get weighed",
+    ],
+    ids=["indirect question", "opening setting", "stock opening"],
+)
+def test_rewrite_divides_a_transcript_between_its_sentences(passage):
+    answer = strip_punctuation(f"{BACKGROUND} {passage}. {ACTIONS}")
+
+    assert passage in rate_answer(answer).rewritten_example
 
 
 def test_rewrite_of_a_non_answer_is_an_outline_without_its_words():
