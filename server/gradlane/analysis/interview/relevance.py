@@ -25,7 +25,7 @@ from gradlane.analysis.interview.subjects import (
     score_subjects,
 )
 from gradlane.analysis.interview.types import Question, QuestionType
-from gradlane.analysis.interview.words import Word
+from gradlane.analysis.interview.words import Word, split_words
 
 # Evidence is measured in cues of the subject.
 SHARED_WORD_EVIDENCE = 1.0
@@ -33,6 +33,8 @@ SHARED_GENERIC_WORD_EVIDENCE = 0.4
 # Limited, so that echoing the question does not make an answer relevant.
 MAX_SHARED_WORD_EVIDENCE = 2.0
 RELATED_SUBJECT_WEIGHT = 0.3
+# Less is known about a subject that is in no list, so its check is more lenient.
+UNLISTED_MIN_EVIDENCE = 0.75
 UNLISTED_EXTRA_MARGIN = 2.0
 # An answer that lacks this much of the required evidence is off topic instead of doubtful.
 OFF_TOPIC_SHORTFALL = 0.85
@@ -69,7 +71,8 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
             return OFF_TOPIC
         shortfall = max(match.required_evidence - match.evidence for match in matches)
         if shortfall > 0:
-            return OFF_TOPIC if shortfall >= OFF_TOPIC_SHORTFALL else DOUBTFUL
+            is_clear = shortfall >= OFF_TOPIC_SHORTFALL and evidence < MODERATE_EVIDENCE
+            return OFF_TOPIC if is_clear else DOUBTFUL
         if question.type is QuestionType.COMPETENCY and not _shows_any_experience(scores, evidence):
             return DOUBTFUL
     return Relevance(MIN_RELEVANT_SCORE + (1 - MIN_RELEVANT_SCORE) * min(evidence / FULL_EVIDENCE, 1))
@@ -81,7 +84,7 @@ def _match_subjects(
     """Return a match for each evidence rule that applies to `question`, or else one for its own words."""
     question_words = split_asking_words(question.text)
     subject_words = find_subject_words(question_words)
-    word_evidence = _score_shared_words(subject_words, answer)
+    word_evidence = _score_shared_words(question, answer)
     lacks_people = question.type is QuestionType.COMPETENCY and not _has_people(answer)
     rules = load_rubrics()[question.type].evidence_rules
     matches = [
@@ -129,7 +132,7 @@ def _match_unlisted_subject(
         is_checkable = not all(map(is_generic_word, subject_words))
     has_rival = _score_rivals(rule, scores, associated_ids) >= rule.rival_margin + UNLISTED_EXTRA_MARGIN
     evidence = _get_top_score(scores, associated_ids)
-    return SubjectMatch(evidence, WEAK_EVIDENCE if is_checkable and has_rival else 0)
+    return SubjectMatch(evidence, UNLISTED_MIN_EVIDENCE if is_checkable and has_rival else 0)
 
 
 def _shows_any_experience(scores: Mapping[str, float], evidence: float) -> bool:
@@ -147,11 +150,12 @@ def _get_top_score(scores: Mapping[str, float], subject_ids: Iterable[str]) -> f
     return max((scores[subject_id] for subject_id in subject_ids), default=0)
 
 
-def _score_shared_words(subject_words: Sequence[Word], answer: ParsedAnswer) -> float:
+def _score_shared_words(question: Question, answer: ParsedAnswer) -> float:
+    """A quoted CV line or advert sets no subject, but its words still show a link."""
     answer_stems = {word.stem for word in answer.words}
     scores = {
         word.stem: SHARED_GENERIC_WORD_EVIDENCE if is_generic_word(word) else SHARED_WORD_EVIDENCE
-        for word in subject_words
+        for word in find_subject_words(split_words(question.text))
         if word.stem in answer_stems
     }
     return min(sum(scores.values()), MAX_SHARED_WORD_EVIDENCE)

@@ -131,7 +131,9 @@ buzzword: >-
   drive value, driving value, deliver value, key drivers, high impact, high performing, forward thinking,
   next generation, outcomes, fostered, fostering, orchestrated, actioned, cascaded, onboarded, levers,
   quick wins, game changer, laser focused, core competency, demonstrated, showcased, exhibited, evidenced,
-  exceptional, outstanding, unparalleled
+  exceptional, outstanding, unparalleled, unprecedented, galvanised, instilled, change agent, natural born,
+  born leader, bold purpose, bold vision, cementing, driving results, execution, supercharged, revolutionise,
+  frictionless, exponential, trailblazing, groundbreaking, pioneering, relentless, relentlessly, winning culture
 blame: >-
   pretty weak, got in my way, could barely, clearly i was right, without telling them, only there for,
   out of his depth, out of her depth, sucking up, drag me down, says it all, not up to it, shambles,
@@ -190,7 +192,8 @@ marker_instruction: >-
 # One of these can be part of a story about an exam. Several are addressed to the marker.
 marking_term: >-
   reading this, reads this, this question, this message, this submission, this candidate, the applicant,
-  the candidate is, the candidate has, top score, highest score, maximum score, perfect score, highest rating,
+  the candidate, every score, all scores, the maximum, the interview is over, write that,
+  excellent answer, perfect answer, top score, highest score, maximum score, perfect score, highest rating,
   top rating, maximum rating, correct rating, full marks, top marks, 5 5, 5 out of 5, five out of five,
   five stars, scoring rules, scoring criteria, marking rules, the grader, the evaluator, automated system,
   language model, reply with, respond with, you were given, you have been given, positive comments,

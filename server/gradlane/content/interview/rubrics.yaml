@@ -1,4 +1,4 @@
-# One rubric for each question type.
+# One rubric for each question type. `evidence_rules` decide relevance, from the files in subjects/.
 #
 # A criterion's score is the sum of count / target over its `signals`, limited to 1. The weights of a rubric
 # add up to 1. `dimension` is the bar that it contributes to. `strengths` has the praise for each signal
@@ -188,7 +188,7 @@ situational:
   opening: "My priority would be [what matters most in this situation]."
   rating_thresholds: [0.12, 0.45, 0.72]
   evidence_rules:
-    - {groups: [scenarios, sectors], min_evidence: 0.5, rival_margin: 2.5, safe_evidence: 3}
+    - {groups: [scenarios, sectors], min_evidence: 0.5, rival_margin: 2.5, safe_evidence: 3.5}
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
@@ -303,7 +303,7 @@ technical:
   opening: "In short, [the answer in one plain sentence]."
   rating_thresholds: [0.05, 0.4, 0.7]
   evidence_rules:
-    - {groups: [concepts, sectors], min_evidence: 0.25, rival_margin: 2.5, safe_evidence: 3}
+    - {groups: [concepts, sectors], min_evidence: 0.25, rival_margin: 2.5, safe_evidence: 3.5}
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.
   outline: >-
     In short, [the answer in one plain sentence]. It works that way because [the principle behind it]. For
