@@ -6,16 +6,22 @@ The recording lives in the connection's session, so a disconnect discards its au
 """
 
 from flask import session
+from limits import parse
+from redis import RedisError
 
 from gradlane.clients.transcription.live import LiveTranscript, LiveTranscription
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
+from gradlane.extensions import limiter
+from gradlane.models import User
 from gradlane.services.interviews.recordings import translate_transcription_errors
 from gradlane.sockets.connection import get_socket_user
 
 SESSION_KEY = "transcription"
 SAMPLE_RATES = range(8_000, 48_001)
 BYTES_PER_SAMPLE = 2
+# Recordings are not counted as usage, but each occupies a model.
+START_RATE_LIMIT = parse("120 per hour")
 
 Acknowledgement = dict[str, str]
 
@@ -24,13 +30,24 @@ def acknowledge_transcript(transcript: LiveTranscript) -> Acknowledgement:
     return {"finalText": transcript.final_text, "partialText": transcript.partial_text}
 
 
+def count_recording(user: User) -> bool:
+    """Return False past START_RATE_LIMIT. Flask-Limiter's decorators apply only to HTTP routes."""
+    try:
+        return not limiter.enabled or limiter.limiter.hit(START_RATE_LIMIT, SESSION_KEY, str(user.id))
+    except RedisError:
+        # An outage of Redis must not stop interviews.
+        return True
+
+
 def start_transcription(sample_rate: object = None) -> Acknowledgement:
     if not isinstance(sample_rate, int) or sample_rate not in SAMPLE_RATES:
         return {"code": ErrorCode.INVALID_REQUEST}
     try:
-        get_socket_user()
+        user = get_socket_user()
     except ApiError as error:
         return {"code": error.code}
+    if not count_recording(user):
+        return {"code": ErrorCode.RATE_LIMITED}
     session[SESSION_KEY] = LiveTranscription(get_dependencies().transcriber, sample_rate)
     return acknowledge_transcript(LiveTranscript("", ""))
 

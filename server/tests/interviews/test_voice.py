@@ -9,6 +9,7 @@ from flask import request, request_finished
 from gradlane.clients.transcription.audio import SAMPLE_RATE, encode_wav
 from gradlane.clients.transcription.transcriber import TranscriptionUnavailableError
 from gradlane.extensions import db
+from gradlane.sockets.transcription import START_RATE_LIMIT
 from tests.interviews.support import post_answer, start_interview
 from tests.transcription.clips import AUDIO_FORMATS, build_noise, build_silence, encode_audio, load_speech
 
@@ -153,3 +154,9 @@ def test_stream_rejects_invalid_audio(socket, pcm):
 
 def test_stream_rejects_invalid_sample_rate(socket):
     assert emit_event(socket, "start", 1) == {"code": "invalid_request"}
+
+
+def test_live_recordings_past_the_hourly_limit_are_refused(socket):
+    replies = [emit_event(socket, "start", SAMPLE_RATE) for _ in range(START_RATE_LIMIT.amount + 1)]
+
+    assert [reply.get("code") for reply in replies[-2:]] == [None, "rate_limited"]

@@ -7,7 +7,7 @@ from typing import NamedTuple, cast
 
 from gradlane.analysis.matching.terms import load_matching_terms
 from gradlane.analysis.phrase_index import PhraseIndex, PhraseMatch, split_lowercase_tokens, split_tokens
-from gradlane.content.loader import CONTENT_DIRECTORY, ContentModel, load_content
+from gradlane.content.loader import ContentModel, load_content_directory
 
 # Items of a list are at most this many tokens apart, as in "Python, and R".
 MAX_LIST_GAP_TOKEN_COUNT = 2
@@ -54,8 +54,7 @@ class _Term(NamedTuple):
 def load_skills() -> Mapping[str, Skill]:
     """Return every skill by name."""
     skills = {}
-    for path in sorted((CONTENT_DIRECTORY / "skills").glob("*.yaml")):
-        entries_by_kind = load_content(f"skills/{path.name}", dict[SkillKind, dict[str, SkillEntry]])
+    for entries_by_kind in load_content_directory("skills", dict[SkillKind, dict[str, SkillEntry]]):
         for kind, entries in entries_by_kind.items():
             for name, entry in entries.items():
                 skills[name] = Skill(name=name, kind=kind, **entry.model_dump())
