@@ -35,7 +35,7 @@ export function TaskRow({ task }: { task: PlanTask }) {
     <ListRow
       leading={<IconDisc icon={icon} tone={tone} />}
       title={task.title}
-      subtitle={`${task.detail} · ${task.minutes}\u00a0min`}
+      subtitle={`${task.detail} · ${task.minutes} min`}
       isStruckThrough={task.done}
       onPress={() => router.navigate(style.buildPath(task.refId))}
       control={
