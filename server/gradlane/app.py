@@ -25,6 +25,7 @@ from gradlane.settings import Settings
 from gradlane.sockets import SOCKET_HANDLERS
 from gradlane.sockets.connection import is_socket_origin_allowed
 from gradlane.tasks.celery_app import create_celery_app
+from gradlane.uploads import UploadRequest
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 # Routes that take a file raise this with `limit_body_size`.
@@ -49,6 +50,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> APIFlask:
     )
     app.extensions.update(settings=settings, dependencies=dependencies)
     app.json = StrictJsonProvider(app)
+    app.request_class = UploadRequest
 
     jwt.init_app(app)
     app.before_request(authenticate_request)

@@ -95,7 +95,6 @@ def test_upload_is_discarded(
     uploads = []
 
     with request_finished.connected_to(lambda *_, **__: uploads.append(request.files["audio"])):
-        # Large enough for Werkzeug to spool it to disk.
         response = upload_audio(client, session, encode_wav(build_noise(30)))
 
     assert response.status_code == status_code

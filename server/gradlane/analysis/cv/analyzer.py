@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from gradlane.analysis.cv.document import ParsedCv
-from gradlane.analysis.cv.reading.heading_vocabulary import load_term_index
+from gradlane.analysis.cv.reading.heading_vocabulary import load_openings, load_term_index
 from gradlane.analysis.cv.reading.phrases import load_phrases
 from gradlane.analysis.cv.reading.reader import read_cv
 from gradlane.analysis.cv.scoring.result import CvScore
@@ -23,5 +23,6 @@ def analyze_cv(content: bytes, target_role: str, job_description: str | None = N
 
 def preload_content() -> None:
     load_phrases()
+    load_openings()
     load_term_index()
     preload_scoring_content()
