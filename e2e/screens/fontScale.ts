@@ -11,7 +11,8 @@ type Fiber = {
  */
 export function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate((fontScale) => {
-    const scaledElements = new WeakSet<HTMLElement>();
+    // An element is scaled again when a render replaces the size that was set here.
+    const scaledFontSizes = new WeakMap<HTMLElement, string>();
 
     function getMultiplier(element: HTMLElement): number {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
@@ -27,7 +28,7 @@ export function emulateFontScale(page: Page, fontScale: number): Promise<void> {
       const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea');
       // Every size is read before any is written, because nested text can inherit its parent's.
       const measurements = Array.from(elements)
-        .filter((element) => !scaledElements.has(element))
+        .filter((element) => scaledFontSizes.get(element) !== element.style.fontSize)
         .map((element) => {
           const { fontSize, lineHeight } = getComputedStyle(element);
           return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
@@ -36,13 +37,17 @@ export function emulateFontScale(page: Page, fontScale: number): Promise<void> {
         const multiplier = getMultiplier(element);
         element.style.fontSize = `${fontSize * multiplier}px`;
         if (lineHeight) element.style.lineHeight = `${lineHeight * multiplier}px`;
-        scaledElements.add(element);
+        scaledFontSizes.set(element, element.style.fontSize);
       }
     }
 
     // dev/fontScale.ts passes this value to `useWindowDimensions`.
     document.documentElement.dataset.fontScale = String(fontScale);
     scaleNewText();
-    new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });
+    new MutationObserver(scaleNewText).observe(document.body, {
+      attributeFilter: ['style'],
+      childList: true,
+      subtree: true,
+    });
   }, fontScale);
 }

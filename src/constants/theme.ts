@@ -74,6 +74,9 @@ export type TextVariant = keyof typeof typography;
 /** The largest multiple of its size to which the system's text setting enlarges text. */
 export const MAX_FONT_SCALE = 2;
 
+/** The limit for text in a bar that does not scroll. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 /** Score rings, and icons inside a line of text, grow with the text up to this multiple. */
 export const MAX_GRAPHIC_SCALE = 1.5;
 

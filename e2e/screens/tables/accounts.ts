@@ -50,7 +50,11 @@ export const ACCOUNT_SCREENS: ScreenDefinition[] = [
   {
     name: 'verify',
     path: '/verify?token=expired',
-    states: { content: {}, loading: { network: 'stalled' }, error: { network: 'failing' } },
+    states: {
+      content: {},
+      loading: { network: 'stalled' },
+      error: { network: 'failing', interact: waitForText('Retry') },
+    },
   },
   { name: 'onboarding-role', path: '/sign-up', states: { content: { interact: reachTargetRole } } },
   { name: 'onboarding-visa', path: '/sign-up', states: { content: { interact: reachVisaRoute } } },

@@ -136,6 +136,7 @@ export function AnswerScreen(props: AnswerScreenProps) {
       action={<ChipGroup label="Answer by" options={MODE_OPTIONS} value={mode} onChange={changeMode} />}
       toolbar={props.toolbar}
       footer={footer}
+      isFooterEssential={isRecorderVisible}
     >
       <OfflineBanner detail="What you type is saved on this device." />
       {notice && <Banner icon="mic-off" message={notice} />}

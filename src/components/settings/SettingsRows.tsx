@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
-import { tones } from '@/constants/theme';
+import { spacing, tones } from '@/constants/theme';
 import { useDownloadData } from '@/queries/account';
 import { useResendConfirmation } from '@/queries/auth';
 
@@ -18,7 +18,13 @@ export function ConfirmEmailRow() {
       title="Confirm your e-mail"
       subtitle="Needed before you upgrade"
       trailing={
-        <Button variant="link" label="Resend" isLoading={resend.isPending} onPress={() => resend.mutate()} />
+        <Button
+          variant="link"
+          label="Resend"
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate()}
+          style={{ marginHorizontal: -spacing.md }}
+        />
       }
     />
   );

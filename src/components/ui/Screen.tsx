@@ -4,7 +4,7 @@ import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, gradients, spacing, tones } from '@/constants/theme';
+import { colors, gradients, MAX_BAR_FONT_SCALE, MAX_FONT_SCALE, spacing, tones } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -12,6 +12,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Column } from './Layout';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenHeaderProps } from './ScreenHeader';
+import { MaxFontScaleContext } from './Text';
 
 const FADE_HEIGHT = 24;
 /** In a shorter window, a fixed footer in large text would leave little room for the content. */
@@ -23,19 +24,29 @@ type ScreenProps = ScreenHeaderProps & {
   toolbar?: ReactNode;
   /** Stays at the bottom of the screen, above the keyboard. With large text on a small phone, it follows the content. */
   footer?: ReactNode;
+  /** For controls that must always be in view. The footer stays fixed, and its text grows less. */
+  isFooterEssential?: boolean;
   onRefresh?: () => Promise<unknown>;
   /** A new value scrolls the content back to the top, for example on the next question. */
   contentKey?: string | number;
 };
 
 /** A scrolling screen whose children are one row gap apart. */
-export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...header }: ScreenProps) {
+export function Screen({
+  children,
+  toolbar,
+  footer,
+  isFooterEssential,
+  onRefresh,
+  contentKey,
+  ...header
+}: ScreenProps) {
   const safeAreaInsets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const pullToRefresh = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const { height } = useWindowDimensions();
-  const isFooterInline = useIsLargeText() && height < MIN_LARGE_TEXT_WINDOW_HEIGHT;
+  const isFooterInline = useIsLargeText() && !isFooterEssential && height < MIN_LARGE_TEXT_WINDOW_HEIGHT;
   const hasFixedFooter = Boolean(footer) && !isFooterInline;
 
   return (
@@ -62,7 +73,9 @@ export function Screen({ children, toolbar, footer, onRefresh, contentKey, ...he
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: bottomInset }]}
           >
-            {footer}
+            <MaxFontScaleContext value={isFooterEssential ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}>
+              {footer}
+            </MaxFontScaleContext>
           </Column>
         </KeyboardStickyView>
       )}

@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { MaxFontScaleContext, Text } from './Text';
-
-const MAX_HEADER_FONT_SCALE = 1.3;
 
 export type ScreenHeaderProps = {
   title?: string;
@@ -23,7 +21,7 @@ export function ScreenHeader({ title, subtitle, exit, action }: ScreenHeaderProp
   const isLargeText = useIsLargeText();
   if (!title && !exit) return null;
   return (
-    <MaxFontScaleContext value={MAX_HEADER_FONT_SCALE}>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
       <Column gap="none" style={styles.header}>
         <Row gap="xs" style={[styles.titleRow, exit && styles.titleRowWithExit]}>
           {exit === 'back' && <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />}

@@ -21,6 +21,7 @@ export default function RoleScreen() {
       exit="back"
       onRefresh={roleQuery.refetch}
       footer={roleQuery.data && <RoleActions role={roleQuery.data} />}
+      isFooterEssential
     >
       <QueryState query={roleQuery} skeleton={<Skeleton shapes={[52, 160, 180, 'row']} />}>
         {(role) => (
