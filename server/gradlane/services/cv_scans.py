@@ -24,10 +24,12 @@ STORE_SCAN = text("""
         INSERT INTO cv_documents SELECT * FROM json_populate_record(NULL::cv_documents, :document)
     ), new_scan AS (
         INSERT INTO cv_scans SELECT * FROM json_populate_record(NULL::cv_scans, :scan)
+        RETURNING user_id, skills
     ), new_fixes AS (
         INSERT INTO cv_fixes SELECT * FROM json_populate_recordset(NULL::cv_fixes, :fixes)
     )
-    UPDATE profiles SET skills = :skills WHERE user_id = :user_id
+    UPDATE profiles SET skills = new_scan.skills[1 : :max_skill_count]
+    FROM new_scan WHERE profiles.user_id = new_scan.user_id
 """)
 
 
@@ -37,8 +39,7 @@ def store_scan(document: JsonObject, scan: JsonObject, fixes: list[JsonObject]) 
         "document": to_json(document).decode(),
         "scan": to_json(scan).decode(),
         "fixes": to_json(fixes).decode(),
-        "skills": scan["skills"][:MAX_SKILL_COUNT],
-        "user_id": scan["user_id"],
+        "max_skill_count": MAX_SKILL_COUNT,
     }
     db.session.connection().execute(STORE_SCAN, parameters)
 
