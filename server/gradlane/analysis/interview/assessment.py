@@ -14,7 +14,8 @@ from gradlane.analysis.interview.content import (
     load_defect_rules,
     load_rubrics,
 )
-from gradlane.analysis.interview.defects import DefectContext, find_defects
+from gradlane.analysis.interview.defects.context import DefectContext
+from gradlane.analysis.interview.defects.detection import find_defects
 from gradlane.analysis.interview.relevance import Relevance, assess_relevance
 from gradlane.analysis.interview.signals import ParsedAnswer, parse_answer
 from gradlane.analysis.interview.types import Turn

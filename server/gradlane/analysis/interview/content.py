@@ -41,6 +41,7 @@ class Signal(StrEnum):
     VAGUENESS = auto()
     BUZZWORD = auto()
     BLAME = auto()
+    CONTEMPT = auto()
     MISCONDUCT = auto()
     DIGRESSION = auto()
     FILLER = auto()
@@ -183,14 +184,9 @@ class SubjectVocabulary(ContentModel):
     needs_people: bool = False
 
 
-class EvidenceRule(ContentModel):
-    """The evidence, in cues, that an answer needs for the subjects that its question names in `groups`."""
-
-    groups: tuple[SubjectGroup, ...]
-    min_evidence: float
-    # The evidence must also come within this margin of any other subject's, unless it is `safe_evidence`.
-    rival_margin: float
-    safe_evidence: float
+class QuestionWords(ContentModel):
+    background_openings: WordSet
+    frame_words: WordSet
 
 
 class Criterion(ContentModel):
@@ -215,7 +211,8 @@ class Rubric(ContentModel):
     criteria: tuple[Criterion, ...]
     # The least weighted scores for ratings of 3, 4 and 5.
     rating_thresholds: tuple[float, float, float]
-    evidence_rules: tuple[EvidenceRule, ...]
+    # The first group supplies the label of a question.
+    subject_groups: tuple[SubjectGroup, ...]
     limitation: str | None = None
 
 
@@ -242,6 +239,11 @@ def load_corrections() -> Corrections:
 @cache
 def load_generic_words() -> list[str]:
     return _split_commas(load_content("interview/generic_words.yaml", str))
+
+
+@cache
+def load_question_words() -> QuestionWords:
+    return load_content("interview/question_words.yaml", QuestionWords)
 
 
 @cache

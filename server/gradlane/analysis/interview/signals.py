@@ -43,6 +43,7 @@ EMPTY_SIGNALS = (
 # A present-tense statement about oneself this late in a story is its lesson: "I check first now".
 MIN_LESSON_POSITION = 0.8
 SELF_CRITICISM_WORD_COUNT = 3
+DEGREE_WORDS = frozenset({"too", "just", "completely", "totally", "absolutely"})
 
 
 @dataclass(frozen=True)
@@ -85,7 +86,8 @@ def parse_answer(text: str, question_text: str) -> ParsedAnswer:
     predicates = find_predicates(words)
     evidence = _build_cue_tagger().find_spans([word.text for word in words])
     evidence[Signal.FILLER] = _find_fillers(words, evidence[Signal.FILLER])
-    evidence[Signal.BLAME] = [span for span in evidence[Signal.BLAME] if not _is_self_criticism(words, span)]
+    for signal in (Signal.BLAME, Signal.CONTEMPT):
+        evidence[signal] = [span for span in evidence[signal] if not _is_self_criticism(words, span)]
     details = _find_concrete_details(words, question_text, evidence)
     detail_indexes = {span.start for span in details}
     evidence[Signal.CONCRETE_DETAIL] = details
@@ -135,9 +137,10 @@ def _is_literal(words: Sequence[Word], span: Span) -> bool:
 def _is_self_criticism(words: Sequence[Word], span: Span) -> bool:
     """Tell whether a harsh word is about the user or a feeling, as in "I was lazy" or "she felt stupid"."""
     preceding_words = words[max(span.start - SELF_CRITICISM_WORD_COUNT, 0) : span.start]
-    return span.end - span.start == 1 and any(
-        word.stem in {"i", "myself", "feel"} for word in preceding_words
+    is_description = all(
+        is_content_word(word.text) or word.text in DEGREE_WORDS for word in words[slice(*span)]
     )
+    return is_description and any(word.stem in {"i", "myself", "feel"} for word in preceding_words)
 
 
 def is_generic_word(word: Word) -> bool:
@@ -243,7 +246,8 @@ def _remove_repeats(words: Sequence[Word], spans: Iterable[Span], signal: Signal
 
 @cache
 def _build_cue_tagger() -> PhraseTagger[Signal]:
-    return PhraseTagger(load_cues())
+    cues = load_cues()
+    return PhraseTagger({**cues, Signal.BLAME: cues[Signal.BLAME] | cues[Signal.CONTEMPT]})
 
 
 @cache

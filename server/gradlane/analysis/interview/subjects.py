@@ -10,10 +10,6 @@ from gradlane.analysis.interview.signals import is_generic_word
 from gradlane.analysis.interview.words import Word, split_words
 from gradlane.analysis.phrase_index import PhraseIndex
 
-# Amounts of evidence for a subject, where one distinct cue is worth 1.
-WEAK_EVIDENCE = 1.0
-MODERATE_EVIDENCE = 2.0
-FULL_EVIDENCE = 4.0
 # Hints are common words, so all of them together are worth little more than one cue.
 HINT_SCORE = 0.25
 MAX_HINT_COUNT = 5
@@ -28,11 +24,8 @@ def find_named_subjects(question_words: Sequence[Word], group: SubjectGroup) -> 
     return [subject_id for subject_id in load_subject_group(group) if subject_id in subject_ids]
 
 
-def find_associated_subjects(question_words: Sequence[Word], groups: Iterable[SubjectGroup]) -> set[str]:
-    """Return the ids of the subjects in `groups` that have a cue or a hint among the specific words."""
-    stems = _get_stems(word for word in question_words if not is_generic_word(word))
-    subject_ids = {key for tagger in _build_taggers() for key in tagger.count_distinct_phrases(stems)}
-    return {key for group in groups for key in load_subject_group(group).keys() & subject_ids}
+def find_all_subjects(question_words: Sequence[Word]) -> list[str]:
+    return [key for group in SubjectGroup for key in find_named_subjects(question_words, group)]
 
 
 def score_subjects(answer_words: Sequence[Word]) -> Mapping[str, float]:

@@ -7,7 +7,7 @@ from itertools import chain, dropwhile, pairwise
 
 from gradlane.analysis.interview.content import load_grammar
 from gradlane.analysis.interview.corrections import correct_phrases
-from gradlane.analysis.interview.defects import STAR_LABELS
+from gradlane.analysis.interview.defects.non_answers import STAR_LABELS
 from gradlane.analysis.interview.sentences import Segmentation, get_separator
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.words import Span

@@ -57,6 +57,13 @@ def is_content_word(word: str) -> bool:
     return word not in _get_function_words()
 
 
+def get_word_class(word: str) -> str:
+    """Return PAST or CONTENT for a content word. Each function word is a class of its own."""
+    if not is_content_word(word):
+        return word
+    return "PAST" if is_past_tense(word) else "CONTENT"
+
+
 @lru_cache(WORD_CACHE_SIZE)
 def _normalize_token(token: str) -> tuple[tuple[str, str], ...]:
     """Return the text and stem of each word in `token`."""

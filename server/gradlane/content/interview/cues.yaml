@@ -136,19 +136,31 @@ buzzword: >-
   frictionless, exponential, trailblazing, groundbreaking, pioneering, relentless, relentlessly, winning culture
 blame: >-
   pretty weak, got in my way, could barely, clearly i was right, without telling them, only there for,
-  out of his depth, out of her depth, sucking up, drag me down, says it all, not up to it, shambles,
-  made us look bad, both look bad, too good for, let me down, let us down, could not be trusted, arrogant,
-  ignorant, selfish, not care about, not as good as me, smarter than, the only one who did,
-  had to do everything, did all the work, nobody else did, idiot, idiots, stupid, useless, lazy, clueless,
-  hopeless, incompetent, moron, morons, pathetic, spineless, ridiculous, was rubbish, were rubbish,
-  is rubbish, are rubbish, were garbage, waste of space, not very bright, not my fault, not my problem,
-  not my job, their fault, his fault, her fault, have a clue, no idea what she, no idea what he,
-  no idea what they, did nothing, never pulled their weight, could not be bothered, paid enough to care,
-  everyone hated, thanks to me, all me, rely on other people, better people, liar, snakes, was a joke, dumb,
-  a nightmare to, control freak, slackers, dead weight, deserve it, deserved it, served them right,
-  serves them right, shut up, crap, shit, fuck, fucking, bitch, bastard, never should have been hired,
-  was terrible, were terrible, so annoying, too dim, no patience for, out to get me, had it in for me,
-  bit thick, proved i was right, proved me right, was careless, were careless, not deserve
+  out of his depth, out of her depth, drag me down, says it all, not up to it, shambles, made us look bad,
+  both look bad, too good for, let me down, let us down, could not be trusted, arrogant, ignorant, selfish,
+  not care about, smarter than, the only one who did, had to do everything, did all the work, nobody else did,
+  idiot, stupid, useless, lazy, clueless, hopeless, incompetent, moron, pathetic, spineless, ridiculous,
+  was rubbish, were rubbish, is rubbish, are rubbish, were garbage, not my fault, not my problem, not my job,
+  their fault, his fault, her fault, have a clue, no idea what she, no idea what he, no idea what they,
+  did nothing, never pulled their weight, could not be bothered, everyone hated, thanks to me, all me,
+  rely on other people, better people, liar, snakes, was a joke, dumb, a nightmare to, control freak,
+  deserve it, deserved it, shut up, crap, shit, fuck, fucking, bitch, bastard, was terrible, were terrible,
+  so annoying, no patience for, out to get me, had it in for me, proved i was right, proved me right,
+  was careless, were careless, not deserve
+# Insults and revenge. Each also counts as blame, and one is enough to limit an answer.
+contempt: >-
+  waste of space, dead weight, not very bright, too dim, bit thick, not as good as me, served them right,
+  serves them right, never should have been hired, sucking up, idiots, morons, slackers, paid enough to care,
+  served him right, served her right, serves him right, serves her right, no idea how he got,
+  no idea how she got, no idea how they got, let him fail, let her fail, let them fail, made him look stupid,
+  made her look stupid, made them look stupid, made him look bad, made her look bad, made them look bad,
+  told him where to go, told her where to go, told them where to go, got what he deserved,
+  got what she deserved, got what they deserved, his own fault, her own fault, their own fault, had it coming,
+  good riddance, got my own back, waste of oxygen, thick as, absolute clown, complete idiot, total idiot,
+  was an idiot, is an idiot, completely useless, totally useless, absolutely useless, utterly useless,
+  frankly useless, just lazy, bone idle, brain dead, beneath me, too stupid, too thick, too lazy to, freeloader,
+  freeloaders, halfwit, imbecile, muppet, muppets, numpty, put him in his place, put her in her place,
+  put them in their place, stupid people, some people just can not, some people are just
 # Conduct that an interviewer would rule a candidate out for.
 misconduct: >-
   i would lie, i lied, i would just ignore, i would ignore it, cover it up, covered it up, keep quiet,

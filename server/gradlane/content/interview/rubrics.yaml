@@ -1,4 +1,4 @@
-# One rubric for each question type. `evidence_rules` decide relevance, from the files in subjects/.
+# One rubric for each question type. `subject_groups` are the files in subjects/ that its questions draw on.
 #
 # A criterion's score is the sum of count / target over its `signals`, limited to 1. The weights of a rubric
 # add up to 1. `dimension` is the bar that it contributes to. `strengths` has the praise for each signal
@@ -10,8 +10,7 @@ competency:
   label: Your experience
   opening: "This happened when [where you were and what your role was]."
   rating_thresholds: [0.18, 0.48, 0.82]
-  evidence_rules:
-    - {groups: [experiences], min_evidence: 0.5, rival_margin: 2, safe_evidence: 2.5}
+  subject_groups: [experiences]
   outline: >-
     When I was [where you were and what your role was], [what happened that fits the question]. I [the first
     thing you did yourself], because [your reason]. I then [your next step]. As a result, [what changed].
@@ -72,9 +71,7 @@ motivational:
   label: Motivation
   opening: "What draws me to this work is [the part of it that interests you most]."
   rating_thresholds: [0.16, 0.49, 0.82]
-  evidence_rules:
-    - {groups: [motives], min_evidence: 0.5, rival_margin: 2, safe_evidence: 3}
-    - {groups: [sectors], min_evidence: 0.25, rival_margin: 2, safe_evidence: 3}
+  subject_groups: [motives, sectors]
   outline: >-
     My interest began when I [an experience of your own], and what I enjoyed most was [the part that drew you
     in]. I am applying to you because [something you have found out that is true only of this employer]. That
@@ -136,8 +133,7 @@ strengths:
   label: Strengths
   opening: "For me, it is [your honest answer, in a few words]."
   rating_thresholds: [0.05, 0.45, 0.8]
-  evidence_rules:
-    - {groups: [traits], min_evidence: 0.5, rival_margin: 1.5, safe_evidence: 2.5}
+  subject_groups: [traits]
   outline: >-
     For me, it is [your honest answer, in a few words]. For example, when [a recent occasion], I [what you did],
     and [what came of it]. Knowing this about myself, I [how you use it or manage it at work].
@@ -187,8 +183,7 @@ situational:
   label: Judgement
   opening: "My priority would be [what matters most in this situation]."
   rating_thresholds: [0.12, 0.45, 0.72]
-  evidence_rules:
-    - {groups: [scenarios, sectors], min_evidence: 0.5, rival_margin: 2.5, safe_evidence: 3.5}
+  subject_groups: [scenarios, sectors]
   outline: >-
     First, I would [your first step], because [what is most at risk]. I would then speak to [who needs to know]
     and [what you would propose]. If that did not work, I would [your fallback]. Afterwards, I would [how you
@@ -248,9 +243,7 @@ commercial_awareness:
   label: Commercial awareness
   opening: "I would pick [one named company, event or trend]."
   rating_thresholds: [0.12, 0.46, 0.73]
-  evidence_rules:
-    - {groups: [issues], min_evidence: 0.5, rival_margin: 2, safe_evidence: 3}
-    - {groups: [sectors], min_evidence: 0.25, rival_margin: 2, safe_evidence: 3}
+  subject_groups: [issues, sectors]
   limitation: It cannot check whether what you say about companies, markets or the news is true or up to date.
   outline: >-
     I would pick [one named company, event or trend]. It matters because [how it changes costs, income or
@@ -302,8 +295,7 @@ technical:
   label: Role knowledge
   opening: "In short, [the answer in one plain sentence]."
   rating_thresholds: [0.05, 0.4, 0.7]
-  evidence_rules:
-    - {groups: [concepts, sectors], min_evidence: 0.25, rival_margin: 2.5, safe_evidence: 3.5}
+  subject_groups: [concepts, sectors]
   limitation: It cannot tell whether a technical answer is correct, only how well it is explained, so check your facts.
   outline: >-
     In short, [the answer in one plain sentence]. It works that way because [the principle behind it]. For

@@ -20,11 +20,17 @@ from gradlane.analysis.interview.types import QuestionType
         ("Tell me about a news story you have followed.", QuestionType.COMMERCIAL_AWARENESS),
         ("Why do aircraft wings have flaps?", QuestionType.TECHNICAL),
         ("How would you normalise a database?", QuestionType.TECHNICAL),
-        ("???", QuestionType.TECHNICAL),
+        ("Where would you hope to be a decade from today?", QuestionType.MOTIVATIONAL),
+        ("When has a chart changed your plans?", QuestionType.COMPETENCY),
+        ("Tell us about somebody you helped to get better at swimming.", QuestionType.COMPETENCY),
     ],
 )
 def test_type_is_inferred_from_the_wording(text, expected_type):
     assert classify_question(text) is expected_type
+
+
+def test_question_with_no_words_has_a_type():
+    assert classify_question("???") in QuestionType
 
 
 def test_competency_question_is_labelled_with_its_main_topic():

@@ -10,7 +10,9 @@ from gradlane.analysis.interview.content import (
     load_subject_group,
     load_subjects,
 )
+from gradlane.analysis.interview.fitted import load_relevance_regressions
 from gradlane.analysis.interview.question_banks import load_general_questions, load_role_questions
+from gradlane.analysis.interview.relevance_features import RelevanceFeatures
 from gradlane.analysis.interview.types import QuestionType
 from gradlane.analysis.interview.words import split_words
 from gradlane.analysis.matching.role_profiles import Sector, load_role_profiles
@@ -58,6 +60,12 @@ def test_referenced_subjects_exist():
     )
 
     assert referenced_ids <= load_subjects().keys()
+
+
+def test_relevance_regressions_are_fitted_to_the_current_features():
+    names = {name for regression in load_relevance_regressions().values() for name in regression.weights}
+
+    assert names == set(RelevanceFeatures._fields)
 
 
 def test_every_defect_has_a_rule():

@@ -111,3 +111,23 @@ def test_conflict_story_needs_another_person():
 
 def test_story_on_an_unlisted_quality_is_relevant():
     assert rate_answer(STRONG_ANSWER, "Tell me about a time you showed curiosity.").rating == 5
+
+
+@pytest.mark.parametrize("question", ["Why do you want to be a surveyor?", "What is your main weakness?"])
+def test_plan_does_not_answer_a_question_about_the_candidate(question):
+    assert rate_answer(CASES["scenario"][0], question).rating <= 2
+
+
+def test_small_talk_is_limited_when_the_question_allows_any_subject():
+    answer = (
+        "We drove to the coast on Sunday and I bought a pasty. I dropped it because a gull swooped, so we "
+        "ate chips in the car and watched the rain. My aunt laughed the whole way home."
+    )
+
+    assert rate_answer(answer, "Tell me about a decision you made.").rating <= 2
+
+
+def test_story_on_any_subject_suits_a_question_that_quotes_the_cv():
+    question = "Your CV mentions that you ran a student house. What did you do yourself, and what came of it?"
+
+    assert rate_answer(CASES["experience"][0], question).rating >= 3

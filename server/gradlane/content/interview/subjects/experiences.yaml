@@ -6,8 +6,9 @@ integrity:
     integrity, ethical, ethic, unethical, right thing, what was right, what is right, dishonest, honest,
     honesty, moral, principles, speak up, stand up, raise a concern, a concern, challenge behaviour,
     break a rule, bend the rules, unfair, unfairly, your values, cut corners, inappropriate, impartial,
-    whistleblow, under pressure to, tempted, stand by, uphold, against your, accountable for,
-    follow the rules, breaking the rules, dilemma, courage, fairness, spoke up
+    whistleblow, under pressure to, tempted, stand by, uphold, against your, accountable for, follow the rules,
+    breaking the rules, dilemma, courage, fairness, spoke up, stick to a rule, easier not to,
+    report a colleague, turn a blind eye, raised concerns
   cues: >-
     honest, refuse, decline, false, falsify, lie, lied, cheat, plagiarism, plagiarise, steal, stolen, theft,
     truth, admit, own up, uncomfortable, not comfortable, backdate, fake, mislead, illegal, unsafe, disclose,
@@ -53,7 +54,8 @@ conflict:
     awkward conversation, tough conversation, difficult personality, enforce, confront, challenging colleague,
     challenging person, challenging behaviour, difficult behaviour, difficult relationship, opposed,
     did not agree, not like, defuse, de escalate, calm someone, challenge someone, not working well together,
-    stand your ground, their weight, their share, consensus
+    stand your ground, their weight, their share, consensus, fallen out, falling out, quarrel, rub you,
+    keep the peace, step in between, more senior, at odds, friction, pulling their weight, calm things down
   cues: >-
     argue, compromise, privately, in private, angry, annoy, frustrate, rude, shout, a row, separately,
     common ground, middle ground, accuse, blame, refuse, insist, defensive, resent, interrupt, them aside,
@@ -146,11 +148,11 @@ own_mistake:
   label: Learning from mistakes
   related_ids: setback, receiving_feedback, disruption
   triggers: >-
-    mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong,
-    something wrong, went badly, badly wrong, regret, let someone down, let down, mess up, miss a target,
-    were wrong, be wrong, proved wrong, fell short, not succeed, unsuccessful, not achieve, apologise, own up,
-    take the blame, go badly, disappointed yourself, not proud, misjudge, slip up, as you hoped,
-    done differently, do differently, missed a deadline
+    mistake, made an error, error you made, your own work, fail, failure, got wrong, get wrong, something wrong,
+    went badly, badly wrong, regret, let someone down, let down, mess up, miss a target, were wrong, be wrong,
+    proved wrong, fell short, not succeed, unsuccessful, not achieve, apologise, own up, take the blame,
+    go badly, disappointed yourself, not proud, misjudge, slip up, as you hoped, done differently,
+    do differently, missed a deadline, flop, blunder, your fault, dropped the ball, screw up
   cues: >-
     mistake, error, the wrong, was wrong, it wrong, fail, forget, forgotten, i missed, i had missed,
     we missed, my fault, apology, admit, accidentally, by accident, overlook, should have, assume, reject,
@@ -176,7 +178,8 @@ setback:
   triggers: >-
     setback, resilience, resilient, give up, persevere, perseverance, persistent, persistence, rejection,
     keep going, determination, determined, bounce back, adversity, disappointment, knock back, tenacity,
-    difficult time, tough time, hard time
+    difficult time, tough time, hard time, kept going, carry on, carried on, felt like quitting,
+    pick yourself up, knocked back, stuck with
   cues: >-
     reject, fail, injury, injured, resit, retake, reapply, refuse, turned down, tried again, applied again,
     third attempt, second attempt, three times, times before, quit, drop out, illness, ill, hospital, died,
@@ -196,9 +199,9 @@ leadership:
   related_ids: teamwork, influence
   needs_people: true
   triggers: >-
-    lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team,
-    manage people, manage others, supervise, take the lead, others through, responsible for others,
-    role model, set an example, get a group
+    lead, leader, leadership, delegate, in charge, take charge, motivate, inspire, manage a team, manage people,
+    manage others, supervise, take the lead, others through, responsible for others, role model, set an example,
+    get a group, morale, rally, step up, captain, get the best out of
   cues: >-
     i lead, was leading, leader, leadership, captain, president, chair, assign, allocate, split the, split us,
     divide, motivate, encourage, morale, rota, each person, each of them, each member, my team, my volunteers,
@@ -223,7 +226,8 @@ influence:
     win support, buy in, sell, pitch, no for an answer, bring round, make a case, make the case, sceptical,
     talk someone, get agreement, gain agreement, get someone to, get others to, get people to, on board,
     won someone, advocate, no into a yes, recommendation, drove change, speak up for, unpopular,
-    promoted something, to promote
+    promoted something, to promote, win round, win someone round, against your idea, bargain, talk somebody,
+    bring someone round, get your way, resistance, better deal, change somebodys mind, backing for
   cues: >-
     they agreed, manager agreed, committee agreed, owner agreed, agreed to, propose, proposal, reluctant,
     not keen, objection, objected, refuse, turn down, turned me down, trial, pilot, discount, compromise,
@@ -255,7 +259,9 @@ bad_news:
   label: Communication
   related_ids: explanation, refusal
   needs_people: true
-  triggers: bad news, difficult news, difficult message, unwelcome news, disappointing news
+  triggers: >-
+    bad news, difficult news, difficult message, unwelcome news, disappointing news, did not want to hear,
+    disappoint someone, break the news
   cues: >-
     had to tell, had to ring, had to call, break the news, the news, in person, face to face, rang them,
     phoned them, called them, sorry, apologise, cancelled, not been selected, not made, not got, would not be,
@@ -273,7 +279,9 @@ explanation:
     explain, communicate, communication, presentation, present, audience, misunderstanding, non expert,
     non specialist, non technical, public speaking, speak in front, plain words, speech, get across,
     simple terms, complex idea, complex information, technical concept, written, jargon, easier to understand,
-    you wrote, simplified something, tailor your, to understand, you rewrote
+    you wrote, simplified something, tailor your, to understand, you rewrote, complicated idea, difficult idea,
+    idea across, point across, message across, easy to follow, easy to understand, no background,
+    something complicated, something complex, something technical, layperson, plain english, simplify something
   cues: >-
     explain, explanation, presented, slide, plain, simplify, analogy, diagram, drew, not understand,
     understood, rehearse, confuse, translate, interpreter, leaflet, a talk, misunderstand, misunderstood,
@@ -319,7 +327,8 @@ support:
     looked after, welcome, new starter, someone in need, develop someone, develop others, kindness, kind to,
     someones confidence, listen, motivate someone, motivate a young, for someone, patient, a child,
     support someone, support a friend, support a colleague, support a teammate, support a patient,
-    support others, supported a person, help somebody, help others
+    support others, supported a person, help somebody, help others, coaching, tutor, show the ropes,
+    get better at, someone you helped, somebody you helped, newcomer, new colleague
   cues: >-
     sat with, sat down, sat next, sat beside, cry, tears, upset, scare, frighten, anxious, nervous, comfort,
     trust, helped them, confidence, alone, lonely, tutor, tutee, privately, struggle, showed them,
@@ -363,7 +372,8 @@ workload:
     competing, workload, too much, same time, at once, on time, timescale, short of time, lot on, multitask,
     against the clock, limited time, under time, many things, several projects, several things, at pace,
     on schedule, commitments, going to miss, balance your, balance work, balance study, balance several,
-    balance multiple
+    balance multiple, little time, no time, on your plate, tight timeline, tight turnaround, spread thin,
+    stretched, overloaded, everything was due
   cues: >-
     due, priority, prioritise, planner, schedule, timetable, calendar, diary, urgent, in time, extension,
     same week, one week, same day, same fortnight, milestone, to do list, a list, days before, night before,
@@ -387,7 +397,8 @@ disruption:
     last minute, short notice, on your feet, go to plan, go as planned, go according to plan, plans changed,
     plan went wrong, plan fell through, plan failed, plan did not work, change of plan, change your plan,
     sudden, changing requirements, went wrong, improvise, planned did not work, unexpected change,
-    unexpected problem, unexpected obstacle, unexpected happened, unexpected situation, go wrong
+    unexpected problem, unexpected obstacle, unexpected happened, unexpected situation, go wrong, let you down,
+    fell apart, fall through, pulled out, off the rails, off track, curveball, broke down
   cues: >-
     cancel, suddenly, replan, rearrange, pulled out, dropped out, fell through, broke, broken, failed,
     turn up, not arrive, never arrived, sick, ill, flooded, storm, rain, power cut, strike, double booked,
@@ -446,7 +457,7 @@ budgeting:
   related_ids: planning
   triggers: >-
     budget, limited resources, few resources, very little, little money, shoestring, save money, or money,
-    cut costs, value for money
+    cut costs, value for money, no money, no budget, keep costs, reduce costs, tight budget
   cues: >-
     budget, cost, cheap, cheapest, cheaper, free, donate, borrow, money, pounds, afford, sponsor, quote,
     second hand, discount, fund, treasurer, reuse, leftover, hire, saved, surplus, on loan, loaned, lent,
@@ -460,7 +471,9 @@ accuracy:
   related_ids: analysis, safety
   triggers: >-
     detail, accuracy, accurate, spot, error, thorough, quality, notice, high standards, careful, precise,
-    overlooked, meticulous, proofread, to check, tedious, others had missed, not look right, checking
+    overlooked, meticulous, proofread, to check, tedious, others had missed, not look right, checking,
+    everyone else had missed, everyone missed, others missed, nobody else noticed, double check,
+    check the facts, questioned a result, did not add up
   cues: >-
     double check, i checked, and checked, notice, spot, error, mistake, mismatch, not match, discrepancy,
     reconcile, duplicate, checklist, verify, typo, inspect, line by line, cross check, incorrect, add up,
@@ -530,7 +543,8 @@ learning:
   triggers: >-
     learn something, learn a, learn quickly, to learn, taught yourself, teach yourself, new skill, pick up,
     up to speed, new technology, ask for help, get to grips, unfamiliar subject, new subject, new tool,
-    new system, self taught, learn from someone
+    new system, self taught, learn from someone, get the hang, learn fast, in a hurry to learn,
+    out of your depth
   cues: >-
     tutorial, a course, online course, practise, video, documentation, shadow, taught myself, never used,
     never done, beginner, revise, flashcard, from scratch, stuck, textbook, the manual, no experience,

@@ -3,7 +3,8 @@ employer:
   triggers: >-
     for us, join us, why us, with us, to us, chosen us, about us, our firm, our company, our organisation,
     our bank, our agency, our hospital, our values, our teams, our competitors, our size, this firm,
-    this company, this school, this trust, this organisation, this ward, this department, work here, why here
+    this company, this school, this trust, this organisation, this ward, this department, work here, why here,
+    pick us, choose us, send us, apply here, pick our, choose our, ours, rather than a competitor
   cues: >-
     your, you are, you have, you offer, here, the firm, the company, the only, i read, i visited, i met,
     i spoke, the school, the trust, the bank, open day, careers fair, website, scheme, programme, reputation,
@@ -15,7 +16,8 @@ employer:
 future:
   triggers: >-
     five years, ten years, two years, three years, see yourself, ambition, long term, career goals,
-    like to have achieved, hope to be, successful career
+    like to have achieved, hope to be, successful career, years from now, years time, career plan, aspirations,
+    career going, a decade
   cues: >-
     by then, eventually, in time, longer term, long run, qualified, chartered, specialise, senior, my own,
     leading, become, progress, end up, aim, goal, one day, after that, would like to be, hope to be,

@@ -5,7 +5,8 @@ weakness:
     weakness, weak, area for development, for development, development area, drain, put off, find hard,
     find hardest, find difficult, like least, struggle with, enjoy least, to do list, like to improve,
     need to improve, to work on, working on, frustrate, annoys, dislike, bad at, not good at, better at,
-    change about yourself, flaw, worst, could improve, get better at, to develop
+    change about yourself, flaw, worst, could improve, get better at, to develop, weak spot, fall short,
+    blind spot, bore you, least enjoy, most like to improve
   cues: >-
     weakness, it hard, difficult, struggle, i tend, tendency, used to, too much, too long, too many, too easy,
     too quickly, too fast, too slow, nervous, not good, avoid, trying to, boring, bored, dull, tiring,
@@ -28,14 +29,15 @@ strength:
   opposite_id: weakness
   triggers: >-
     strength, best at, good at, naturally, stand out, sets you apart, proud, rely on you, come to you,
-    find easy, bring to, best thing about you, best quality, find easy that other people find hard
+    find easy, bring to, best thing about you, best quality, find easy that other people find hard, known for,
+    better than most, superpower, strongest, bring to the team, talent
   cues: strength, good at, i enjoy, i love, naturally, the one who, people come, come to me, knack
 enjoyment:
   is_open: true
   opposite_id: weakness
   triggers: >-
     energy, energise, enjoy, love, happiest, satisfying, satisfaction, track of time, passionate, good day,
-    do you like, excites, out of bed, favourite
+    do you like, excites, out of bed, favourite, motivates you, drives you
   cues: >-
     enjoy, love, i like, buzz, buzzing, kick, thrive, hooked, fun, happy, pleasure, absorbed, looked up,
     for hours, fascinate, best part, best day, the moment, rewarding, curious, ideal, happily, could not stop,
