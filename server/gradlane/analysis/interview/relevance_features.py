@@ -60,6 +60,7 @@ class RelevanceFeatures(NamedTuple):
     cue_overlap: float
     # 1 if the subject involves other people and the answer mentions none.
     lacks_people: float
+    # The number of their classes, scaled for the length of the answer.
     everyday_things: float
 
 
@@ -102,7 +103,7 @@ def measure_relevance(question: Question, answer: ParsedAnswer, models: FeatureM
         cue_overlap=_calculate_cosine(score_subjects(asking_words), scores),
         lacks_people=evidence.needs_people
         and OTHER_PEOPLE_WORDS.isdisjoint(word.text for word in answer.words),
-        everyday_things=count_everyday_things(answer.words).thing_count / sqrt(1 + len(answer.words)),
+        everyday_things=count_everyday_things(answer.words).class_count / sqrt(1 + len(answer.words)),
     )
 
 
