@@ -107,6 +107,7 @@ class DefectName(StrEnum):
     VAGUE = auto()
     RAMBLING = auto()
     NO_ACTION = auto()
+    NO_PLAN = auto()
     TEAM_ONLY = auto()
     NO_RESULT = auto()
     FILLERS = auto()

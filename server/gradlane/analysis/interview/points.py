@@ -40,6 +40,7 @@ UNPRAISED_DEFECTS = frozenset(
         DefectName.VAGUE,
         DefectName.WEAK_RELEVANCE,
         DefectName.NO_ACTION,
+        DefectName.NO_PLAN,
     }
 )
 FINAL_POLISH = "Nothing important is missing. Practise it aloud, and be ready for a follow-up on “{quote}”."

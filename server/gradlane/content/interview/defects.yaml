@@ -105,6 +105,12 @@ no_action:
   improvement: "After “{quote}”, the interviewer needs to hear your part. Give the steps that you took yourself."
   summary: described events without your part in them
   follow_up: What did you do yourself? Take me through your own steps.
+no_plan:
+  max_rating: 2
+  replaces: [own_actions]
+  improvement: "“{quote}” doesn't say what you would do in this situation. Give your steps, in order."
+  summary: did not say what you would do
+  follow_up: What would you do in that situation? Take me through it step by step.
 rambling:
   replaces: [specifics, reflection]
   max_rating: 3

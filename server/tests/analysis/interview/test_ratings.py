@@ -168,3 +168,15 @@ def test_quoted_cv_line_does_not_set_the_topic():
     question = "Your CV mentions that you supported the bakery team. What did you do yourself?"
 
     assert rate_answer(STRONG_ANSWER, question).rating == 5
+
+
+def test_scenario_answer_with_no_steps_is_asked_for_them():
+    answer = (
+        "Late deliveries from a supplier are usually the depot's fault, because the vans are overloaded on "
+        "Mondays. A waiting customer gets annoyed quickly, and the showroom loses the kitchen order."
+    )
+
+    feedback = rate_answer(answer, SCENARIO_QUESTION)
+
+    assert feedback.rating == 2
+    assert any("what you would do" in improvement for improvement in feedback.improvements)

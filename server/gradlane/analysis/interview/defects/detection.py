@@ -26,6 +26,7 @@ DEFECT_CHECKS: Mapping[DefectName, Callable[[DefectContext], Span | None]] = {
     DefectName.SELF_INTEREST: conduct.check_self_interest,
     DefectName.VAGUE: weaknesses.check_vagueness,
     DefectName.NO_ACTION: weaknesses.check_action,
+    DefectName.NO_PLAN: weaknesses.check_plan,
     DefectName.RAMBLING: weaknesses.check_rambling,
     DefectName.TEAM_ONLY: weaknesses.check_team_only,
     DefectName.NO_RESULT: weaknesses.check_result,

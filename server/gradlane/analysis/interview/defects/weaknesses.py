@@ -7,6 +7,7 @@ from gradlane.analysis.interview.defects.context import (
     OPENING,
     DefectContext,
 )
+from gradlane.analysis.interview.types import QuestionType
 from gradlane.analysis.interview.words import Span
 
 # In a short answer, a few generic words would swing the share.
@@ -53,6 +54,16 @@ def check_action(context: DefectContext) -> Span | None:
         and not (check_hypothetical(context) or check_vagueness(context))
         else None
     )
+
+
+def check_plan(context: DefectContext) -> Span | None:
+    """A scenario needs steps: planned, told in the present tense, or taken on a similar occasion."""
+    has_steps = (
+        context.count_signal(Signal.PLANNED_STEP) + context.count_signal(Signal.HABIT) > 0
+        or context.count_signal(Signal.OWN_ACTION) >= MIN_HABITUAL_COUNT
+    )
+    is_scenario = context.question.type is QuestionType.SITUATIONAL
+    return OPENING if is_scenario and not has_steps and not check_vagueness(context) else None
 
 
 def check_rambling(context: DefectContext) -> Span | None:
