@@ -1,13 +1,12 @@
 """Turns an uploaded file into a stored scan, or into an error that names the cause."""
 
-from concurrent.futures import Future
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
 from uuid import uuid4
 
 from werkzeug.datastructures import FileStorage
 
-from gradlane.analysis.cv.pool import PoolBusyError
+from gradlane.analysis.cv.pool import PoolBusyError, Task
 from gradlane.analysis.cv.reading.errors import CvReadError
 from gradlane.analysis.cv.reading.limits import MAX_FILE_BYTES
 from gradlane.analysis.cv.report import CvReport, build_report
@@ -27,6 +26,7 @@ from gradlane.services.cv_responses import build_scan_response, describe_stored_
 from gradlane.services.cv_scans import store_scan
 from gradlane.services.events import publish_event
 from gradlane.services.idempotency import find_created_record, store_idempotency_key
+from gradlane.services.records import prevent_account_deletion
 from gradlane.services.usage import ensure_within_limit, increment_usage
 
 MAX_FILE_NAME_LENGTH = 255
@@ -47,9 +47,10 @@ def create_scan(
     ensure_within_limit(user, UsageCounter.CV_SCANS)
 
     target_role = user.profile.target_role if user.profile else DEFAULT_TARGET_ROLE
-    future = get_dependencies().cv_pool.submit_task(build_report, content, target_role, job_description)
+    task = get_dependencies().cv_pool.submit_task(build_report, content, target_role, job_description)
     # These run while the worker reads the file, and are rolled back if it fails. Until then their locks
-    # delay only this user's other uploads and plan changes.
+    # delay this user's other uploads, and any work of theirs that ticks the plan.
+    prevent_account_deletion(user)
     record_activity(user, TaskKind.CV_FIX)
     increment_usage(user, UsageCounter.CV_SCANS)
     document_id, scan_id, now = uuid4(), uuid4(), get_now()
@@ -58,7 +59,7 @@ def create_scan(
     publish_event(user.id, EventType.USER, user.id)
     db.session.flush()
     file_name = clean_file_name(file.filename)
-    report = wait_for_report(future)
+    report = wait_for_report(task)
 
     owner = {"user_id": user.id}
     document = report.document | owner | {"id": document_id, "file_name": file_name, "uploaded_at": now}
@@ -70,9 +71,9 @@ def create_scan(
     return build_scan_response(scan | {"document": document}, fixes)
 
 
-def wait_for_report(future: Future[CvReport]) -> CvReport:
+def wait_for_report(task: Task[CvReport]) -> CvReport:
     try:
-        return get_dependencies().cv_pool.wait_for_result(future)
+        return get_dependencies().cv_pool.wait_for_result(task)
     except CvReadError as error:
         raise ApiError(*READ_ERRORS[error.failure]) from error
     except PoolBusyError as error:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select, text
 
-from gradlane.errors import NotFoundError
+from gradlane.errors import NotFoundError, UnauthorizedError
 from gradlane.extensions import db
 from gradlane.models import User
 from gradlane.models.base import OwnedRecord
@@ -13,6 +13,7 @@ from gradlane.models.base import OwnedRecord
 OwnedRecordT = TypeVar("OwnedRecordT", bound=OwnedRecord)
 
 ACQUIRE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:name, 0))")
+LOCK_USER = text("SELECT id FROM users WHERE id = :id FOR KEY SHARE")
 
 
 def get_owned_record(
@@ -31,3 +32,9 @@ def get_owned_record(
 def acquire_transaction_lock(name: str) -> None:
     """Block until no other transaction holds the lock `name`. Commit or rollback releases it."""
     db.session.execute(ACQUIRE_LOCK, {"name": name})
+
+
+def prevent_account_deletion(user: User) -> None:
+    """Make a deletion wait for this transaction. Its cascade could deadlock with rows locked meanwhile."""
+    if db.session.connection().scalar(LOCK_USER, {"id": user.id}) is None:
+        raise UnauthorizedError

@@ -31,17 +31,15 @@ def pool():
 
 @pytest.mark.parametrize(("function", "argument"), FAULTS)
 def test_worker_fault_fails_only_its_own_task(pool, function, argument):
-    faulty_future = pool.submit_task(function, argument)
-    concurrent_future = pool.submit_task(read_cv, build_cv_pdf())
+    faulty_task = pool.submit_task(function, argument)
+    concurrent_task = pool.submit_task(read_cv, build_cv_pdf())
 
     with pytest.raises(CvReadError) as raised:
-        pool.wait_for_result(faulty_future)
+        pool.wait_for_result(faulty_task)
 
-    later_future = pool.submit_task(read_cv, build_cv_pdf())
+    later_task = pool.submit_task(read_cv, build_cv_pdf())
     assert raised.value.failure is ReadFailure.TOO_COMPLEX
-    assert {pool.wait_for_result(future).name for future in (concurrent_future, later_future)} == {
-        "Maya Lindqvist"
-    }
+    assert {pool.wait_for_result(task).name for task in (concurrent_task, later_task)} == {"Maya Lindqvist"}
 
 
 def test_concurrent_tasks_each_get_their_own_result(pool):

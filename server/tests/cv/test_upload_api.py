@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor, wait
+
 import pytest
 from reportlab.lib.pdfencrypt import StandardEncryption
 from sqlalchemy import func, select
@@ -7,6 +9,7 @@ from gradlane.analysis.cv.reading.file_type import OLE_SIGNATURE, WORD_97_STREAM
 from gradlane.analysis.cv.reading.limits import MAX_FILE_BYTES, MAX_PAGE_COUNT
 from gradlane.extensions import db
 from gradlane.models import CvDocument
+from gradlane.services import cv_uploads
 from tests.cv.factories import (
     CONTACT,
     CV_LINES,
@@ -173,6 +176,25 @@ def test_twenty_simultaneous_uploads_by_a_free_user_make_one_scan(client):
 
     assert sorted(response.status_code for response in responses) == [201] + [402] * 19
     assert (get_scan_usage(client), count_documents()) == (1, 1)
+
+
+def test_account_deletion_waits_for_an_upload_in_progress(elite_client, monkeypatch):
+    upload_cv(elite_client)
+    wait_for_report = cv_uploads.wait_for_report
+    deletions = []
+
+    def start_deletion_and_wait(task):
+        deletions.append(executor.submit(elite_client.with_token(elite_client.token).delete, "/me"))
+        # Lets the deletion reach its lock.
+        wait(deletions, timeout=0.3)
+        return wait_for_report(task)
+
+    monkeypatch.setattr(cv_uploads, "wait_for_report", start_deletion_and_wait)
+
+    with ThreadPoolExecutor() as executor:
+        response = upload_cv(elite_client)
+
+    assert (response.status_code, deletions[0].result().status_code, count_documents()) == (201, 200, 0)
 
 
 def test_retry_with_the_same_key_returns_the_same_scan_at_no_cost(client):

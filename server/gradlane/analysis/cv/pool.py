@@ -4,10 +4,12 @@ import gc
 import multiprocessing
 import resource
 import sys
+import time
 from collections.abc import Callable
 from concurrent.futures import Future, wait
+from dataclasses import dataclass
 from threading import Lock
-from typing import ParamSpec, TypeVar
+from typing import Generic, ParamSpec, TypeVar
 
 from pebble import ProcessExpired, ProcessPool
 
@@ -26,6 +28,13 @@ ResultT = TypeVar("ResultT")
 
 class PoolBusyError(Exception):
     """No worker finished the task before the deadline."""
+
+
+@dataclass(frozen=True)
+class Task(Generic[ResultT]):
+    future: Future[ResultT]
+    # On the monotonic clock. It runs from submission, so it includes the caller's work before it waits.
+    deadline: float
 
 
 def initialize_worker() -> None:
@@ -67,19 +76,19 @@ class AnalysisPool:
 
     def submit_task(
         self, function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
-    ) -> Future[ResultT]:
+    ) -> Task[ResultT]:
         future: Future[ResultT] = self._get_active_pool().schedule(
             function, args, kwargs, self._task_timeout_seconds
         )
-        return future
+        return Task(future, time.monotonic() + self._deadline_seconds)
 
-    def wait_for_result(self, future: Future[ResultT]) -> ResultT:
+    def wait_for_result(self, task: Task[ResultT]) -> ResultT:
         """A crash, a timeout or exhausted memory in the worker fails only this task."""
-        if not wait([future], self._deadline_seconds).done:
-            future.cancel()
+        if not wait([task.future], task.deadline - time.monotonic()).done:
+            task.future.cancel()
             raise PoolBusyError(f"no result within deadline_seconds={self._deadline_seconds}")
         try:
-            return future.result()
+            return task.future.result()
         except (TimeoutError, MemoryError, RecursionError, ProcessExpired) as error:
             raise CvReadError(ReadFailure.TOO_COMPLEX, f"the worker raised {type(error).__name__}") from error
 
