@@ -2,13 +2,14 @@
 
 import math
 from functools import partial
+from threading import Event
 from typing import IO
 
 from flask import Request
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import Field, File, FormParser
 from werkzeug.datastructures import FileStorage, MultiDict
-from werkzeug.exceptions import BadRequest
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 from werkzeug.formparser import FormDataParser
 
 MULTIPART_TYPE = "multipart/form-data"
@@ -19,17 +20,21 @@ MAX_PART_COUNT = 20
 def read_parts(stream: IO[bytes], boundary: str | None) -> list[Field | File]:
     """`stream` enforces the route's body limit. Files stay in memory, so CVs and audio never reach a disk."""
     parts: list[Field | File] = []
+    closing_boundary = Event()
     parser = FormParser(
         MULTIPART_TYPE,
         parts.append,
         parts.append,
+        on_end=closing_boundary.set,
         boundary=boundary,
         config={"MAX_MEMORY_FILE_SIZE": math.inf},
     )
     for chunk in iter(partial(stream.read, CHUNK_BYTES), b""):
         parser.write(chunk)
         if len(parts) > MAX_PART_COUNT:
-            raise FormParserError(f"part_count={len(parts)} exceeds MAX_PART_COUNT={MAX_PART_COUNT}")
+            raise RequestEntityTooLarge(f"part_count={len(parts)} exceeds MAX_PART_COUNT={MAX_PART_COUNT}")
+    if not closing_boundary.is_set():
+        raise FormParserError("the body ends before its closing boundary")
     return parts
 
 

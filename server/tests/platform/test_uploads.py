@@ -1,5 +1,6 @@
 import pytest
 
+from gradlane.uploads import MAX_PART_COUNT
 from tests.cv.factories import build_cv_pdf
 
 BOUNDARY = "boundary"
@@ -17,7 +18,9 @@ def build_body(*parts):
 MALFORMED_BODIES = {
     "truncated": build_body((FILE_DISPOSITION, build_cv_pdf()))[:-100],
     "no_disposition": build_body((b"Content-Type: application/pdf", build_cv_pdf())),
-    "too_many_parts": build_body(*[(ADVERT_DISPOSITION, b"SQL")] * 200),
+    "truncated_after_the_file": build_body((FILE_DISPOSITION, build_cv_pdf()), (ADVERT_DISPOSITION, b"SQL"))[
+        :-12
+    ],
 }
 
 
@@ -39,6 +42,12 @@ def test_malformed_multipart_body_is_an_invalid_request(client, body):
     response = client.post("/cv", data=body, content_type=CONTENT_TYPE)
 
     assert (response.status_code, response.json["code"]) == (422, "invalid_request")
+
+
+def test_body_with_too_many_parts_is_too_large(client):
+    body = build_body(*[(ADVERT_DISPOSITION, b"SQL")] * (MAX_PART_COUNT + 1))
+
+    assert client.post("/cv", data=body, content_type=CONTENT_TYPE).status_code == 413
 
 
 def test_multipart_body_without_a_boundary_is_an_invalid_request(client):
