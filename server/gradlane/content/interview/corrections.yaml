@@ -4,10 +4,9 @@
 phrases:
   (told|tell|asked|phoned|answered|contacted) to (?=(?:the|my|our|him|her|them|me)\b)(\w+): \1 \2
   (explain|explained|say|said) (me|him|us) (that|why|how|what): \1 to \2 \3
-  (discuss|discussed|discussing) about: \1
+  (discuss|discussed|discussing) about(?= (?:the|my|our|it|this|that|how|what|why)\b): \1
   (depend|depends|depended) (?:of|from): \1 on
   (listen|listened|listening) (me|him|them|us): \1 to \2
-  (look|looked) (the|my): \1 at \2
   (I|we|he|she|they) accepted to: \1 agreed to
   I am agree: I agree
   I am not agree: I do not agree
@@ -16,14 +15,13 @@ phrases:
   I like more to ([\w ]+?) than to: I would rather \1 than
   my job is (keep|help|make|check|find): my job is to \1
   (ask|asked|know|explain) what is the (\w+)(?=[,.]| and| because): \1 what the \2 is
-  (we|they|you|both) was: \1 were
+  (we|they) was: \1 were
   (?<!of )(?<!in )(?<!on )(?<!with )(?<!for )(our|my|their) (numbers|results|sales|marks|figures|errors|friends|parents|colleagues|teammates|customers) was: \1 \2 were
-  people was: people were
+  (?<!of )(?<!in )(?<!on )(?<!with )(?<!for )(?<!to )people was: people were
   more (eas|bus|happ|sleep|angr|heav)y(?= than|[,.]): \1ier
   more (fast|cheap|quick|slow|strong|small|hard|clear|high|low)(?= than|[,.]): \1er
   more (better|worse|easier|faster|cheaper): \1
   (information|advice|feedback|equipment|homework|knowledge|software|furniture)s: \1
-  peoples: people
   childs: children
   bended: bent
   teached: taught
@@ -33,7 +31,7 @@ phrases:
   builded: built
   spended: spent
   (?:in|on) (?:the )?same time(?= I| we|[,.]): at the same time
-  (in|with|for|at|on|is|was|use|used|almost) (same|latest)(?! day): \1 the \2
+  (in|with|for|at|on|is|was|use|used|almost) (same|latest)(?! day|-): \1 the \2
   (spent|spend|for|during) whole (day|night|week|weekend|month|summer|year|team|class): \1 the whole \2
   in (first|next|last) (night|visit|day|meeting)(?= I|,| her| his| we): on the \1 \2
   (escape|work|learn|finish) (quick|safe)(?=[,.]): \1 \2ly

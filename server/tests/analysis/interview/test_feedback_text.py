@@ -156,6 +156,10 @@ def test_rewrite_corrects_a_learners_grammar(sentence, expected_sentence):
         "The owner suggested that we weigh the trays and that we label the bins.",
         "I let everyone speak after a three week trial.",
         "One of our customers was ill.",
+        "I refused to look the other way.",
+        "The number of people was far higher.",
+        "We discussed about ten options.",
+        "I worked with same-sex couples.",
     ],
 )
 def test_rewrite_leaves_correct_grammar_unchanged(sentence):
