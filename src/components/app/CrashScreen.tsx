@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -15,8 +16,8 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const userId = useUserId();
 
   async function restartApp(): Promise<void> {
-    // A stored copy of the reply that caused the crash would cause it again.
-    if (userId) await removeStoredReplies(userId);
+    // A stored copy of the reply that caused the crash would cause it again. Offline, it could not be replaced.
+    if (userId && onlineManager.isOnline()) await removeStoredReplies(userId);
     await retry();
   }
 
