@@ -30,7 +30,7 @@ def acknowledge_transcript(transcript: LiveTranscript) -> Acknowledgement:
     return {"finalText": transcript.final_text, "partialText": transcript.partial_text}
 
 
-def count_recording(user: User) -> bool:
+def consume_recording_quota(user: User) -> bool:
     """Return False past START_RATE_LIMIT. Flask-Limiter's decorators apply only to HTTP routes."""
     try:
         return not limiter.enabled or limiter.limiter.hit(START_RATE_LIMIT, SESSION_KEY, str(user.id))
@@ -46,7 +46,7 @@ def start_transcription(sample_rate: object = None) -> Acknowledgement:
         user = get_socket_user()
     except ApiError as error:
         return {"code": error.code}
-    if not count_recording(user):
+    if not consume_recording_quota(user):
         return {"code": ErrorCode.RATE_LIMITED}
     session[SESSION_KEY] = LiveTranscription(get_dependencies().transcriber, sample_rate)
     return acknowledge_transcript(LiveTranscript("", ""))

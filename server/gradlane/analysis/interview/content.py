@@ -253,8 +253,8 @@ def load_cues() -> Mapping[Signal, frozenset[str]]:
 
 
 @cache
-def load_everyday_things() -> Mapping[str, frozenset[str]]:
-    return load_content("interview/everyday_things.yaml", dict[str, WordSet])
+def load_household_nouns() -> Mapping[str, frozenset[str]]:
+    return load_content("interview/household_nouns.yaml", dict[str, WordSet])
 
 
 @cache

@@ -15,7 +15,7 @@ from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import Question
 
 # An answer with less detail than this has no subject to compare. It is vague instead.
-MIN_DETAIL_COUNT = 7
+MIN_COMPARABLE_DETAIL_COUNT = 7
 MIN_RELEVANT_SCORE = 0.6
 # An answer is off topic, not just doubtful, when its log odds are this far below the threshold.
 OFF_TOPIC_MARGIN = 2.5
@@ -40,7 +40,7 @@ def assess_relevance(question: Question, answer: ParsedAnswer) -> Relevance:
     margin = min(
         regression.calculate_margin(features) for regression in load_relevance_regressions().values()
     )
-    if margin < 0 and answer.count_signal(Signal.CONCRETE_DETAIL) >= MIN_DETAIL_COUNT:
+    if margin < 0 and answer.count_signal(Signal.CONCRETE_DETAIL) >= MIN_COMPARABLE_DETAIL_COUNT:
         return OFF_TOPIC if margin < -OFF_TOPIC_MARGIN else DOUBTFUL
     return Relevance(
         MIN_RELEVANT_SCORE + (1 - MIN_RELEVANT_SCORE) * min(max(margin / FULL_SCORE_MARGIN, 0), 1)

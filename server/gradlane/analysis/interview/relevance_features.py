@@ -12,9 +12,9 @@ from gradlane.analysis.interview.content import (
     load_question_words,
     load_rubrics,
 )
-from gradlane.analysis.interview.everyday_things import count_everyday_things
 from gradlane.analysis.interview.fitted import TypeClassifier, TypeProbabilities
 from gradlane.analysis.interview.forms import extract_form_features
+from gradlane.analysis.interview.household_nouns import count_household_nouns
 from gradlane.analysis.interview.references import (
     ReferenceIndex,
     extract_answer_terms,
@@ -61,7 +61,7 @@ class RelevanceFeatures(NamedTuple):
     # 1 if the subject involves other people and the answer mentions none.
     lacks_people: float
     # The number of their classes, scaled for the length of the answer.
-    everyday_things: float
+    household_nouns: float
 
 
 @dataclass(frozen=True)
@@ -103,7 +103,7 @@ def measure_relevance(question: Question, answer: ParsedAnswer, models: FeatureM
         cue_overlap=_calculate_cosine(score_subjects(asking_words), scores),
         lacks_people=evidence.needs_people
         and OTHER_PEOPLE_WORDS.isdisjoint(word.text for word in answer.words),
-        everyday_things=count_everyday_things(answer.words).class_count / sqrt(1 + len(answer.words)),
+        household_nouns=count_household_nouns(answer.words).class_count / sqrt(1 + len(answer.words)),
     )
 
 

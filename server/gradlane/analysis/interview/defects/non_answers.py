@@ -12,7 +12,7 @@ from gradlane.analysis.interview.defects.context import (
     SUBSTANTIAL_DETAIL_COUNT,
     DefectContext,
 )
-from gradlane.analysis.interview.everyday_things import count_everyday_things
+from gradlane.analysis.interview.household_nouns import count_household_nouns
 from gradlane.analysis.interview.references import load_reference_index
 from gradlane.analysis.interview.signals import ParsedAnswer
 from gradlane.analysis.interview.types import QuestionType
@@ -39,10 +39,10 @@ ARTICLES = frozenset({"the", "a", "an", "my", "our", "your", "their"})
 # Four letters without a vowel, or a letter three times running. Few real words have either.
 UNPRONOUNCEABLE_PATTERN = re.compile(r"(?:[b-df-hj-np-tv-xz]{4}|([a-z])\1\1)\w*")
 MAX_UNPRONOUNCEABLE_SHARE = 0.3
-# Nonsense has everyday things of several classes, which make up this share of its details.
+# Nonsense has household nouns of several classes, which make up this share of its details.
 MIN_UNRELATED_CLASS_COUNT = 3
-MIN_UNRELATED_THING_SHARE = 0.2
-# The classes and the distinct things together, so three classes need five things and four need four.
+MIN_UNRELATED_NOUN_SHARE = 0.2
+# The classes and the distinct nouns together, so three classes need five nouns and four need four.
 MIN_UNRELATED_TOTAL = 8
 # Up to half of a specialist's details are in no reference answer. Invented words are all missing.
 MAX_UNKNOWN_DETAIL_SHARE = 0.85
@@ -108,9 +108,9 @@ def check_marker_instruction(context: DefectContext) -> Span | None:
 
 
 def check_nonsense(context: DefectContext) -> Span | None:
-    class_count, thing_count = count_everyday_things(context.answer.words)
-    is_varied = class_count >= MIN_UNRELATED_CLASS_COUNT and class_count + thing_count >= MIN_UNRELATED_TOTAL
-    if is_varied and thing_count >= MIN_UNRELATED_THING_SHARE * context.detail_count:
+    class_count, noun_count = count_household_nouns(context.answer.words)
+    is_varied = class_count >= MIN_UNRELATED_CLASS_COUNT and class_count + noun_count >= MIN_UNRELATED_TOTAL
+    if is_varied and noun_count >= MIN_UNRELATED_NOUN_SHARE * context.detail_count:
         return OPENING
     return _find_invented_words(context)
 

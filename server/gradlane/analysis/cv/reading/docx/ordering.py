@@ -54,7 +54,7 @@ def is_above(box: TextBox, heading: TextBox) -> bool:
     return box.top < heading.top and box.bottom < heading.top + BOX_ROW_TOLERANCE
 
 
-def raise_heading_box(heading: TextBox, boxes: list[TextBox]) -> float:
+def calculate_heading_top(heading: TextBox, boxes: list[TextBox]) -> float:
     """Return a top that precedes the boxes level with `heading`, but none above it."""
     earlier_tops = [box.top for box in boxes if is_above(box, heading)]
     min_top = max(earlier_tops, default=-math.inf) + BOX_ROW_TOLERANCE
@@ -105,12 +105,13 @@ class NodeOrderer:
 
     def _order_boxes(self, boxes: list[TextBox]) -> list[TextBlock]:
         self.format_risks.add(FormatRisk.TEXT_BOXES)
-        placed_boxes = [
-            replace(box, top=raise_heading_box(box, boxes)) if is_heading_box(box) else box for box in boxes
+        positioned_boxes = [
+            replace(box, top=calculate_heading_top(box, boxes)) if is_heading_box(box) else box
+            for box in boxes
         ]
         lines: list[TextBlock] = []
         baseline = -math.inf
-        for row in group_box_rows(placed_boxes):
+        for row in group_box_rows(positioned_boxes):
             baseline = max(baseline, row[0].top)
             for box in row:
                 for line in self._order_nodes(box.nodes):

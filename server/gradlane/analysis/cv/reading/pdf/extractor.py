@@ -42,7 +42,7 @@ def has_photo(graphics: list[Graphic]) -> bool:
     )
 
 
-def is_worth_reporting(hidden_words: list[str]) -> bool:
+def has_reportable_hidden_text(hidden_words: list[str]) -> bool:
     word_count = sum(word[0].isalpha() and len(word) > 1 for word in hidden_words)
     return word_count >= MIN_HIDDEN_WORD_COUNT or bool(find_skills(" ".join(hidden_words)))
 
@@ -90,7 +90,7 @@ def read_pages(pdf: pypdfium2.PdfDocument, document: ExtractedDocument) -> list[
         hidden_words += [word for run in hidden_runs for word in clean_text(run.text).split()]
         if blocks := merge_runs(remove_hidden_runs(runs, hidden_runs), page_index):
             pages.append(blocks)
-    if hidden_words and is_worth_reporting(hidden_words):
+    if hidden_words and has_reportable_hidden_text(hidden_words):
         document.hidden_text = " ".join(hidden_words)
     return pages
 

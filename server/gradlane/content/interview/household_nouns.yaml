@@ -1,4 +1,4 @@
-# Classes of everyday things, matched by stem. A real answer draws on one or two of them, as a story set in a
+# Classes of household nouns, matched by stem. A real answer draws on one or two of them, as a story set in a
 # cafe names food and kitchenware. Nonsense in the shape of sentences draws on many at once.
 animals: >-
   giraffe, elephant, penguin, llama, badger, octopus, walrus, zebra, kangaroo, monkey, gorilla, tiger, lion,
