@@ -15,6 +15,7 @@ from werkzeug.formparser import FormDataParser
 MULTIPART_TYPE = "multipart/form-data"
 CHUNK_BYTES = 256 * 1024
 MAX_PART_COUNT = 20
+MAX_FIELD_BYTES = 500_000
 
 
 def read_parts(stream: IO[bytes], boundary: str | None) -> list[Field | File]:
@@ -63,6 +64,8 @@ class UploadParser(FormDataParser):
             if isinstance(part, File):
                 part.file_object.seek(0)
                 files.add(name, FileStorage(part.file_object, decode_text(part.file_name), name))
+            elif len(part.value or b"") > MAX_FIELD_BYTES:
+                raise RequestEntityTooLarge(f"a text field exceeds MAX_FIELD_BYTES={MAX_FIELD_BYTES}")
             else:
                 fields.add(name, decode_text(part.value))
         return stream, fields, files
