@@ -150,7 +150,7 @@ def check_long_bullets(bullets: Sequence[Statement]) -> Finding | None:
 def check_repeated_verb(bullets: Sequence[Statement]) -> Finding | None:
     action_bullets = [bullet for bullet in bullets if bullet.has_action_verb]
     verbs = [bullet.opening_word for bullet in action_bullets]
-    if len(verbs) - len(set(verbs)) < MAX_OPENING_VERB_USE_COUNT:
+    if not verbs:
         return None
     [(verb, use_count)] = Counter(verbs).most_common(1)
     if use_count <= MAX_OPENING_VERB_USE_COUNT:
@@ -167,10 +167,10 @@ def check_repeated_verb(bullets: Sequence[Statement]) -> Finding | None:
 
 
 def check_duplicate_bullets(bullets: Sequence[Statement]) -> Finding | None:
-    texts = [bullet.text for bullet in bullets]
-    if len(set(texts)) == len(texts):
+    use_counts = Counter(bullet.text for bullet in bullets)
+    duplicate = next((text for text, use_count in use_counts.items() if use_count > 1), None)
+    if duplicate is None:
         return None
-    [duplicate, *_] = (text for text, use_count in Counter(texts).items() if use_count > 1)
     rewrite = "Keep one, and replace the other with [something that you did only in that role]."
     return Finding("duplicate_bullets", rewrite=rewrite, quote=duplicate)
 
