@@ -9,6 +9,9 @@ from flask_sqlalchemy import SQLAlchemy
 
 from gradlane.models import Base
 
+# Starting an interview and transcribing are not counted as usage, but both can occupy a model.
+MODEL_RATE_LIMIT = "120 per hour"
+
 # Routes serialise records after the commit; expiring them would read every row again.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 jwt = JWTManager()

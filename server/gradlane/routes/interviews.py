@@ -4,7 +4,7 @@ from apiflask import APIBlueprint
 from flask import request
 
 from gradlane.authentication import get_current_user
-from gradlane.extensions import limiter
+from gradlane.extensions import MODEL_RATE_LIMIT, limiter
 from gradlane.routes.limits import get_user_key, limit_body_size
 from gradlane.schemas.base import IdempotencyHeaders
 from gradlane.schemas.interviews import (
@@ -20,8 +20,6 @@ from gradlane.services.interviews import drills, feedback, recordings, sessions
 
 # Three minutes of 48 kHz stereo WAV is 33 MiB.
 MAX_AUDIO_BYTES = 35 * 1024 * 1024
-# Starting and transcribing are not counted as usage, but both can occupy a model.
-MODEL_RATE_LIMIT = "120 per hour"
 
 blueprint = APIBlueprint("interviews", __name__)
 

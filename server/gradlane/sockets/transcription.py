@@ -12,7 +12,7 @@ from redis import RedisError
 from gradlane.clients.transcription.live import LiveTranscript, LiveTranscription
 from gradlane.dependencies import get_dependencies
 from gradlane.errors import ApiError, ErrorCode
-from gradlane.extensions import limiter
+from gradlane.extensions import MODEL_RATE_LIMIT, limiter
 from gradlane.models import User
 from gradlane.services.interviews.recordings import translate_transcription_errors
 from gradlane.sockets.connection import get_socket_user
@@ -20,8 +20,7 @@ from gradlane.sockets.connection import get_socket_user
 SESSION_KEY = "transcription"
 SAMPLE_RATES = range(8_000, 48_001)
 BYTES_PER_SAMPLE = 2
-# Recordings are not counted as usage, but each occupies a model.
-START_RATE_LIMIT = parse("120 per hour")
+START_RATE_LIMIT = parse(MODEL_RATE_LIMIT)
 
 Acknowledgement = dict[str, str]
 
